@@ -1,0 +1,3 @@
+import type { Calendar } from '../src/ports/calendar';
+
+export const calendar: Calendar = {};

@@ -1,0 +1,3 @@
+import type { Maps } from '../src/ports/maps';
+
+export const maps: Maps = {};

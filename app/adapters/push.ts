@@ -1,0 +1,3 @@
+import type { Push } from '../src/ports/push';
+
+export const push: Push = {};

@@ -1,0 +1,3 @@
+import type { RichText } from '../src/ports/rich-text';
+
+export const richText: RichText = {};

@@ -1,0 +1,3 @@
+import type { Scanner } from '../src/ports/scanner';
+
+export const scanner: Scanner = {};

@@ -1,0 +1,3 @@
+import type { VideoPlayback } from '../src/ports/video-playback';
+
+export const videoPlayback: VideoPlayback = {};

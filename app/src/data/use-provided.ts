@@ -1,0 +1,7 @@
+import { type Context, useContext } from 'react';
+
+export function useProvided<Value>(context: Context<Value | null>): Value {
+  const value = useContext(context);
+  if (value === null) throw new Error('A hook was used outside its provider.');
+  return value;
+}

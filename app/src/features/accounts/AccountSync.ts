@@ -1,0 +1,29 @@
+import { accounts } from '@expat/contract/accounts';
+import { useSetAtom } from 'jotai';
+import { useEffect } from 'react';
+import { sessionAtom, useAction, useApiQuery, useIsOnline } from '../../data';
+import { useLocale } from '../../i18n';
+
+/** Keeps the stored account abreast of the server's, and tells the server which language to write in. */
+export function AccountSync(): null {
+  const setSession = useSetAtom(sessionAtom);
+  const locale = useLocale();
+  const isOnline = useIsOnline();
+  const { data: account } = useApiQuery(accounts.current, {});
+  // A failure needs no toast: it is tried again when the connection or the app next comes back.
+  const { run: saveLocale } = useAction(accounts.setLocale, {
+    refreshes: [accounts.current],
+    onError: () => undefined,
+  });
+
+  useEffect(() => {
+    if (account) setSession((session) => session && { ...session, account });
+  }, [account, setSession]);
+
+  const serverLocale = account?.locale;
+  useEffect(() => {
+    if (isOnline && serverLocale && serverLocale !== locale) saveLocale({ locale });
+  }, [isOnline, serverLocale, locale, saveLocale]);
+
+  return null;
+}

@@ -1,0 +1,103 @@
+import { accounts } from '@expat/contract/accounts';
+import { type ReactNode, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { toFailure, useAction, useServiceConfig } from '../../data';
+import { useCommonStrings, useErrorText, useFormat, useLocale } from '../../i18n';
+import { Button, Column, FormText, Screen, Scroll, Segmented, Text, toast, useSchemaForm } from '../../ui';
+import { Consent } from './Consent';
+import { LanguageSwitch } from './LanguageSwitch';
+import { useStrings } from './strings';
+import { WelcomeArt } from './WelcomeArt';
+
+const addressForm = accounts.requestCode.input.pick({ address: true });
+
+const keyboards = {
+  email: { inputMode: 'email', autoComplete: 'email', placeholder: 'you@example.com' },
+  phone: { inputMode: 'tel', autoComplete: 'tel', placeholder: '+86 138 0000 0000' },
+} as const;
+
+interface AddressStepProps {
+  lastSentTo: string;
+  onSent: (address: string) => void;
+}
+
+export function AddressStep({ lastSentTo, onSent }: AddressStepProps): ReactNode {
+  const t = useStrings();
+  const common = useCommonStrings();
+  const format = useFormat();
+  const locale = useLocale();
+  const errorText = useErrorText();
+  const callingCodes = useServiceConfig()?.smsCallingCodes ?? [];
+  const [method, setMethod] = useState<'email' | 'phone'>(lastSentTo.startsWith('+') ? 'phone' : 'email');
+  const [wasUnreachable, setUnreachable] = useState(false);
+  const form = useSchemaForm(addressForm, { address: lastSentTo });
+
+  const requestCode = useAction(accounts.requestCode, {
+    onSuccess: ({ sentTo }) => onSent(sentTo),
+    onError(error, { address }) {
+      const { code } = toFailure(error);
+      setUnreachable(code === 'offline');
+      if (code !== 'too_many_codes') return form.setError('address', { message: errorText(error) });
+      // The last code may still be good, so they get the chance to enter it.
+      toast.info(errorText(error));
+      onSent(address);
+    },
+  });
+  const submit = (): void => void form.handleSubmit(({ address }) => requestCode.run({ address, locale }))();
+
+  return (
+    <Screen
+      onBack={null}
+      actions={
+        <View style={styles.language}>
+          <LanguageSwitch />
+        </View>
+      }
+      footer={
+        <Button
+          label={wasUnreachable ? common('retry') : t('sendCode')}
+          isBusy={requestCode.isRunning}
+          onPress={submit}
+        />
+      }
+    >
+      <Scroll gap="lg">
+        <WelcomeArt />
+        <Column gap="xs" style={styles.name}>
+          <Text variant="display" role="heading" isCentred>
+            Expat Social
+          </Text>
+          <Text tone="muted" isCentred>
+            {t('tagline')}
+          </Text>
+        </Column>
+        {callingCodes.length > 0 && (
+          <Segmented
+            label={t('signInWith')}
+            options={(['email', 'phone'] as const).map((value) => ({ value, label: t(value) }))}
+            value={method}
+            onChange={setMethod}
+          />
+        )}
+        <FormText
+          control={form.control}
+          name="address"
+          label={method === 'email' ? t('emailAddress') : t('phoneNumber')}
+          hint={
+            method === 'phone'
+              ? t('phoneHint', { codes: format.list(callingCodes.map((code) => `+${code}`)) })
+              : undefined
+          }
+          {...keyboards[method]}
+          autoCapitalize="none"
+          autoCorrect={false}
+          enterKeyHint="send"
+          onSubmitEditing={submit}
+        />
+        <Consent />
+      </Scroll>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ language: { width: 176 }, name: { marginBottom: 8 } });

@@ -1,0 +1,3 @@
+export function DiscoverScreen(): null {
+  return null;
+}

@@ -1,0 +1,36 @@
+import { useAtomValue } from 'jotai';
+import FileClock from 'lucide-react-native/icons/file-clock';
+import type { ReactNode } from 'react';
+import { draftsAtom, sendingAtom } from '../../data';
+import { useCommonStrings, useErrorText } from '../../i18n';
+import { Notice, ProgressBar } from '../../ui';
+import { useStrings } from './strings';
+import type { ComposerState } from './use-composer';
+import { useConfirmDiscard } from './use-confirm-discard';
+
+/** Goes above a composer's submit button: upload progress, why it was refused, or that a draft was resumed. */
+export function ComposerStatus({ composer }: { composer: ComposerState }): ReactNode {
+  const t = useStrings();
+  const common = useCommonStrings();
+  const errorText = useErrorText();
+  const confirmDiscard = useConfirmDiscard();
+  const draft = useAtomValue(draftsAtom).find(({ id }) => id === composer.draftId);
+  const sending = useAtomValue(sendingAtom);
+
+  if (!draft) return null;
+  if (draft.state === 'waiting') {
+    const isUploading = sending?.id === draft.id && draft.attachments.length > 0;
+    return isUploading && <ProgressBar label={common('uploading')} fraction={sending.progress} />;
+  }
+  if (draft.failure) return <Notice tone="brand" text={errorText(draft.failure)} />;
+  return (
+    composer.isResumed && (
+      <Notice
+        tone="muted"
+        icon={FileClock}
+        text={t('resumed')}
+        action={{ label: t('discard'), onPress: () => confirmDiscard(composer.discard) }}
+      />
+    )
+  );
+}

@@ -1,0 +1,96 @@
+import { useAtomValue } from 'jotai';
+import Trash from 'lucide-react-native/icons/trash';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { type Draft, sendingAtom, useIsOnline, useServices } from '../../data';
+import { useCommonStrings, useErrorText, useFormat, useLocale } from '../../i18n';
+import { useNavigation } from '../../navigation';
+import {
+  Button,
+  Card,
+  Column,
+  ErrorLine,
+  IconButton,
+  Picture,
+  Pill,
+  ProgressBar,
+  radius,
+  Row,
+  Text,
+} from '../../ui';
+import { useStrings } from './strings';
+import { useConfirmDiscard } from './use-confirm-discard';
+
+const statusTones = { draft: 'muted', sending: 'jade', waiting: 'gold', refused: 'brand' } as const;
+
+function statusOf({ state, failure }: Draft, isSending: boolean): keyof typeof statusTones {
+  if (state === 'waiting') return isSending ? 'sending' : 'waiting';
+  return failure ? 'refused' : 'draft';
+}
+
+export function DraftCard({ draft }: { draft: Draft }): ReactNode {
+  const t = useStrings();
+  const common = useCommonStrings();
+  const format = useFormat();
+  const locale = useLocale();
+  const errorText = useErrorText();
+  const navigation = useNavigation();
+  const confirmDiscard = useConfirmDiscard();
+  const isOnline = useIsOnline();
+  const { outbox } = useServices();
+  const sending = useAtomValue(sendingAtom);
+  const kind = outbox.kindOf(draft);
+  const status = statusOf(draft, sending?.id === draft.id);
+  const summary = kind.summarise(draft.content);
+  const photo = draft.attachments.find((item) => item.kind === 'photo');
+
+  return (
+    <Card>
+      <Row justify="space-between">
+        <Text variant="detail" tone="muted">
+          {kind.label[locale]} · {format.ago(new Date(draft.changedAt).toISOString())}
+        </Text>
+        <Pill label={t(status)} tone={statusTones[status]} />
+      </Row>
+      <Row gap="md" align="flex-start">
+        <Column isFlexible>
+          <Text tone={summary ? 'ink' : 'muted'} numberOfLines={3}>
+            {summary || t('untitled')}
+          </Text>
+        </Column>
+        {photo && <Picture photo={photo} size="thumb" style={styles.photo} />}
+      </Row>
+      {status === 'sending' && (
+        <ProgressBar label={t('sending')} fraction={sending?.progress ?? 0} tone="jade" />
+      )}
+      {draft.failure?.code === 'offline' ? (
+        <Text variant="detail" tone="muted">
+          {t('waitsForConnection')}
+        </Text>
+      ) : (
+        draft.failure && <ErrorLine text={errorText(draft.failure)} />
+      )}
+      <Row justify="flex-end">
+        <IconButton
+          icon={Trash}
+          label={common('delete')}
+          tone="muted"
+          onPress={() => confirmDiscard(() => void outbox.discard(draft.id))}
+        />
+        {status === 'waiting' && isOnline && (
+          <Button label={t('sendNow')} variant="secondary" isCompact onPress={() => outbox.sendWaiting()} />
+        )}
+        {draft.state === 'editing' && (
+          <Button
+            label={t('continueWriting')}
+            variant="secondary"
+            isCompact
+            onPress={() => kind.openComposer(navigation, draft)}
+          />
+        )}
+      </Row>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({ photo: { width: 64, height: 64, borderRadius: radius.field } });

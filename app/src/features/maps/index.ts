@@ -1,0 +1,1 @@
+export { mapsFeature } from './feature';

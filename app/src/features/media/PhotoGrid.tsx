@@ -1,0 +1,60 @@
+import { type ReactNode, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { FormPhoto } from '../../data';
+import { Picture, radius, space, Touchable } from '../../ui';
+import { PhotoViewer } from './PhotoViewer';
+import { useStrings } from './strings';
+import { Tiles } from './Tiles';
+
+interface PhotoGridProps {
+  photos: FormPhoto[];
+  /** Always three across, where the words matter more than the pictures. */
+  isCompact?: boolean;
+}
+
+const singleShape = { tallest: 4 / 5, widest: 16 / 9 };
+
+/** One photo large, four as two by two, otherwise three across. A press opens the viewer. */
+export function PhotoGrid({ photos, isCompact }: PhotoGridProps): ReactNode {
+  const t = useStrings();
+  const [viewing, setViewing] = useState<number>();
+  const [first] = photos;
+  if (!first) return null;
+
+  const isSingle = photos.length === 1 && !isCompact;
+  const tiles = photos.map((photo, index) => (
+    <Touchable
+      key={photo.id}
+      label={t('photoNumber', { number: index + 1, total: photos.length })}
+      onPress={() => setViewing(index)}
+      style={styles.tile}
+    >
+      <Picture
+        photo={photo}
+        size={isSingle ? 'card' : 'thumb'}
+        style={[styles.tile, isSingle && styles.single]}
+      />
+    </Touchable>
+  ));
+  const aspectRatio = Math.min(singleShape.widest, Math.max(singleShape.tallest, first.width / first.height));
+
+  return (
+    <View>
+      {isSingle ? (
+        <View style={{ aspectRatio }}>{tiles}</View>
+      ) : (
+        <Tiles columns={photos.length === 4 && !isCompact ? 2 : 3} gap={space.xs}>
+          {tiles}
+        </Tiles>
+      )}
+      {viewing !== undefined && (
+        <PhotoViewer photos={photos} startAt={viewing} onClose={() => setViewing(undefined)} />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: { flex: 1, borderRadius: space.sm },
+  single: { borderRadius: radius.field },
+});

@@ -1,0 +1,5 @@
+export { mediaFeature } from './feature';
+export { PhotoGrid } from './PhotoGrid';
+export { PhotosField } from './PhotosField';
+export { PhotoViewer } from './PhotoViewer';
+export { usePickMedia } from './use-pick-media';

@@ -1,0 +1,30 @@
+import type { mediaContract } from '@expat/contract/media';
+import { defineStrings, type ErrorWording } from '../../i18n';
+
+export const useStrings = defineStrings('media', {
+  addPhoto: { en: 'Add photo', zh: '添加照片' },
+  addVideo: { en: 'Add video', zh: '添加视频' },
+  takePhoto: { en: 'Take a photo', zh: '拍照' },
+  recordVideo: { en: 'Record a video', zh: '拍视频' },
+  chooseFromLibrary: { en: 'Choose from library', zh: '从相册选择' },
+  cameraDenied: { en: 'Camera access is off', zh: '未开启相机权限' },
+  libraryDenied: { en: 'Photo access is off', zh: '未开启相册权限' },
+  howToAllow: {
+    en: 'To turn it on, open your phone’s Settings, choose Expat Social and allow it there. You can also carry on without.',
+    zh: '请在手机“设置”中找到 Expat Social 并开启权限。也可以不添加，直接继续。',
+  },
+  openSettings: { en: 'Open Settings', zh: '前往设置' },
+  continueWithout: { en: 'Continue without', zh: '暂不添加' },
+  pickFailed: {
+    en: 'That couldn’t be added. Try again, or choose another.',
+    zh: '添加失败，请重试或换一个。',
+  },
+  photoNumber: { en: 'Photo {{number}} of {{total}}', zh: '第 {{number}} 张照片，共 {{total}} 张' },
+  removePhoto: { en: 'Remove photo {{number}}', zh: '移除第 {{number}} 张照片' },
+  moveToFront: { en: 'Move to the front', zh: '移到最前' },
+  view: { en: 'View', zh: '查看大图' },
+  previousPhoto: { en: 'Previous photo', zh: '上一张' },
+  nextPhoto: { en: 'Next photo', zh: '下一张' },
+});
+
+export const errors: ErrorWording<typeof mediaContract> = {};

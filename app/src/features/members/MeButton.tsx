@@ -1,0 +1,3 @@
+export function MeButton(): null {
+  return null;
+}

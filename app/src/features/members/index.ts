@@ -1,0 +1,2 @@
+export { membersFeature } from './feature';
+export { MeButton } from './MeButton';

@@ -1,0 +1,3 @@
+export function ProfileSetupScreen(): null {
+  return null;
+}

@@ -1,0 +1,2 @@
+export { profilesFeature } from './feature';
+export { ProfileSetupScreen } from './ProfileSetupScreen';

@@ -1,0 +1,25 @@
+import { defineStrings } from './strings';
+
+export const useCommonStrings = defineStrings('common', {
+  back: { en: 'Back', zh: '返回' },
+  cancel: { en: 'Cancel', zh: '取消' },
+  clear: { en: 'Clear', zh: '清除' },
+  close: { en: 'Close', zh: '关闭' },
+  date: { en: 'Date', zh: '日期' },
+  delete: { en: 'Delete', zh: '删除' },
+  done: { en: 'Done', zh: '完成' },
+  edit: { en: 'Edit', zh: '编辑' },
+  expert: { en: 'Expert', zh: '达人' },
+  formerMember: { en: 'Former member', zh: '已注销用户' },
+  loading: { en: 'Loading', zh: '加载中' },
+  more: { en: 'More', zh: '更多' },
+  next: { en: 'Next', zh: '下一步' },
+  offline: { en: 'Offline', zh: '当前离线' },
+  optional: { en: 'Optional', zh: '选填' },
+  report: { en: 'Report', zh: '举报' },
+  retry: { en: 'Retry', zh: '重试' },
+  save: { en: 'Save', zh: '保存' },
+  seeAll: { en: 'See all', zh: '查看全部' },
+  time: { en: 'Time', zh: '时间' },
+  uploading: { en: 'Uploading', zh: '正在上传' },
+});

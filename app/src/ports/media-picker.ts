@@ -1,0 +1,16 @@
+export interface MediaRequest {
+  source: 'camera' | 'library';
+  kind: 'photo' | 'video';
+  limit: number;
+}
+
+export interface PickedMedia {
+  uri: string;
+  width: number;
+  height: number;
+}
+
+export interface MediaPicker {
+  /** Gives nothing when the member backs out. */
+  pick(request: MediaRequest): Promise<PickedMedia[] | 'denied'>;
+}

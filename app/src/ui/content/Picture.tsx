@@ -1,0 +1,72 @@
+import { media, type PhotoSize } from '@expat/contract/media';
+import { type ReactNode, useMemo } from 'react';
+import { Image, type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+import { thumbHashToAverageRGBA } from 'thumbhash';
+import { type FormPhoto, isLocal } from '../../data/local-media';
+import { useServices } from '../../data/services';
+import { useDevice } from '../../ports/device';
+import { usePalette } from '../theme/styles';
+import { useChatPhotoUri } from './use-chat-photo-uri';
+
+// Hermes has it, though React Native's types leave it out.
+declare function atob(base64: string): string;
+
+interface PictureProps {
+  photo: FormPhoto;
+  size: PhotoSize;
+  /** Set for a chat photo. */
+  matchId?: string;
+  /** `contain` shows the whole photo, with no placeholder behind it. */
+  fit?: 'cover' | 'contain';
+  /** Gives it its size. */
+  style?: StyleProp<ViewStyle>;
+}
+
+function averageColour(placeholder: string): string {
+  const { r, g, b } = thumbHashToAverageRGBA(
+    Uint8Array.from(atob(placeholder), (byte) => byte.charCodeAt(0)),
+  );
+  return `rgb(${[r, g, b].map((channel) => Math.round(channel * 255)).join()})`;
+}
+
+/** A photo over its placeholder colour. Whatever holds it gives it its label. */
+export function Picture({ photo, size, matchId, fit = 'cover', style }: PictureProps): ReactNode {
+  const { api } = useServices();
+  const { files } = useDevice();
+  const { inset } = usePalette();
+  const backgroundColor = useMemo(
+    () => (isLocal(photo) ? inset : averageColour(photo.placeholder)),
+    [photo, inset],
+  );
+
+  return (
+    <View aria-hidden style={[styles.frame, fit === 'cover' && { backgroundColor }, style]}>
+      {matchId && !isLocal(photo) ? (
+        <ChatImage input={{ matchId, photoId: photo.id, size }} fit={fit} />
+      ) : (
+        <Image
+          source={{
+            uri: isLocal(photo)
+              ? files.uriOf(photo.file)
+              : api.urlOf(media.photoFile, { photoId: photo.id, size }),
+          }}
+          resizeMode={fit}
+          style={StyleSheet.absoluteFill}
+        />
+      )}
+    </View>
+  );
+}
+
+function ChatImage({
+  input,
+  fit,
+}: {
+  input: Parameters<typeof useChatPhotoUri>[0];
+  fit: PictureProps['fit'];
+}): ReactNode {
+  const uri = useChatPhotoUri(input);
+  return uri ? <Image source={{ uri }} resizeMode={fit} style={StyleSheet.absoluteFill} /> : null;
+}
+
+const styles = StyleSheet.create({ frame: { overflow: 'hidden' } });

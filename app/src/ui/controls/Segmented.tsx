@@ -1,0 +1,51 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { Text } from '../content/Text';
+import { themedStyles } from '../theme/styles';
+import { radius, space, touchTarget } from '../theme/tokens';
+import type { Option } from './Choices';
+import { Touchable } from './Touchable';
+
+interface SegmentedProps<Value> {
+  label: string;
+  options: Option<Value>[];
+  value: Value;
+  onChange: (value: Value) => void;
+}
+
+/** Switches between two to four views or modes. */
+export function Segmented<Value>({ label, options, value, onChange }: SegmentedProps<Value>): ReactNode {
+  const styles = useStyles();
+  return (
+    <View role="radiogroup" aria-label={label} style={styles.track}>
+      {options.map((option) => (
+        <Touchable
+          key={String(option.value)}
+          label={option.label}
+          role="radio"
+          aria-checked={option.value === value}
+          onPress={() => onChange(option.value)}
+          style={[styles.segment, option.value === value && styles.selected]}
+        >
+          <Text variant="label" tone={option.value === value ? 'ink' : 'muted'} isCentred>
+            {option.label}
+          </Text>
+        </Touchable>
+      ))}
+    </View>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  track: { flexDirection: 'row', borderRadius: radius.field, backgroundColor: palette.inset },
+  segment: {
+    flex: 1,
+    justifyContent: 'center',
+    minHeight: touchTarget,
+    paddingHorizontal: space.xs,
+    borderRadius: radius.field,
+    borderWidth: 3,
+    borderColor: palette.inset,
+  },
+  selected: { backgroundColor: palette.surface },
+}));

@@ -1,0 +1,37 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { Icon, type IconShape } from '../content/Icon';
+import { Text } from '../content/Text';
+import { Button } from '../controls/Button';
+import { Row } from '../layout/stacks';
+import { usePalette } from '../theme/styles';
+import { type Accent, radius, space, tintOf, touchTarget } from '../theme/tokens';
+
+interface NoticeProps {
+  text: string;
+  /** `brand` for an error, `gold` for a caution, `jade` for good news, `muted` for a plain fact. */
+  tone?: Accent | 'muted';
+  icon?: IconShape;
+  action?: { label: string; onPress: () => void };
+}
+
+export function Notice({ text, tone = 'gold', icon = CircleAlert, action }: NoticeProps): ReactNode {
+  return (
+    <Row
+      role={tone === 'brand' ? 'alert' : undefined}
+      style={[styles.notice, { backgroundColor: usePalette()[tintOf(tone)] }]}
+    >
+      <Icon shape={icon} size={18} tone={tone} />
+      <Text variant="detail" style={styles.text}>
+        {text}
+      </Text>
+      {action && <Button variant="plain" tone={tone === 'muted' ? 'brand' : tone} {...action} />}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  notice: { minHeight: touchTarget, paddingHorizontal: space.md, borderRadius: radius.field },
+  text: { flex: 1, paddingVertical: space.sm },
+});

@@ -1,0 +1,49 @@
+export { Avatar } from './content/Avatar';
+export { BilingualName } from './content/BilingualName';
+export { CountBadge } from './content/CountBadge';
+export { Icon, type IconShape } from './content/Icon';
+export { Picture } from './content/Picture';
+export { ExpertMark, Pill } from './content/Pill';
+export { Text } from './content/Text';
+export { Button } from './controls/Button';
+export { Chip } from './controls/Chip';
+export { ChooseMany, ChooseOne, type Option, toggled } from './controls/Choices';
+export { IconButton } from './controls/IconButton';
+export { ListRow } from './controls/ListRow';
+export { Segmented } from './controls/Segmented';
+export { SwitchRow } from './controls/SwitchRow';
+export { Touchable } from './controls/Touchable';
+export { EmptyState } from './feedback/EmptyState';
+export { Loaded, LoadedScroll, LoadFailure, StaleNotice } from './feedback/Loaded';
+export { Notice } from './feedback/Notice';
+export { ProgressBar } from './feedback/ProgressBar';
+export { CardSkeleton, RowsSkeleton, Skeleton } from './feedback/Skeleton';
+export { toast } from './feedback/toast';
+export { DateTimeField } from './forms/DateTimeField';
+export { ErrorLine, Field, type FieldProps } from './forms/Field';
+export { FormText } from './forms/FormText';
+export { PickerField } from './forms/PickerField';
+export { SearchButton, SearchField } from './forms/SearchField';
+export { TextField } from './forms/TextField';
+export { useSchemaForm } from './forms/use-schema-form';
+export { Card, Divider, RowGroup } from './layout/Card';
+export { PagedList } from './layout/PagedList';
+export { Screen } from './layout/Screen';
+export { Scroll } from './layout/Scroll';
+export { Rail, Section } from './layout/Section';
+export { Column, Row } from './layout/stacks';
+export { type MenuItem, useDialogs } from './overlays/DialogHost';
+export { Sheet } from './overlays/Sheet';
+export { useEntrance, useMotionMs } from './theme/motion';
+export { themedStyles, usePalette, useScheme } from './theme/styles';
+export {
+  type Accent,
+  gutter,
+  type Palette,
+  radius,
+  space,
+  tintOf,
+  type Tone,
+  touchTarget,
+  typeScale,
+} from './theme/tokens';

@@ -1,0 +1,23 @@
+import { type ImageStyle, StyleSheet, type TextStyle, useColorScheme, type ViewStyle } from 'react-native';
+import { type Palette, palettes } from './tokens';
+
+export function useScheme(): 'light' | 'dark' {
+  return useColorScheme() === 'dark' ? 'dark' : 'light';
+}
+
+export function usePalette(): Palette {
+  return palettes[useScheme()];
+}
+
+/** Makes a hook for styles that use colours. Styles without colours use `StyleSheet.create`. */
+export function themedStyles<Styles extends Record<string, ViewStyle | TextStyle | ImageStyle>>(
+  build: (palette: Palette) => Styles,
+): () => Styles {
+  const sheets = {
+    light: StyleSheet.create(build(palettes.light)),
+    dark: StyleSheet.create(build(palettes.dark)),
+  };
+  return function useStyles() {
+    return sheets[useScheme()];
+  };
+}

@@ -1,0 +1,5 @@
+import type { FeatureContract } from './core/endpoint.ts';
+
+export const reviews = {};
+
+export const reviewsContract = { endpoints: reviews, errors: {}, events: {} } satisfies FeatureContract;

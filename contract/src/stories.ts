@@ -1,0 +1,5 @@
+import type { FeatureContract } from './core/endpoint.ts';
+
+export const stories = {};
+
+export const storiesContract = { endpoints: stories, errors: {}, events: {} } satisfies FeatureContract;

@@ -1,0 +1,56 @@
+import { onlineManager } from '@tanstack/react-query';
+import { createRoot } from 'react-dom/client';
+import { mediaPicker } from '../../app/adapters/media-picker';
+import { createNetwork } from '../../app/adapters/network';
+import { openSqlite } from '../../app/adapters/sqlite';
+import { videoPlayback } from '../../app/adapters/video-playback';
+import { version } from '../../app/package.json';
+import { App } from '../../app/src/App';
+import type { Device } from '../../app/src/ports/device';
+import { obeyPanel } from './panel/messages';
+import { calendar } from './stand-ins/calendar';
+import { DateTimeInput } from './stand-ins/DateTimeInput';
+import { openFiles } from './stand-ins/files';
+import { location } from './stand-ins/location';
+import { maps } from './stand-ins/maps';
+import { otherApps } from './stand-ins/other-apps';
+import { payments } from './stand-ins/payments';
+import { permissions } from './stand-ins/permissions';
+import { push } from './stand-ins/push';
+import { richText } from './stand-ins/rich-text';
+import { scanner } from './stand-ins/scanner';
+import { secureStorage } from './stand-ins/secure-storage';
+
+/** Runs the app on the phone's own adapters where their libraries work in a browser, and on stand-ins elsewhere. */
+export async function mount(root: HTMLElement): Promise<void> {
+  const serverUrl = `${window.location.origin}/api`;
+  const device: Device = {
+    serverUrl,
+    appVersion: version,
+    platform: 'android',
+    systemLocale: navigator.language.startsWith('zh') ? 'zh' : 'en',
+    storage: openSqlite(),
+    secureStorage,
+    files: await openFiles(),
+    network: createNetwork(serverUrl),
+    permissions,
+    // The library's browser camera loads its icons from the internet, so a file stands in for a shot.
+    mediaPicker: { pick: (request) => mediaPicker.pick({ ...request, source: 'library' }) },
+    location,
+    otherApps,
+    DateTimeInput,
+    calendar,
+    videoPlayback,
+    richText,
+    maps,
+    scanner,
+    payments,
+    push,
+    errorReporter: { report: console.error },
+  };
+
+  // TanStack Query would take the browser's word on being online. On a phone it has only the app's.
+  onlineManager.setEventListener(() => () => undefined);
+  obeyPanel(secureStorage);
+  createRoot(root).render(<App device={device} />);
+}

@@ -1,0 +1,3 @@
+import type { Calendar } from '../../../app/src/ports/calendar';
+
+export const calendar: Calendar = {};

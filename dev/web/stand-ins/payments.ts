@@ -1,0 +1,3 @@
+import type { Payments } from '../../../app/src/ports/payments';
+
+export const payments: Payments = {};

@@ -1,0 +1,3 @@
+import type { Push } from '../../../app/src/ports/push';
+
+export const push: Push = {};

@@ -1,0 +1,18 @@
+import { existsSync } from 'node:fs';
+import { defineConfig } from '@playwright/test';
+import { chromiumOptions } from './dev/chromium.ts';
+
+if (existsSync('.env')) process.loadEnvFile();
+
+export default defineConfig({
+  testDir: 'test/e2e',
+  globalSetup: ['./test/support/template-database.ts', './test/support/build-preview.ts'],
+  fullyParallel: true,
+  workers: '100%',
+  timeout: 180_000,
+  expect: { timeout: 30_000 },
+  reporter: 'list',
+  use: { launchOptions: chromiumOptions(), actionTimeout: 30_000, screenshot: 'only-on-failure' },
+  // Node runs this TypeScript itself, and faster than Playwright's own transform.
+  build: { external: ['**/{contract,server,dev}/**'] },
+});

@@ -1,0 +1,1 @@
+alter table users add points integer not null default 0;

@@ -1,0 +1,1 @@
+export { curationFeature } from './routes.ts';

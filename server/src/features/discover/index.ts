@@ -1,0 +1,1 @@
+export { discoverFeature } from './routes.ts';

@@ -1,0 +1,1 @@
+export { guidesFeature } from './routes.ts';

@@ -1,0 +1,1 @@
+export { matchingFeature } from './routes.ts';

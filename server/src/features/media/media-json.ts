@@ -1,0 +1,17 @@
+import type { Fragment, Sql } from '../../platform/db/connection.ts';
+import { jsonArray } from '../../platform/db/json.ts';
+
+/** The `Photo` of the id in a column, such as `e.cover_id`, or null. */
+export function photoJson(sql: Sql, idColumn: string): Fragment {
+  return sql`(
+    select json_build_object('id', photo.id, 'width', photo.width, 'height', photo.height, 'placeholder', photo.placeholder)
+    from media photo where photo.id = ${sql(idColumn)})`;
+}
+
+/** The `Photo[]` of the ids in an array column, such as `r.photos`, in their order. */
+export function photosJson(sql: Sql, idsColumn: string): Fragment {
+  return jsonArray(
+    sql,
+    sql`select ${photoJson(sql, 'listed.id')} from unnest(${sql(idsColumn)}) listed (id)`,
+  );
+}

@@ -1,0 +1,1 @@
+export { meetupsFeature } from './routes.ts';

@@ -1,0 +1,1 @@
+export { membersFeature } from './routes.ts';

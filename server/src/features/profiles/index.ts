@@ -1,0 +1,2 @@
+export { memberSummaryJson } from './member-json.ts';
+export { profilesFeature } from './routes.ts';

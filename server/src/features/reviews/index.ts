@@ -1,0 +1,1 @@
+export { reviewsFeature } from './routes.ts';

@@ -1,0 +1,1 @@
+export { serviceFeature } from './routes.ts';

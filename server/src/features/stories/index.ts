@@ -1,0 +1,1 @@
+export { storiesFeature } from './routes.ts';

@@ -1,0 +1,1 @@
+export { translationFeature } from './routes.ts';

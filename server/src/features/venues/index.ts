@@ -1,0 +1,2 @@
+export { venuesFeature } from './routes.ts';
+export { venueSummaryJson } from './venue-json.ts';

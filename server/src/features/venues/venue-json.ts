@@ -1,0 +1,13 @@
+import type { Fragment, Sql } from '../../platform/db/connection.ts';
+import { photoJson } from '../media/index.ts';
+
+/** The `VenueSummary` of the id in a column, such as `p.venue_id`, or null. */
+export function venueSummaryJson(sql: Sql, idColumn: string): Fragment {
+  return sql`(
+    select json_build_object(
+      'id', venue.id, 'nameEn', venue.name_en, 'nameZh', venue.name_zh, 'nameLocal', venue.name_local,
+      'namePinyin', venue.name_pinyin, 'cityId', venue.city_id, 'lat', venue.lat, 'lng', venue.lng,
+      'category', venue.category, 'cuisines', venue.cuisines, 'priceLevel', venue.price_level,
+      'avgRating', venue.avg_rating, 'reviewCount', venue.review_count, 'cover', ${photoJson(sql, 'venue.cover_id')})
+    from venues venue where venue.id = ${sql(idColumn)})`;
+}

@@ -1,0 +1,18 @@
+import { fileURLToPath } from 'node:url';
+import { runner } from 'node-pg-migrate';
+import { explainUnreachable } from './address.ts';
+import { withDatabase } from './connection.ts';
+
+/** Applies the migrations not yet run. Processes that start together wait for one another. */
+export async function migrate(databaseUrl: string): Promise<void> {
+  await withDatabase(databaseUrl, (sql) => sql`select`).catch(explainUnreachable);
+  await runner({
+    databaseUrl,
+    dir: fileURLToPath(new URL('../../../migrations', import.meta.url)),
+    direction: 'up',
+    migrationsTable: 'migrations',
+    singleTransaction: true,
+    advisoryLockMode: 'wait',
+    log: () => undefined,
+  });
+}

@@ -1,0 +1,73 @@
+import { serverTimeHeader } from '@expat/contract/core/request';
+import { transportLimits } from '@expat/contract/core/limits';
+import { socketPath } from '@expat/contract/core/socket';
+import helmet from '@fastify/helmet';
+import staticFiles from '@fastify/static';
+import websocket from '@fastify/websocket';
+import { fastify, type FastifyBaseLogger, type FastifyInstance, LogController } from 'fastify';
+import type { Context } from '../context.ts';
+import { serveSocket } from '../realtime/connection.ts';
+import type { SocketHub } from '../realtime/hub.ts';
+import { Refusal } from '../refusal.ts';
+import { sendError } from './errors.ts';
+import type { Route } from './route.ts';
+
+const idleConnectionMs = 120_000;
+
+function addRoute(scope: FastifyInstance, ctx: Context, route: Route): void {
+  const { method, path, body } = route.endpoint;
+  if (body) scope.removeAllContentTypeParsers();
+  if (body === 'stream') scope.addContentTypeParser('*', (_request, stream, done) => done(null, stream));
+  if (body === 'bytes') {
+    scope.addContentTypeParser('*', { parseAs: 'buffer' }, (_request, bytes, done) => done(null, bytes));
+  }
+
+  scope.route({
+    method,
+    url: path,
+    async handler(request, reply) {
+      reply.header(serverTimeHeader, ctx.clock.now().getTime());
+      const answer = await route.handle(ctx, { request, reply });
+      if (reply.sent) return reply;
+      return answer === undefined ? reply.status(204).send() : answer;
+    },
+  });
+}
+
+export async function createHttp(ctx: Context, routes: Route[], hub: SocketHub): Promise<FastifyInstance> {
+  const loggerInstance: FastifyBaseLogger = ctx.log;
+  const http = fastify({
+    loggerInstance,
+    // Addresses hold search words and ids, so requests are logged by route below.
+    logController: new LogController({ disableRequestLogging: true }),
+    bodyLimit: transportLimits.jsonBodyBytes,
+    connectionTimeout: idleConnectionMs,
+    trustProxy: ctx.settings.TRUSTED_PROXIES,
+    frameworkErrors: (error, request, reply) => sendError(ctx, error, { request, reply }),
+  });
+
+  http.setErrorHandler<Refusal>((error, request, reply) => sendError(ctx, error, { request, reply }));
+  http.setNotFoundHandler((request, reply) => sendError(ctx, new Refusal('not_found'), { request, reply }));
+  http.addHook('onResponse', ({ method, routeOptions }, { statusCode, elapsedTime }, done) => {
+    const level = statusCode >= 400 || elapsedTime > 1000 ? 'info' : 'debug';
+    ctx.log[level](
+      { method, route: routeOptions.url, status: statusCode, ms: Math.round(elapsedTime) },
+      'request',
+    );
+    done();
+  });
+
+  await http.register(helmet);
+  await http.register(staticFiles, { serve: false });
+  await http.register(websocket, { options: { maxPayload: transportLimits.socketFrameBytes } });
+
+  http.get(socketPath, { websocket: true }, (socket) => serveSocket(ctx, hub, socket));
+  for (const route of routes) {
+    // A scope each, so that one route's body parser is not another's.
+    http.register((scope, _options, done) => {
+      addRoute(scope, ctx, route);
+      done();
+    });
+  }
+  return http;
+}

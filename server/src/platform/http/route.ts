@@ -1,0 +1,110 @@
+import { type Endpoint, hasJsonBody, type OutputOf, type ParsedInputOf } from '@expat/contract/core/endpoint';
+import type { FastifyReply, FastifyRequest } from 'fastify';
+import { admit, checkSession, levelOf, selectStanding, type Standing } from '../auth/standing.ts';
+import type { Claims } from '../auth/tokens.ts';
+import type { Context } from '../context.ts';
+import type { Fragment } from '../db/connection.ts';
+import { literal } from '../db/paging.ts';
+import type { RateRule } from '../rate-limits.ts';
+import { Refusal } from '../refusal.ts';
+
+/** The signed-in caller. */
+export interface Viewer {
+  id: string;
+  sessionId: string;
+}
+
+export interface Actor extends Viewer {
+  isEditor: boolean;
+}
+
+/** For the few handlers that need more than their input: the caller's address, a raw body, a file reply. */
+export interface Exchange {
+  request: FastifyRequest;
+  reply: FastifyReply;
+}
+
+export interface Route {
+  endpoint: Endpoint;
+  handle(ctx: Context, exchange: Exchange): Promise<unknown>;
+}
+
+type SignedIn = Endpoint & { access: 'account' | 'member' | 'editor' };
+type Answer<E extends Endpoint> = OutputOf<E> | Promise<OutputOf<E>>;
+
+const memberWrites: RateRule = { name: 'writes', points: 600, seconds: 60, unsharedPoints: 60 };
+const mostFieldsReported = 20;
+
+function parseInput<E extends Endpoint>(endpoint: E, request: FastifyRequest): ParsedInputOf<E> {
+  const fields = (hasJsonBody(endpoint) ? request.body : request.query) ?? {};
+  const isObject = typeof fields === 'object' && !Array.isArray(fields);
+  const result = endpoint.input.safeParse(isObject ? { ...fields, ...(request.params as object) } : fields);
+  if (result.success) return result.data as ParsedInputOf<E>;
+
+  throw new Refusal('invalid_input', {
+    fields: result.error.issues
+      .slice(0, mostFieldsReported)
+      .map(({ path, message }) => ({ path: path.join('.'), message })),
+  });
+}
+
+function readClaims(ctx: Context, request: FastifyRequest): Claims {
+  return ctx.tokens.verify(request.headers.authorization?.replace(/^Bearer /i, '') ?? '');
+}
+
+const viewerOf = ({ memberId, sessionId }: Claims): Viewer => ({ id: memberId, sessionId });
+
+/**
+ * A read in one prepared statement: PostgreSQL checks the session and builds the reply, which is sent
+ * without being parsed. `select` gives a statement of one JSON value; no row means `not_found`.
+ */
+export function read<E extends SignedIn>(
+  endpoint: E,
+  select: (ctx: Context, input: ParsedInputOf<E>, viewer: Viewer) => Fragment,
+): Route {
+  return {
+    endpoint,
+    async handle(ctx, { request, reply }) {
+      const claims = readClaims(ctx, request);
+      const statement = select(ctx, parseInput(endpoint, request), viewerOf(claims));
+      const [row] = await ctx.sql<(Standing & { body: string | null })[]>`
+        select standing.*,
+          case when standing.level >= ${literal(ctx.sql, levelOf(endpoint.access))} then (${statement})::text end as body
+        from (${selectStanding(ctx, claims)}) standing`;
+
+      const { body } = await admit(ctx, claims, endpoint.access, row);
+      if (body === null) throw new Refusal('not_found');
+      reply.type('application/json; charset=utf-8');
+      return body;
+    },
+  };
+}
+
+/** Anything else that a signed-in caller does. Access is checked before the use case runs. */
+export function action<E extends SignedIn>(
+  endpoint: E,
+  run: (ctx: Context, input: ParsedInputOf<E>, actor: Actor, exchange: Exchange) => Answer<E>,
+): Route {
+  return {
+    endpoint,
+    async handle(ctx, exchange) {
+      const claims = readClaims(ctx, exchange.request);
+      const { level } = await checkSession(ctx, claims, endpoint.access);
+      if (endpoint.method !== 'GET') await ctx.limits.consume(memberWrites, claims.memberId);
+
+      const actor = { ...viewerOf(claims), isEditor: level >= levelOf('editor') };
+      return run(ctx, parseInput(endpoint, exchange.request), actor, exchange);
+    },
+  };
+}
+
+/** An endpoint that needs no sign-in. */
+export function open<E extends Endpoint & { access: 'public' }>(
+  endpoint: E,
+  run: (ctx: Context, input: ParsedInputOf<E>, exchange: Exchange) => Answer<E>,
+): Route {
+  return {
+    endpoint,
+    handle: async (ctx, exchange) => run(ctx, parseInput(endpoint, exchange.request), exchange),
+  };
+}

@@ -1,0 +1,43 @@
+import { expect, test } from '../support/phones.ts';
+
+test('a member signs in with a mailed code, after a wrong one, and stays signed in', async ({
+  world,
+  openPhone,
+}) => {
+  await world.member({ address: 'emma@test.example' });
+  const phone = await openPhone();
+
+  await phone.getByLabel('E-mail address').fill(' Emma@Test.example');
+  await phone.getByRole('button', { name: 'Send code' }).click();
+  await expect(phone.getByText('Sent to emma@test.example')).toBeVisible();
+  const code = world.lastCode('emma@test.example');
+
+  await phone.getByLabel('6-digit code').fill(code === '000000' ? '000001' : '000000');
+  await expect(phone.getByText('Wrong code or password')).toBeVisible();
+  await phone.getByLabel('6-digit code').fill(code);
+  await expect(phone.getByRole('tab', { name: 'Discover' })).toBeVisible();
+
+  await phone.reload();
+  await expect(phone.getByRole('tab', { name: 'Discover' })).toBeVisible();
+});
+
+test('signing in by phone in Chinese offers a retry while the server is out of reach', async ({
+  world,
+  openPhone,
+}) => {
+  await world.member({ address: '+8613800138000' });
+  const phone = await openPhone();
+  await phone.getByRole('radio', { name: '中文' }).click();
+  await phone.getByRole('radio', { name: '手机号' }).click();
+  await phone.getByLabel('手机号码').fill('138 0013 8000');
+
+  await phone.setOffline(true);
+  await phone.getByRole('button', { name: '获取验证码' }).click();
+  await expect(phone.getByText('连接不上服务器')).toBeVisible();
+  await phone.setOffline(false);
+  await phone.getByRole('button', { name: '重试' }).click();
+
+  await expect(phone.getByText('已发送至 +8613800138000')).toBeVisible();
+  await phone.getByLabel('6 位验证码').fill(world.lastCode('+8613800138000'));
+  await expect(phone.getByRole('tab', { name: '发现' })).toBeVisible();
+});

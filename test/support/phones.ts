@@ -1,0 +1,78 @@
+import { accounts } from '@expat/contract/accounts';
+import { test as base, expect } from '@playwright/test';
+import { serveBuiltPreview } from '../../dev/preview.ts';
+import { startWorld } from './world.ts';
+
+export { expect };
+
+// The browser logs each refused or cut request. Those are the app's to handle, not faults.
+const networkNoise = /^Failed to load resource|^WebSocket connection to/;
+
+/**
+ * `world` is a server of the test's own. `openPhone` gives a Playwright page with the app in it, plus
+ * `setOffline`, `pickFiles` and `openedLinks`. Any console error on any phone fails the test.
+ */
+export const test = base.extend({
+  worldOptions: [{}, { option: true }],
+
+  world: async ({ worldOptions }, use) => {
+    const world = await startWorld(worldOptions);
+    await use(world);
+    await world.close();
+  },
+
+  openPhone: async ({ browser, world }, use) => {
+    const faults = [];
+    const opened = [];
+
+    await use(async ({ member, language = 'en', path = '/', permissions = {}, ...contextOptions } = {}) => {
+      // A preview each, so that one phone can go offline alone.
+      const preview = await serveBuiltPreview(world.url);
+      const stored = Object.entries(permissions).map(([name, value]) => ({
+        name: `permission.${name}`,
+        value,
+      }));
+      if (member) {
+        const session = { token: member.token, account: await member.call(accounts.current, {}) };
+        stored.push({ name: 'session', value: JSON.stringify(session) });
+      }
+      const context = await browser.newContext({
+        baseURL: preview.url,
+        viewport: { width: 390, height: 844 },
+        locale: language === 'zh' ? 'zh-CN' : 'en-GB',
+        timezoneId: 'Asia/Shanghai',
+        reducedMotion: 'reduce',
+        storageState: { cookies: [], origins: [{ origin: preview.url, localStorage: stored }] },
+        ...contextOptions,
+      });
+      opened.push(context, preview);
+
+      const page = await context.newPage();
+      const openedLinks = [];
+      page.on('pageerror', (error) => faults.push(error.stack));
+      page.on('console', (message) => {
+        if (message.type() === 'error' && !networkNoise.test(message.text())) faults.push(message.text());
+      });
+      // Links to other sites are noted, never followed.
+      await page.exposeFunction('open', (url) => void openedLinks.push(url));
+      await page.goto(path);
+
+      return Object.assign(page, {
+        openedLinks,
+        async setOffline(isOffline) {
+          await fetch(`${preview.url}/dev/offline`, { method: isOffline ? 'PUT' : 'DELETE' });
+          await page.evaluate(() => navigator.connection.dispatchEvent(new Event('change')));
+        },
+        /** Answers the open camera-or-library menu with these files. */
+        async pickFiles(files) {
+          const chooser = page.waitForEvent('filechooser');
+          await page.getByRole('button', { name: /Choose from library|从相册选择/ }).click();
+          await (await chooser).setFiles(files);
+        },
+      });
+    });
+
+    for (const part of opened) await part.close();
+    expect(faults).toEqual([]);
+  },
+});
