@@ -1,2 +1,3 @@
 export { profilesFeature } from './feature';
+export { MemberRow } from './MemberRow';
 export { ProfileSetupScreen } from './ProfileSetupScreen';

@@ -1,0 +1,14 @@
+import type { Fragment, Sql } from '../../platform/db/connection.ts';
+
+/** The `matchKind` of the members in two id columns, such as `m.user_a` and `m.user_b`. */
+export function buildMatchKind(sql: Sql, firstIdColumn: string, secondIdColumn: string): Fragment {
+  return sql`(
+    select case when bool_and(matched.status = 'dating') then 'dating' else 'friends' end
+    from users matched where matched.id in (${sql(firstIdColumn)}, ${sql(secondIdColumn)}))`;
+}
+
+/** True for the row `matches m` of two members, in either order and in any state. */
+export function isMatchBetween(sql: Sql, memberId: string, otherId: string): Fragment {
+  const [userA, userB] = memberId < otherId ? [memberId, otherId] : [otherId, memberId];
+  return sql`m.user_a = ${userA} and m.user_b = ${userB}`;
+}
