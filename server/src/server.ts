@@ -39,7 +39,7 @@ export async function createServer(settings: Settings, ports: Ports): Promise<Se
     sql,
     log,
     tokens: createTokens(settings.TOKEN_SECRET),
-    jobs: createJobQueue(libraryPool),
+    jobs: createJobQueue(libraryPool, (error) => recordFault({ ...ports, log }, error, 'job queue')),
     limits: createRateLimits(libraryPool),
     realtime: await openRealtime({ ...ports, sql, log }, hub),
   };

@@ -1,6 +1,7 @@
 import type { Pool } from 'pg';
 import { PgBoss, type QueueOptions } from 'pg-boss';
 import type postgres from 'postgres';
+import { type BatchBuffer, createBatchBuffer } from './batch-buffer.ts';
 import type { Context } from './context.ts';
 import type { Sql } from './db/connection.ts';
 import { recordFault } from './faults.ts';
@@ -16,14 +17,34 @@ export interface Job<Data extends object | void = void> {
 export interface JobQueue {
   /** Queues one run for each item. Given a transaction, the jobs exist only if it commits. */
   enqueue<Data extends object>(sql: Sql, job: Job<Data>, items: Data[], delaySeconds?: number): Promise<void>;
+  /**
+   * Queues `item` without a database round trip: items are batched in memory and inserted as one run.
+   * A crash loses the current batch, so this is only for best-effort work such as pushes.
+   */
+  enqueueBuffered<Item>(job: Job<{ items: Item[] }>, item: Item): void;
   work(ctx: Context, jobs: Job<never>[]): Promise<void>;
   /** Resolves once no job is ready to run. */
   drain(): Promise<void>;
   stop(): Promise<void>;
 }
 
-export function createJobQueue(pool: Pool): JobQueue {
+export function createJobQueue(pool: Pool, onError: (error: unknown) => void): JobQueue {
   const boss = new PgBoss({ db: { executeSql: (text, values) => pool.query(text, values) } });
+  const buffersByJobName = new Map<string, BatchBuffer<unknown>>();
+
+  function getBuffer(jobName: string): BatchBuffer<unknown> {
+    const buffer =
+      buffersByJobName.get(jobName) ??
+      createBatchBuffer(async (items) => {
+        await boss.send(jobName, { items }).catch(onError);
+      });
+    buffersByJobName.set(jobName, buffer);
+    return buffer;
+  }
+
+  async function flushBuffers(): Promise<void> {
+    for (const buffer of buffersByJobName.values()) await buffer.flush();
+  }
 
   async function startWorker(ctx: Context, job: Job<never>): Promise<void> {
     await boss.createQueue(job.name, { retryLimit: 0, deleteAfterSeconds: 3600, ...job.retries });
@@ -51,14 +72,19 @@ export function createJobQueue(pool: Pool): JobQueue {
       const runs = items.map((data) => ({ data, startAfter: delaySeconds }));
       await boss.insert(job.name, runs, { db: { executeSql } });
     },
+    enqueueBuffered: (job, item) => getBuffer(job.name).add(item),
     async work(ctx, jobs) {
-      boss.on('error', (error) => recordFault(ctx, error, 'job queue'));
+      boss.on('error', onError);
       await boss.start();
       for (const job of jobs) await startWorker(ctx, job);
     },
     async drain() {
+      await flushBuffers();
       await boss.drain();
     },
-    stop: () => boss.stop({ timeout: 10_000 }),
+    async stop() {
+      await flushBuffers();
+      await boss.stop({ timeout: 10_000 });
+    },
   };
 }
