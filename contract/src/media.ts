@@ -9,6 +9,11 @@ export const mediaLimits = {
   videoSeconds: 180,
 } as const;
 
+/** Rounded, because a recording that the camera stops at the limit runs a few frames over. */
+export function isVideoTooLong(seconds: number): boolean {
+  return Math.round(seconds) > mediaLimits.videoSeconds;
+}
+
 /** `placeholder` is a ThumbHash in Base64, to draw while the picture loads. */
 export const photo = z.object({ id, width: z.int(), height: z.int(), placeholder: z.string() });
 export type Photo = z.infer<typeof photo>;
@@ -66,6 +71,24 @@ export const media = {
     input: z.object({ videoId: id }),
     output: z.unknown(),
   }),
+  renewUploads: endpoint({
+    method: 'POST',
+    path: '/uploads/renewals',
+    summary: 'Find which of the caller’s uploads are stored, and postpone their clean-up',
+    access: 'account',
+    input: z.object({ ids: z.array(id).max(100) }),
+    output: z.object({ storedIds: z.array(id) }),
+  }),
 };
 
-export const mediaContract = { endpoints: {}, errors: {}, events: {} } satisfies FeatureContract;
+export const mediaContract = {
+  endpoints: media,
+  errors: {
+    photo_unreadable: 422,
+    photo_too_large: 413,
+    video_unreadable: 422,
+    video_too_large: 413,
+    video_too_long: 422,
+  },
+  events: {},
+} satisfies FeatureContract;

@@ -27,4 +27,25 @@ export const useStrings = defineStrings('media', {
   nextPhoto: { en: 'Next photo', zh: '下一张' },
 });
 
-export const errors: ErrorWording<typeof mediaContract> = {};
+export const errors: ErrorWording<typeof mediaContract> = {
+  photo_unreadable: {
+    en: 'That photo is damaged or isn’t a JPEG, PNG, WebP or HEIC. Choose another.',
+    zh: '照片已损坏，或不是 JPEG、PNG、WebP、HEIC 格式，请换一张。',
+  },
+  photo_too_large: {
+    en: 'A photo can be up to {{photoMegabytes}} MB and {{photoMegapixels}} megapixels. Choose a smaller one.',
+    zh: '照片不能超过 {{photoMegabytes}} MB 或 {{photoMegapixels}} MP，请换一张小一些的。',
+  },
+  video_unreadable: {
+    en: 'That video is damaged or isn’t an MP4 or MOV. Choose another.',
+    zh: '视频已损坏，或不是 MP4、MOV 格式，请换一个。',
+  },
+  video_too_large: {
+    en: 'A video can be up to {{videoMegabytes}} MB. Choose a smaller one.',
+    zh: '视频不能超过 {{videoMegabytes}} MB，请换一个小一些的。',
+  },
+  video_too_long: {
+    en: 'A video can be up to 3 minutes long. Trim it or choose another.',
+    zh: '视频最长 3 分钟，请剪短或换一个。',
+  },
+};

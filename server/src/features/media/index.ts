@@ -1,3 +1,4 @@
 export { attachMedia } from './attach.ts';
-export { photoJson, photosJson } from './media-json.ts';
+export { deleteHolderMedia, deleteMemberMedia } from './deletion.ts';
+export { buildVideoJson, photoJson, photosJson } from './media-json.ts';
 export { mediaFeature } from './routes.ts';

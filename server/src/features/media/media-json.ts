@@ -15,3 +15,10 @@ export function photosJson(sql: Sql, idsColumn: string): Fragment {
     sql`select ${photoJson(sql, 'listed.id')} from unnest(${sql(idsColumn)}) listed (id)`,
   );
 }
+
+/** The `Video` of the id in a column, such as `p.video_id`, or null. */
+export function buildVideoJson(sql: Sql, idColumn: string): Fragment {
+  return sql`(
+    select json_build_object('id', video.id, 'width', video.width, 'height', video.height, 'seconds', video.seconds)
+    from media video where video.id = ${sql(idColumn)})`;
+}

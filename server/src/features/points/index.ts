@@ -1,1 +1,2 @@
+export { awardPoints, moveReviewPoints, restorePoints, revokePoints } from './ledger.ts';
 export { pointsFeature } from './routes.ts';

@@ -1,0 +1,26 @@
+import { join, resolve } from 'node:path';
+import type { PhotoSize } from '@expat/contract/media';
+import type { Settings } from '../../settings.ts';
+
+type MediaSettings = Pick<Settings, 'MEDIA_DIR'>;
+
+export interface MediaKey {
+  id: string;
+  matchId: string | null;
+}
+
+export const videoFileName = 'video.mp4';
+
+export function getPhotoFileName(size: PhotoSize): string {
+  return `${size}.webp`;
+}
+
+/** Chat photos have their own subtree, so the public routes can serve files without a database query. */
+export function getMediaDirectory({ MEDIA_DIR }: MediaSettings, { id, matchId }: MediaKey): string {
+  return resolve(MEDIA_DIR, matchId ? 'chat' : 'public', id.slice(-2), id);
+}
+
+/** Inside MEDIA_DIR, so that a processed upload is published by an atomic rename. */
+export function getTemporaryRoot({ MEDIA_DIR }: MediaSettings): string {
+  return join(MEDIA_DIR, 'temporary');
+}

@@ -1,0 +1,126 @@
+import { readFile, writeFile } from 'node:fs/promises';
+import { join } from 'node:path';
+import { mediaLimits, type PhotoSize, photoSize } from '@expat/contract/media';
+import sharp, { type Sharp } from 'sharp';
+import { rgbaToThumbHash } from 'thumbhash';
+import { getPhotoFileName } from '../paths.ts';
+import type { MediaTask, MediaTaskResult } from './task.ts';
+
+interface Dimensions {
+  width: number;
+  height: number;
+}
+
+interface Bitmap extends Dimensions {
+  pixels: Buffer;
+  channels: 1 | 2 | 3 | 4;
+}
+
+interface EdgeLimits {
+  maxShortEdge: number;
+  maxLongEdge: number;
+}
+
+const edgeLimits: Record<PhotoSize | 'placeholder', EdgeLimits> = {
+  full: { maxShortEdge: 1536, maxLongEdge: 4096 },
+  card: { maxShortEdge: 900, maxLongEdge: 1440 },
+  thumb: { maxShortEdge: 360, maxLongEdge: 720 },
+  // ThumbHash accepts at most 100 × 100 pixels.
+  placeholder: { maxShortEdge: 64, maxLongEdge: 64 },
+};
+const maxPixelCount = mediaLimits.photoMegapixels * 1_000_000;
+
+// Matched before any decoder runs, so that the SVG, TIFF and GIF parsers never receive an upload.
+const signatures = {
+  jpeg: /^\xff\xd8\xff/,
+  png: /^\x89PNG/,
+  webp: /^RIFF.{4}WEBP/s,
+  heic: /^.{4}ftyp(hei[cx]|hev[cx]|m[is]f1)/s,
+};
+
+// No image is read twice, so the operation cache would only retain memory.
+sharp.cache(false);
+
+function resizeToFit(image: Sharp, { width, height }: Dimensions, limits: EdgeLimits): Sharp {
+  const scale = Math.min(
+    1,
+    limits.maxShortEdge / Math.min(width, height),
+    limits.maxLongEdge / Math.max(width, height),
+  );
+  const scaleEdge = (edge: number): number => Math.max(1, Math.round(edge * scale));
+  return image.resize(scaleEdge(width), scaleEdge(height), { fit: 'fill' });
+}
+
+function resizeBitmap({ pixels, ...raw }: Bitmap, limits: EdgeLimits): Sharp {
+  return resizeToFit(sharp(pixels, { raw }), raw, limits);
+}
+
+/** True if the last top-level box extends past the end of the file. libheif would render the missing tiles black. */
+function isTruncatedHeic(bytes: Buffer): boolean {
+  let offset = 0;
+  while (offset + 16 <= bytes.length) {
+    // A size of 1 means that a 64-bit size follows the type; 0 means that the box ends with the file.
+    const shortSize = bytes.readUInt32BE(offset);
+    const size = shortSize === 1 ? Number(bytes.readBigUInt64BE(offset + 8)) : shortSize;
+    if (size === 0) return false;
+    offset += size;
+  }
+  return offset > bytes.length;
+}
+
+/** sharp's prebuilt binary reads HEIC headers but has no HEVC decoder. libheif applies the rotation itself. */
+async function openHeic(bytes: Buffer): Promise<Sharp> {
+  if (isTruncatedHeic(bytes)) throw new Error('The HEIC file is truncated.');
+  const { default: decodeHeic } = await import('heic-decode');
+  const { width, height, data } = await decodeHeic({ buffer: bytes });
+  return sharp(data, { raw: { width, height, channels: 4 } });
+}
+
+/** The only decode of the upload: every stored size is derived from the bitmap that this returns. */
+async function decodePhoto(bytes: Buffer): Promise<Bitmap | 'photo_unreadable' | 'photo_too_large'> {
+  const header = bytes.toString('latin1', 0, 12);
+  if (!Object.values(signatures).some((signature) => signature.test(header))) return 'photo_unreadable';
+
+  const { width, height } = await sharp(bytes, { limitInputPixels: false, failOn: 'truncated' }).metadata();
+  if (width * height > maxPixelCount) return 'photo_too_large';
+
+  // The default failOn rejects valid camera files over harmless decoder warnings.
+  const image = signatures.heic.test(header)
+    ? await openHeic(bytes)
+    : sharp(bytes, { autoOrient: true, failOn: 'truncated' });
+  const { autoOrient: uprightDimensions } = await image.metadata();
+  const { data, info } = await resizeToFit(image, uprightDimensions, edgeLimits.full)
+    .toColourspace('srgb')
+    .raw()
+    .toBuffer({ resolveWithObject: true });
+  return { pixels: data, width: info.width, height: info.height, channels: info.channels };
+}
+
+async function computeThumbHash(bitmap: Bitmap): Promise<string> {
+  const { data, info } = await resizeBitmap(bitmap, edgeLimits.placeholder)
+    .ensureAlpha()
+    .raw()
+    .toBuffer({ resolveWithObject: true });
+  return Buffer.from(rgbaToThumbHash(info.width, info.height, data)).toString('base64');
+}
+
+export default async function convertPhoto({
+  inputPath,
+  outputDirectory,
+}: MediaTask): Promise<MediaTaskResult> {
+  const bytes = await readFile(inputPath);
+  const bitmap = await decodePhoto(bytes).catch(() => 'photo_unreadable' as const);
+  if (typeof bitmap === 'string') return { errorCode: bitmap };
+
+  // Sequential, so that a worker occupies one thread of the libuv pool that also serves files.
+  for (const size of photoSize.options) {
+    const encoded = await resizeBitmap(bitmap, edgeLimits[size]).webp({ quality: 78, effort: 2 }).toBuffer();
+    await writeFile(join(outputDirectory, getPhotoFileName(size)), encoded);
+  }
+  return {
+    width: bitmap.width,
+    height: bitmap.height,
+    placeholder: await computeThumbHash(bitmap),
+    seconds: null,
+  };
+}
