@@ -1,3 +1,3 @@
 import type { Push } from '../src/ports/push';
 
-export const push: Push = {};
+export const push: Push | undefined = undefined;

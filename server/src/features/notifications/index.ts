@@ -1,1 +1,2 @@
+export { notifyMembers, notifyNewMessage } from './notify.ts';
 export { notificationsFeature } from './routes.ts';
