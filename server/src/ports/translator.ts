@@ -1,1 +1,6 @@
-export type Translator = object;
+import type { Locale } from '@expat/contract/core/fields';
+
+export interface Translator {
+  /** Translates plain text. The service detects the source language. */
+  translateText(text: string, targetLocale: Locale): Promise<string>;
+}

@@ -1,3 +1,4 @@
 import type { AppFeature } from '../../navigation';
+import { errors } from './strings';
 
-export const translationFeature: AppFeature = {};
+export const translationFeature: AppFeature = { errors };

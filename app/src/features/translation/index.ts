@@ -1,1 +1,2 @@
 export { translationFeature } from './feature';
+export { TranslateButton } from './TranslateButton';

@@ -1,1 +1,2 @@
+export { selectOpenChats } from './open-chats.ts';
 export { chatFeature } from './routes.ts';
