@@ -19,7 +19,10 @@ create table venues (
   -- [{ "kind": "hotel" | "train" | "tours" | "shopping" | "culture", "url": "https://…" }]
   partner_links jsonb not null default '[]',
   source text not null check (source in ('member', 'editor', 'import')),
+  -- The OpenStreetMap object, such as node/123.
+  osm_id text,
   added_by uuid references users on delete set null,
+  -- Set when an editor adds, edits or verifies the venue. Imports then leave it unchanged.
   verified_at timestamptz(3),
   status text not null default 'visible' check (status in ('visible', 'hidden', 'closed', 'merged')),
   merged_into uuid references venues,
@@ -30,10 +33,29 @@ create table venues (
   cover_id uuid,
   tags text[] not null default '{}',
   usual_spend_fen integer,
+  -- Ascending sort keys, so that a keyset cursor is one row comparison.
+  popularity_order integer generated always as (-review_count) stored,
+  rating_order integer generated always as (
+    -coalesce(round(rating_sum * 10.0 / nullif(review_count, 0)), 0) * 1000000 - review_count) stored,
+  -- Built by features/venues/search-columns.ts. No text search parser runs, so the locale has no effect.
+  search_words tsvector not null default '',
+  search_keys tsvector not null default '',
   created_at timestamptz(3) not null,
-  check (coalesce(name_en, name_zh, name_local) is not null)
+  check (coalesce(name_en, name_zh, name_local) is not null),
+  check ((status = 'merged') = (merged_into is not null))
 );
 create index on venues (added_by) where added_by is not null;
+create index on venues (merged_into) where merged_into is not null;
+create unique index on venues (osm_id) where osm_id is not null;
+create index on venues (created_at, id) where source = 'member' and verified_at is null and status = 'visible';
+create index on venues using gist (point(lng, lat));
+create index on venues (city_id, popularity_order, id) where status = 'visible';
+create index on venues (city_id, rating_order, id) where status = 'visible';
+create index on venues (popularity_order, id) where status = 'visible';
+create index on venues (rating_order, id) where status = 'visible';
+-- Every search scans the pending list, so it is limited to 512 kB.
+create index venues_search_index on venues using gin (search_keys, (array[city_id]), tags)
+  with (gin_pending_list_limit = 512) where status = 'visible';
 
 create table saved_venues (
   member_id uuid not null references users on delete cascade,

@@ -1,0 +1,71 @@
+import { convertToSyllables, hasHan, splitSearchWords } from '../../platform/search-text.ts';
+import type { VenueDetails } from './venue-row.ts';
+
+// Scripts that are written without spaces, in which a query may start at any character.
+const unspacedScript =
+  /[\p{Script=Han}\p{Script=Hiragana}\p{Script=Katakana}\p{Script=Hangul}\p{Script=Thai}]/u;
+
+const keyLengths = { han: [1, 2], other: [1, 2, 3, 5] };
+/** Keeps a lexeme far below PostgreSQL's limit of 2,046 bytes. */
+const maxWordLength = 48;
+
+export function truncateSearchWord(word: string): string {
+  return word.length > maxWordLength ? [...word].slice(0, maxWordLength).join('') : word;
+}
+
+/** The lexeme of a filterable attribute. `splitSearchWords` never yields "#", so no name collides with it. */
+export function formatFacet(attribute: 'category' | 'cuisine' | 'price', value: string | number): string {
+  return `#${attribute}.${value}`;
+}
+
+/** The prefixes of `word` that the GIN index stores, shortest first. A leading "^" is not counted. */
+export function listIndexKeys(word: string): string[] {
+  const characters = [...word];
+  const offset = word.startsWith('^') ? 1 : 0;
+  return (hasHan(characters[offset] ?? '') ? keyLengths.han : keyLengths.other)
+    .filter((length) => offset + length <= characters.length)
+    .map((length) => characters.slice(0, offset + length).join(''));
+}
+
+function listSuffixes(parts: string[]): string[] {
+  return parts.map((_, index) => parts.slice(index, index + maxWordLength).join(''));
+}
+
+function listNameWords(name: string, isChinese: boolean): string[] {
+  const words = splitSearchWords(name);
+  const nameWords = [
+    `^${words.join('')}$`,
+    ...words.flatMap((word) => (unspacedScript.test(word) ? listSuffixes([...word]) : word)),
+  ];
+  if (!isChinese) return nameWords;
+
+  const syllables = convertToSyllables(words);
+  const initials = syllables.map((syllable) => [...syllable][0] ?? '');
+  // People type ü as v or as u.
+  const spellings = [syllables, syllables.map((syllable) => syllable.replace(/^([ln])v/, '$1u')), initials];
+  return [...nameWords, ...spellings.flatMap((parts) => [`^${parts.join('')}$`, ...listSuffixes(parts)])];
+}
+
+function formatVector(lexemes: string[]): string {
+  return [...new Set(lexemes)].join(' ');
+}
+
+/**
+ * `searchWords` holds what a query term may be a prefix of: each word, each suffix of Chinese text, of its
+ * pinyin and of its initials, and each whole name between "^" and "$". `searchKeys` holds only short prefixes
+ * of those, so the GIN index stays small and needs no partial-match scan.
+ */
+export function buildSearchColumns(venue: VenueDetails): { searchWords: string; searchKeys: string } {
+  const words = [venue.nameEn, venue.nameZh, venue.nameLocal]
+    .flatMap((name) => (name ? listNameWords(name, name === venue.nameZh) : []))
+    .map(truncateSearchWord);
+  const facets = [
+    formatFacet('category', venue.category),
+    ...venue.cuisines.map((cuisine) => formatFacet('cuisine', cuisine)),
+    ...(venue.priceLevel ? [formatFacet('price', venue.priceLevel)] : []),
+  ];
+  return {
+    searchWords: formatVector([...words, ...facets]),
+    searchKeys: formatVector([...[...new Set(words)].flatMap(listIndexKeys), ...facets]),
+  };
+}
