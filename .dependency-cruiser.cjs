@@ -1,6 +1,6 @@
 // A server feature imports only from the floors beneath its own.
 const floors = [
-  ['visibility', 'geo', 'service', 'audit'],
+  ['visibility', 'geo', 'service', 'audit', 'maps', 'trending'],
   ['accounts', 'media', 'payments'],
   ['profiles', 'venues'],
   ['notifications', 'points', 'search'],

@@ -8,6 +8,7 @@ import { feedContract } from './feed.ts';
 import { followsContract } from './follows.ts';
 import { geoContract } from './geo.ts';
 import { guidesContract } from './guides.ts';
+import { mapsContract } from './maps.ts';
 import { matchingContract } from './matching.ts';
 import { mediaContract } from './media.ts';
 import { meetupsContract } from './meetups.ts';
@@ -41,6 +42,7 @@ const contracts = {
   follows: followsContract,
   geo: geoContract,
   guides: guidesContract,
+  maps: mapsContract,
   matching: matchingContract,
   media: mediaContract,
   meetups: meetupsContract,

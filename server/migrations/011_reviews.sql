@@ -7,8 +7,32 @@ create table reviews (
   body text not null,
   lang text not null check (lang in ('en', 'zh')),
   photos uuid[] not null default '{}',
+  tags text[] not null default '{}',
+  spend_fen integer check (spend_fen > 0),
+  -- Both are snapshots from the last save: the author has seen the mark, and they survive account deletion.
+  visit_mark text check (visit_mark in ('checkedIn', 'treat', 'oneYuanTreat')),
+  is_by_local boolean not null default false,
   status text not null default 'visible' check (status in ('visible', 'hidden')),
   edited_at timestamptz(3),
   created_at timestamptz(3) not null,
   unique (author_id, venue_id)
+);
+create index on reviews (venue_id, created_at, id);
+create index on reviews (venue_id, lang, created_at, id);
+create index reviews_with_photos on reviews (venue_id, created_at, id) where photos <> '{}' and status = 'visible';
+create index on reviews (author_id, created_at, id);
+
+-- A hidden review that its author deleted. A repost takes its id and stays hidden.
+create table hidden_review_tombstones (
+  review_id uuid primary key,
+  author_id uuid not null references users on delete cascade,
+  venue_id uuid not null references venues
+);
+create index on hidden_review_tombstones (author_id);
+create index on hidden_review_tombstones (venue_id);
+
+-- The contract's ReviewStats, rewritten under the venue's row lock whenever one of its reviews changes.
+create table venue_review_stats (
+  venue_id uuid primary key references venues on delete cascade,
+  stats json not null
 );

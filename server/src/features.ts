@@ -7,6 +7,7 @@ import { feedFeature } from './features/feed/index.ts';
 import { followsFeature } from './features/follows/index.ts';
 import { geoFeature } from './features/geo/index.ts';
 import { guidesFeature } from './features/guides/index.ts';
+import { mapsFeature } from './features/maps/index.ts';
 import { matchingFeature } from './features/matching/index.ts';
 import { mediaFeature } from './features/media/index.ts';
 import { meetupsFeature } from './features/meetups/index.ts';
@@ -24,6 +25,7 @@ import { serviceFeature } from './features/service/index.ts';
 import { storiesFeature } from './features/stories/index.ts';
 import { ticketsFeature } from './features/tickets/index.ts';
 import { translationFeature } from './features/translation/index.ts';
+import { trendingFeature } from './features/trending/index.ts';
 import { venuesFeature } from './features/venues/index.ts';
 import { walletFeature } from './features/wallet/index.ts';
 import type { Feature } from './platform/feature.ts';
@@ -38,6 +40,7 @@ export const features: Feature[] = [
   followsFeature,
   geoFeature,
   guidesFeature,
+  mapsFeature,
   matchingFeature,
   mediaFeature,
   meetupsFeature,
@@ -55,6 +58,7 @@ export const features: Feature[] = [
   storiesFeature,
   ticketsFeature,
   translationFeature,
+  trendingFeature,
   venuesFeature,
   walletFeature,
 ];

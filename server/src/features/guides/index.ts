@@ -1,1 +1,2 @@
+export { deleteExpertLists, moveGuideEntriesToVenue, setGuideHidden } from './lifecycle.ts';
 export { guidesFeature } from './routes.ts';

@@ -1,0 +1,2 @@
+export { mapsFeature } from './routes.ts';
+export { buildVenueAddressJson } from './venue-address.ts';
