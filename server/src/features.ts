@@ -14,7 +14,7 @@ import { meetupsFeature } from './features/meetups/index.ts';
 import { membersFeature } from './features/members/index.ts';
 import { moderationFeature } from './features/moderation/index.ts';
 import { notificationsFeature } from './features/notifications/index.ts';
-import { paymentsFeature } from './features/payments/index.ts';
+import { createPaymentsFeature } from './features/payments/index.ts';
 import { pointsFeature } from './features/points/index.ts';
 import { privacyFeature } from './features/privacy/index.ts';
 import { profilesFeature } from './features/profiles/index.ts';
@@ -47,7 +47,7 @@ export const features: Feature[] = [
   membersFeature,
   moderationFeature,
   notificationsFeature,
-  paymentsFeature,
+  createPaymentsFeature({}),
   pointsFeature,
   privacyFeature,
   profilesFeature,

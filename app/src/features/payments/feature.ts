@@ -1,4 +1,5 @@
 import type { AppFeature } from '../../navigation';
+import { errors } from './strings';
 
 declare module '../../navigation/routes' {
   interface Routes {
@@ -6,4 +7,4 @@ declare module '../../navigation/routes' {
   }
 }
 
-export const paymentsFeature: AppFeature = {};
+export const paymentsFeature: AppFeature = { errors };

@@ -1,1 +1,2 @@
 export { paymentsFeature } from './feature';
+export { usePayment } from './use-payment';

@@ -1,1 +1,3 @@
-export { paymentsFeature } from './routes.ts';
+export type { Payment, PaymentHandler } from './handlers.ts';
+export { cancelPayments, createPayment, requestRefunds } from './requests.ts';
+export { createPaymentsFeature } from './routes.ts';

@@ -1,0 +1,69 @@
+import { payments, type PaymentState } from '@expat/contract/payments';
+import { useQuery } from '@tanstack/react-query';
+import { useState } from 'react';
+import { useIsOnline, useServiceConfig, useServices } from '../../data';
+import { useErrorText } from '../../i18n';
+import { useDevice } from '../../ports/device';
+import { toast } from '../../ui';
+import { useStrings } from './strings';
+
+interface PaymentFlow {
+  /** Pays a pending ticket or tip. It shows each failure as a toast and never rejects. */
+  pay: (paymentId: string) => Promise<PaymentState>;
+  isPaying: boolean;
+  /** Why the member cannot pay right now, in their language. */
+  unavailableReason: string | undefined;
+}
+
+function useUnavailableReason(): string | undefined {
+  const t = useStrings();
+  const device = useDevice();
+  const isOnline = useIsOnline();
+  const config = useServiceConfig();
+  // Stale at once, so it is checked again when the member returns from installing WeChat.
+  const { data: wechatStatus = 'ready' } = useQuery({
+    queryKey: ['wechatStatus'],
+    queryFn: () => device.payments.getWechatStatus(),
+    staleTime: 0,
+  });
+
+  if (!isOnline) return t('offline');
+  if (config?.payments === false) return t('notConfigured');
+  return wechatStatus === 'ready' ? undefined : t(wechatStatus);
+}
+
+export function usePayment(): PaymentFlow {
+  const t = useStrings();
+  const errorText = useErrorText();
+  const device = useDevice();
+  const { api } = useServices();
+  const [isPaying, setPaying] = useState(false);
+
+  async function runCheckout(paymentId: string): Promise<PaymentState> {
+    const { state: initialState, launch } = await api.call(payments.launchPayment, { paymentId });
+    if (!launch) return initialState;
+
+    const result = await device.payments.openCashier(launch);
+    // If this report is lost, the server still learns the outcome by notification or polling.
+    const response = await api.call(payments.reportResult, { paymentId, result }).catch(() => undefined);
+    const state = response?.state ?? 'pending';
+    if (state === 'pending' && result !== 'cancelled') toast.info(t('unconfirmed'));
+    return state;
+  }
+
+  async function pay(paymentId: string): Promise<PaymentState> {
+    setPaying(true);
+    try {
+      const state = await runCheckout(paymentId);
+      if (state === 'failed' || state === 'expired') toast.error(t(state));
+      return state;
+    } catch (error) {
+      toast.error(errorText(error as Error));
+      return 'pending';
+    } finally {
+      setPaying(false);
+    }
+  }
+
+  return { pay, isPaying, unavailableReason: useUnavailableReason() };
+}

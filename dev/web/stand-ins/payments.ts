@@ -1,3 +1,0 @@
-import type { Payments } from '../../../app/src/ports/payments';
-
-export const payments: Payments = {};
