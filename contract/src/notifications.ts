@@ -6,6 +6,10 @@ import { notificationCategory, notificationKind, notificationTemplates } from '.
 import { reportTargetLabels, reportTargetType } from './labels/reports.ts';
 import { memberSummary } from './profiles.ts';
 
+export const deepLinkPrefix = 'expatsocial://';
+/** The title of every push except a chat message with its preview. */
+export const pushTitle = 'Expat Social';
+
 const pushDevice = z.object({
   provider: z.enum(['apns', 'fcm']),
   /** `sandbox` is an iOS development build. FCM has only `production`. */

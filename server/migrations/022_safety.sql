@@ -7,3 +7,5 @@ create table editor_actions (
 );
 create index on editor_actions (created_at, id);
 create index on editor_actions (editor_id);
+
+create index on blocks (blocker_id, created_at, blocked_id);

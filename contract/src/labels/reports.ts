@@ -1,5 +1,6 @@
 import { idsOf } from '../core/fields.ts';
 
+/** The English labels are lower-case, because they are inserted into sentences. */
 export const reportTargetLabels = {
   profile: { en: 'profile', zh: '个人资料' },
   review: { en: 'review', zh: '点评' },
@@ -12,3 +13,17 @@ export const reportTargetLabels = {
 };
 export type ReportTargetType = keyof typeof reportTargetLabels;
 export const reportTargetType = idsOf(reportTargetLabels);
+
+export const reportReasonLabels = {
+  spam: { en: 'Spam or advertising', zh: '垃圾信息或广告' },
+  scam: { en: 'Scam or overcharging', zh: '诈骗或宰客' },
+  harassment: { en: 'Harassment or hate', zh: '骚扰、辱骂或歧视' },
+  sexual: { en: 'Sexual content', zh: '色情低俗' },
+  violence: { en: 'Threats or illegal activity', zh: '威胁或违法行为' },
+  fake: { en: 'Fake or inaccurate', zh: '虚假或不实信息' },
+  privacy: { en: 'Shares private information', zh: '泄露他人隐私' },
+  underage: { en: 'Involves someone under 18', zh: '涉及未成年人' },
+  other: { en: 'Something else', zh: '其他问题' },
+};
+export type ReportReason = keyof typeof reportReasonLabels;
+export const reportReason = idsOf(reportReasonLabels);

@@ -1,1 +1,2 @@
 export { safetyFeature } from './feature';
+export { useBlockMember } from './use-block-member';

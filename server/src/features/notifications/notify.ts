@@ -1,6 +1,5 @@
 import type { Context } from '../../platform/context.ts';
 import type { Sql } from '../../platform/db/connection.ts';
-import { recordFault } from '../../platform/faults.ts';
 import { visibleTo } from '../visibility/index.ts';
 import type { NewNotification } from './notification.ts';
 import { messagePushJob, notificationPushJob } from './push-jobs.ts';
@@ -48,8 +47,5 @@ export async function notifyMembers(
 
 /** Queues the push for a committed chat message, off the request's path. Messages have no inbox entry. */
 export function notifyNewMessage(ctx: Context, messageId: string): void {
-  if (!ctx.push) return;
-  ctx.jobs
-    .enqueue(ctx.sql, messagePushJob, [{ items: [messageId] }])
-    .catch((error) => recordFault(ctx, error, 'message push'));
+  if (ctx.push) ctx.jobs.enqueueBuffered(messagePushJob, messageId);
 }

@@ -1,6 +1,11 @@
 import type { Locale } from '@expat/contract/core/fields';
 import { type NotificationCategory, notificationTemplates } from '@expat/contract/labels/notifications';
-import { formatNotification, type Notification } from '@expat/contract/notifications';
+import {
+  deepLinkPrefix,
+  formatNotification,
+  type Notification,
+  pushTitle,
+} from '@expat/contract/notifications';
 import { isLiveSession } from '../../platform/auth/standing.ts';
 import type { Context } from '../../platform/context.ts';
 import type { Fragment } from '../../platform/db/connection.ts';
@@ -29,8 +34,6 @@ interface MessageContent {
   hasPhoto: boolean;
 }
 
-const appName = 'Expat Social';
-const linkPrefix = 'expatsocial://';
 const ttlSeconds = 24 * 3600;
 const hiddenMessageBody = { en: 'You have a new message.', zh: '你收到一条新消息。' };
 const photoMessageBody = { en: 'Sent a photo.', zh: '[图片]' };
@@ -73,9 +76,9 @@ export async function loadNotificationPushes(
       sessionId,
       device,
       message: {
-        title: appName,
+        title: pushTitle,
         body: formatNotification(content, locale, (fen) => yuanFormat.format(fen / 100)),
-        link: linkPrefix + (content.linkPath ?? 'inbox'),
+        link: deepLinkPrefix + (content.linkPath ?? 'inbox'),
         collapseKey: content.id,
         ttlSeconds,
       },
@@ -107,9 +110,9 @@ export async function loadMessagePushes(ctx: Context, messageIds: string[]): Pro
         sessionId,
         device,
         message: {
-          title: showsPreviews ? content.senderName : appName,
+          title: showsPreviews ? content.senderName : pushTitle,
           body: showsPreviews ? preview : hiddenMessageBody[locale],
-          link: `${linkPrefix}chats/${content.matchId}`,
+          link: `${deepLinkPrefix}chats/${content.matchId}`,
           collapseKey: content.matchId,
           ttlSeconds,
         },

@@ -8,7 +8,7 @@ const maxRetryCount = 3;
 const networkErrorDelaySeconds = 60;
 // JSON escaping can double these, which still fits the providers' 4,096-byte payload.
 const maxTitleBytes = 200;
-const maxBodyBytes = 1000;
+const maxBodyBytes = 600;
 
 interface PushJobData {
   /** IDs of notifications or of chat messages. */
@@ -27,13 +27,11 @@ async function sendPush(ctx: Context, sender: PushSender, push: PendingPush): Pr
   const { device, message } = push;
   const title = truncateToBytes(message.title, maxTitleBytes);
   const body = truncateToBytes(message.body, maxBodyBytes);
-  const result = await sender
-    .send(device, { ...message, title, body })
-    .catch((error: Error): PushResult => ({
-      status: 'retry',
-      delaySeconds: networkErrorDelaySeconds,
-      reason: error.name,
-    }));
+  const result = await sender.send(device, { ...message, title, body }).catch((error: Error): PushResult => ({
+    status: 'retry',
+    delaySeconds: networkErrorDelaySeconds,
+    reason: error.name,
+  }));
   if (result.status !== 'delivered') {
     ctx.log.warn({ provider: device.provider, sourceId: push.sourceId, ...result }, 'push not delivered');
   }

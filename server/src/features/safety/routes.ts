@@ -1,3 +1,12 @@
+import { safety } from '@expat/contract/safety';
 import type { Feature } from '../../platform/feature.ts';
+import { action, read } from '../../platform/http/route.ts';
+import { blockMember, selectBlockPage, unblockMember } from './blocks.ts';
 
-export const safetyFeature: Feature = { routes: [] };
+export const safetyFeature: Feature = {
+  routes: [
+    action(safety.blockMember, blockMember),
+    action(safety.unblockMember, unblockMember),
+    read(safety.listBlocks, selectBlockPage),
+  ],
+};
