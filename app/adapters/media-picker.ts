@@ -1,3 +1,4 @@
+import { mediaLimits } from '@expat/contract/media';
 import { launchCamera, launchImageLibrary } from 'react-native-image-picker';
 import type { MediaPicker } from '../src/ports/media-picker';
 
@@ -10,7 +11,7 @@ export const mediaPicker: MediaPicker = {
       errorCode,
       errorMessage,
     } = await (source === 'camera'
-      ? launchCamera(options)
+      ? launchCamera({ ...options, durationLimit: mediaLimits.videoSeconds })
       : launchImageLibrary({ ...options, selectionLimit: limit }));
 
     if (errorCode === 'permission') return 'denied';
@@ -18,6 +19,8 @@ export const mediaPicker: MediaPicker = {
     // Older Android pickers ignore the selection limit.
     return assets
       .slice(0, limit)
-      .flatMap(({ uri, width = 1, height = 1 }) => (uri ? [{ uri, width, height }] : []));
+      .flatMap(({ uri, width = 1, height = 1, fileSize, duration }) =>
+        uri ? [{ uri, width, height, byteCount: fileSize, seconds: duration }] : [],
+      );
   },
 };

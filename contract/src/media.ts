@@ -9,6 +9,11 @@ export const mediaLimits = {
   videoSeconds: 180,
 } as const;
 
+export const uploadSizeLimits = {
+  photo: { maxBytes: mediaLimits.photoMegabytes * 2 ** 20, errorCode: 'photo_too_large' },
+  video: { maxBytes: mediaLimits.videoMegabytes * 2 ** 20, errorCode: 'video_too_large' },
+} as const;
+
 /** Rounded, because a recording that the camera stops at the limit runs a few frames over. */
 export function isVideoTooLong(seconds: number): boolean {
   return Math.round(seconds) > mediaLimits.videoSeconds;
@@ -92,3 +97,4 @@ export const mediaContract = {
   },
   events: {},
 } satisfies FeatureContract;
+export type MediaErrorCode = keyof typeof mediaContract.errors;

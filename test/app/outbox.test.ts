@@ -14,13 +14,17 @@ const photo = (id) => ({ id, kind: 'photo', file: `${id}.jpg` });
 async function start(device, accountId = 'ann') {
   const sent = [];
   const send = vi.fn(async (_api, { id }) => void sent.push(id));
-  const api = { upload: vi.fn(async () => undefined) };
+  const storedIds = [];
+  const api = {
+    call: async () => ({ storedIds }),
+    upload: vi.fn(async (_endpoint, { id }) => void storedIds.push(id)),
+  };
   const store = createStore();
   const kinds = [{ name: 'note', attachments: ({ photos }) => photos, send, refreshes: [] }];
   const outbox = createOutbox({ device, store, api, cache: { refresh: vi.fn() }, kinds, accountId });
   onTestFinished(outbox.close);
   await outbox.open();
-  return { outbox, api, send, sent, drafts: () => store.get(draftsAtom) };
+  return { outbox, api, storedIds, send, sent, drafts: () => store.get(draftsAtom) };
 }
 
 test('after a restart, submitted items go in order and an unsubmitted draft stays', async () => {
@@ -98,4 +102,54 @@ test('sweeping keeps the files that any account’s draft needs', async () => {
   await sweepAttachments(device);
 
   expect([...device.keptFiles]).toEqual(['needed.jpg']);
+});
+
+test('an attachment that the server deleted while the draft waited is uploaded again', async () => {
+  const { outbox, api, storedIds, send, sent } = await start(await createDevice());
+  send.mockImplementationOnce(async () => {
+    storedIds.length = 0;
+    throw new ApiError({ code: 'offline' });
+  });
+  await outbox.submit(note('post', { photos: [photo('a')] }));
+
+  outbox.sendWaiting();
+
+  await expect.poll(() => sent).toEqual(['post']);
+  expect(api.upload).toHaveBeenCalledTimes(2);
+});
+
+test('an unfinished upload does not delay another slot', async () => {
+  const { outbox, api } = await start(await createDevice());
+  api.upload.mockReturnValue(new Promise(() => {}));
+  void outbox.submit(note('video', { photos: [photo('a')] }));
+
+  expect(await outbox.submit(note('message', { slot: 'chat' }))).toBe('sent');
+});
+
+test('a submit behind an unfinished upload of the same slot resolves as waiting', async () => {
+  const { outbox, api } = await start(await createDevice());
+  api.upload.mockReturnValue(new Promise(() => {}));
+  void outbox.submit(note('video', { photos: [photo('a')] }));
+
+  expect(await outbox.submit(note('text'))).toBe('waiting');
+});
+
+test('a submit whose request hangs resolves as waiting once the connection is marked offline', async () => {
+  const { outbox, send } = await start(await createDevice());
+  send.mockReturnValue(new Promise(() => {}));
+  const outcome = outbox.submit(note('post'));
+  await expect.poll(() => send.mock.calls).toHaveLength(1);
+
+  onlineManager.setOnline(false);
+
+  expect(await outcome).toBe('waiting');
+});
+
+test('a draft discarded during its upload is not sent', async () => {
+  const { outbox, api, sent } = await start(await createDevice());
+  api.upload.mockImplementation(() => outbox.discard('post'));
+
+  expect(await outbox.submit(note('post', { photos: [photo('a'), photo('b')] }))).toBe('discarded');
+  expect(api.upload).toHaveBeenCalledOnce();
+  expect(sent).toEqual([]);
 });

@@ -2,10 +2,19 @@ export { useAccount } from './account';
 export { toFailure } from './api-error';
 export { newId } from './ids';
 export { useIsOnline, useIsSocketReady, useNow, useSocketEvent, useTopic } from './live';
-export { type FormPhoto, formPhoto, isLocal, type LocalMedia, localMedia, uploadAll } from './local-media';
+export {
+  type FormPhoto,
+  formPhoto,
+  type FormVideo,
+  formVideo,
+  isLocal,
+  type LocalMedia,
+  localMedia,
+  uploadAll,
+} from './local-media';
 export type { Draft, DraftKind } from './outbox/draft';
 export { draftsAtom } from './outbox/draft-store';
-export { sendingAtom } from './outbox/outbox';
+export { sendProgressAtom } from './outbox/outbox';
 export { preferenceAtom } from './preferences';
 export type { Cache } from './queries/cache';
 export { type Action, useAction } from './queries/use-action';

@@ -1,5 +1,5 @@
 import { id } from '@expat/contract/core/fields';
-import { media, type Photo, photo, type Video } from '@expat/contract/media';
+import { media, type Photo, photo, type Video, video } from '@expat/contract/media';
 import { z } from 'zod';
 import type { Api } from './api';
 
@@ -10,6 +10,8 @@ export const localMedia = z.object({
   file: z.string(),
   width: z.number(),
   height: z.number(),
+  /** Set for a chat photo. */
+  matchId: id.optional(),
 });
 export type LocalMedia = z.infer<typeof localMedia>;
 
@@ -17,20 +19,22 @@ export type LocalMedia = z.infer<typeof localMedia>;
 export const formPhoto = z.union([photo, localMedia]);
 export type FormPhoto = z.infer<typeof formPhoto>;
 
+export const formVideo = z.union([video, localMedia]);
+export type FormVideo = z.infer<typeof formVideo>;
+
 export function isLocal(item: Photo | Video | LocalMedia): item is LocalMedia {
   return 'file' in item;
 }
 
-/** Uploads one after another. `onProgress` runs from 0 to 1 over them all. */
+/** Uploads `items` sequentially. `onProgress` receives the overall fraction, from 0 to 1. */
 export async function uploadAll(
   api: Api,
   items: LocalMedia[],
   onProgress?: (fraction: number) => void,
 ): Promise<void> {
-  for (const [index, item] of items.entries()) {
-    const endpoint = item.kind === 'photo' ? media.uploadPhoto : media.uploadVideo;
-    await api.upload(endpoint, { id: item.id }, item.file, (fraction) =>
-      onProgress?.((index + fraction) / items.length),
-    );
+  for (const [index, { id, kind, file, matchId }] of items.entries()) {
+    const reportProgress = (fraction: number): void => onProgress?.((index + fraction) / items.length);
+    if (kind === 'photo') await api.upload(media.uploadPhoto, { id, matchId }, file, reportProgress);
+    else await api.upload(media.uploadVideo, { id }, file, reportProgress);
   }
 }

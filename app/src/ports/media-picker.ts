@@ -8,6 +8,9 @@ export interface PickedMedia {
   uri: string;
   width: number;
   height: number;
+  byteCount?: number;
+  /** The duration of a video. */
+  seconds?: number;
 }
 
 export interface MediaPicker {

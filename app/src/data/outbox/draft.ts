@@ -4,6 +4,7 @@ import type { Navigation } from '../../navigation/routes';
 import type { Api } from '../api';
 import type { Failure } from '../api-error';
 import type { LocalMedia } from '../local-media';
+import type { Cache } from '../queries/cache';
 
 /** Stored on the phone as JSON and never thrown away, so a change to its shape needs a storage migration. */
 export interface Draft<Content = unknown> {
@@ -28,7 +29,7 @@ export interface DraftKind<Content> {
   summarise(content: Content): string;
   attachments(content: Content): LocalMedia[];
   /** Runs once the attachments are on the server. */
-  send(api: Api, draft: Draft<Content>): Promise<unknown>;
+  send(api: Api, draft: Draft<Content>, cache: Cache): Promise<unknown>;
   refreshes: Endpoint[];
   openComposer(navigation: Navigation, draft: Draft<Content>): void;
 }

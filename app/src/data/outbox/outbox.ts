@@ -1,30 +1,29 @@
+import { media } from '@expat/contract/media';
 import { onlineManager } from '@tanstack/react-query';
 import { atom } from 'jotai';
 import type { Device } from '../../ports/device';
 import type { Api } from '../api';
 import { ApiError, isPermanent, toFailure } from '../api-error';
-import { backoffMs } from '../backoff';
 import { uploadAll } from '../local-media';
 import type { Store } from '../preferences';
 import type { Cache } from '../queries/cache';
 import type { AnyDraftKind, Draft } from './draft';
 import { createDraftStore } from './draft-store';
+import { createSendQueue, type SendQueue, type SendResult } from './send-queue';
 
-const longestRetryGapMs = 60_000;
+/** The uploaded fraction, from 0 to 1, of each draft that is being sent, by draft id. */
+export const sendProgressAtom = atom<Partial<Record<string, number>>>({});
 
-/** The item being sent, and how much of its media has gone, from 0 to 1. */
-export const sendingAtom = atom<{ id: string; progress: number } | null>(null);
+type DraftInput = Pick<Draft, 'id' | 'kind' | 'slot' | 'content'>;
+type SubmitOutcome = 'sent' | 'waiting' | 'refused' | 'discarded';
 
-export type Writing = Pick<Draft, 'id' | 'kind' | 'slot' | 'content'>;
-export type SubmitOutcome = 'sent' | 'waiting' | 'refused';
-
-/** Drafts, and the sending of those that were submitted. Every composer uses it. */
+/** Stores drafts and sends the submitted ones. Each slot has its own queue, so an upload delays no other slot. */
 export interface Outbox {
   open(): Promise<void>;
   kindOf(draft: Pick<Draft, 'kind'>): AnyDraftKind;
-  save(writing: Writing): Promise<void>;
-  /** Stores the item as waiting, then resolves with how the first attempt to send it went. */
-  submit(writing: Writing): Promise<SubmitOutcome>;
+  save(input: DraftInput): Promise<void>;
+  /** Stores the item as waiting. Resolves after the first attempt, or as soon as the item has to wait. */
+  submit(input: DraftInput): Promise<SubmitOutcome>;
   discard(id: string): Promise<void>;
   sendWaiting(): void;
   close(): void;
@@ -34,104 +33,123 @@ interface OutboxOptions {
   device: Pick<Device, 'storage' | 'files' | 'errorReporter'>;
   store: Store;
   api: Api;
-  cache: Pick<Cache, 'refresh'>;
+  cache: Cache;
   kinds: AnyDraftKind[];
   accountId: string;
 }
 
+const getQueueKey = ({ kind, slot }: DraftInput): string => `${kind} ${slot}`;
+
+/** Resolves with `attempt`, or earlier if the connection is lost: a hanging request takes long to time out. */
+function waitWhileOnline(attempt: Promise<void>): Promise<void> {
+  return new Promise((resolve) => {
+    const unsubscribe = onlineManager.subscribe((isOnline) => {
+      if (!isOnline) resolve();
+    });
+    void attempt.then(resolve).finally(unsubscribe);
+  });
+}
+
 export function createOutbox({ device, store, api, cache, kinds, accountId }: OutboxOptions): Outbox {
   const drafts = createDraftStore(device, store, accountId);
-  const uploadedIds = new Set<string>();
-  let rounds = Promise.resolve();
-  let failedRounds = 0;
-  let retry: ReturnType<typeof setTimeout> | undefined;
+  const queues = new Map<string, SendQueue>();
+  const discardedIds = new Set<string>();
   let isClosed = false;
 
-  const find = (id: string): Draft | undefined => drafts.all().find((draft) => draft.id === id);
+  const findDraft = (id: string): Draft | undefined => drafts.all().find((draft) => draft.id === id);
+  const findNextDraft = (queueKey: string): Draft | undefined =>
+    drafts.all().find((draft) => draft.state === 'waiting' && getQueueKey(draft) === queueKey);
+  /** False once the author has discarded or replaced this version of the draft. */
+  const isCurrent = (draft: Draft): boolean => findDraft(draft.id) === draft;
+  const setProgress = (id: string, fraction: number | undefined): void =>
+    store.set(sendProgressAtom, (progress) => ({ ...progress, [id]: fraction }));
 
   function kindOf(draft: Pick<Draft, 'kind'>): AnyDraftKind {
     const kind = kinds.find(({ name }) => name === draft.kind);
-    if (!kind) throw new Error(`No composer is registered for ${draft.kind} drafts.`);
+    if (!kind) throw new Error(`No DraftKind is registered with the name "${draft.kind}".`);
     return kind;
   }
 
-  function put(writing: Writing, state: Draft['state']): Promise<void> {
-    const attachments = kindOf(writing).attachments(writing.content);
-    // Always later than the rest, so the order holds even if the phone's clock is set back.
+  function storeDraft(input: DraftInput, state: Draft['state']): Promise<void> {
+    const attachments = kindOf(input).attachments(input.content);
+    // Monotonic, so the order holds even if the phone's clock is set back.
     const changedAt = Math.max(Date.now(), (drafts.all().at(-1)?.changedAt ?? 0) + 1);
-    return drafts.put({ ...writing, attachments, state, failure: null, changedAt });
+    discardedIds.delete(input.id);
+    return drafts.put({ ...input, attachments, state, failure: null, changedAt });
   }
 
-  async function deliver(draft: Draft): Promise<void> {
+  /** Asks the server on every attempt, because it deletes uploads that stay unattached for a week. */
+  async function uploadMissingAttachments(draft: Draft): Promise<void> {
     const { id, attachments } = draft;
-    store.set(sendingAtom, { id, progress: 0 });
+    if (attachments.length === 0) return;
+    const { storedIds } = await api.call(media.renewUploads, { ids: attachments.map((item) => item.id) });
     for (const [index, item] of attachments.entries()) {
-      if (uploadedIds.has(item.id)) continue;
-      await uploadAll(api, [item], (part) =>
-        store.set(sendingAtom, { id, progress: (index + part) / attachments.length }),
-      );
-      uploadedIds.add(item.id);
+      if (storedIds.includes(item.id) || !isCurrent(draft)) continue;
+      await uploadAll(api, [item], (fraction) => setProgress(id, (index + fraction) / attachments.length));
     }
-    // Its author may have deleted it during a long upload.
-    if (find(id)) await kindOf(draft).send(api, draft);
   }
 
-  /** Whether the item still waits. */
-  async function attempt(draft: Draft): Promise<boolean> {
+  async function sendNextDraft(queueKey: string): Promise<SendResult> {
+    const draft = findNextDraft(queueKey);
+    if (!draft || isClosed) return 'empty';
     try {
       if (!onlineManager.isOnline()) throw new ApiError({ code: 'offline' });
-      await deliver(draft);
+      setProgress(draft.id, 0);
+      await uploadMissingAttachments(draft);
+      if (isCurrent(draft)) await kindOf(draft).send(api, draft, cache);
     } catch (error) {
       if (!(error instanceof ApiError)) device.errorReporter.report(error);
+      if (!isCurrent(draft)) return 'processed';
       const failure = toFailure(error);
-      const state = isPermanent(failure) ? 'editing' : 'waiting';
-      // The server sweeps away uploads that nothing uses, so a mended draft uploads afresh.
-      if (state === 'editing') uploadedIds.clear();
-      if (find(draft.id)) await drafts.put({ ...draft, state, failure });
-      return state === 'waiting';
+      await drafts.put({ ...draft, state: isPermanent(failure) ? 'editing' : 'waiting', failure });
+      return isPermanent(failure) ? 'processed' : 'retry';
     } finally {
-      store.set(sendingAtom, null);
+      setProgress(draft.id, undefined);
     }
-    await drafts.remove(draft.id);
     cache.refresh(...kindOf(draft).refreshes);
-    return false;
+    if (isCurrent(draft)) await drafts.remove(draft.id);
+    return 'processed';
   }
 
-  async function sendRound(): Promise<void> {
-    clearTimeout(retry);
-    const stuckSlots = new Set<string>();
-    for (const { id } of drafts.all()) {
-      const draft = find(id);
-      if (isClosed || draft?.state !== 'waiting') continue;
-      const slot = `${draft.kind} ${draft.slot}`;
-      if (!stuckSlots.has(slot) && (await attempt(draft))) stuckSlots.add(slot);
-    }
-    failedRounds = stuckSlots.size > 0 ? failedRounds + 1 : 0;
-    if (failedRounds > 0 && !isClosed)
-      retry = setTimeout(sendWaiting, backoffMs(failedRounds, longestRetryGapMs));
+  function flushQueue(queueKey: string): Promise<void> {
+    const queue =
+      queues.get(queueKey) ??
+      createSendQueue(
+        () => sendNextDraft(queueKey),
+        (error) => device.errorReporter.report(error),
+      );
+    queues.set(queueKey, queue);
+    return queue.flush();
   }
 
   function sendWaiting(): void {
-    rounds = rounds.then(sendRound).catch((error) => device.errorReporter.report(error));
+    const waitingDrafts = drafts.all().filter(({ state }) => state === 'waiting');
+    for (const queueKey of new Set(waitingDrafts.map(getQueueKey))) void flushQueue(queueKey);
   }
 
   return {
     open: () => drafts.load().then(sendWaiting),
     kindOf,
-    save: (writing) => put(writing, 'editing'),
-    async submit(writing) {
-      await put(writing, 'waiting');
-      sendWaiting();
-      await rounds;
-      const left = find(writing.id);
-      if (!left) return 'sent';
-      return left.state === 'waiting' ? 'waiting' : 'refused';
+    save: (input) => storeDraft(input, 'editing'),
+    async submit(input) {
+      const queueKey = getQueueKey(input);
+      const isQueueBusy = findNextDraft(queueKey) !== undefined;
+      await storeDraft(input, 'waiting');
+      const attempt = flushQueue(queueKey);
+      if (!isQueueBusy) await waitWhileOnline(attempt);
+
+      const state = findDraft(input.id)?.state;
+      if (state) return state === 'waiting' ? 'waiting' : 'refused';
+      return discardedIds.has(input.id) ? 'discarded' : 'sent';
     },
-    discard: (id) => drafts.remove(id),
+    discard(id) {
+      discardedIds.add(id);
+      return drafts.remove(id);
+    },
     sendWaiting,
     close() {
       isClosed = true;
-      clearTimeout(retry);
+      for (const queue of queues.values()) queue.stop();
       drafts.close();
     },
   };

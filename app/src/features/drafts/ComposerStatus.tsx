@@ -1,7 +1,7 @@
 import { useAtomValue } from 'jotai';
 import FileClock from 'lucide-react-native/icons/file-clock';
 import type { ReactNode } from 'react';
-import { draftsAtom, sendingAtom } from '../../data';
+import { draftsAtom, sendProgressAtom } from '../../data';
 import { useCommonStrings, useErrorText } from '../../i18n';
 import { Notice, ProgressBar } from '../../ui';
 import { useStrings } from './strings';
@@ -15,12 +15,12 @@ export function ComposerStatus({ composer }: { composer: ComposerState }): React
   const errorText = useErrorText();
   const confirmDiscard = useConfirmDiscard();
   const draft = useAtomValue(draftsAtom).find(({ id }) => id === composer.draftId);
-  const sending = useAtomValue(sendingAtom);
+  const progress = useAtomValue(sendProgressAtom)[composer.draftId];
 
   if (!draft) return null;
   if (draft.state === 'waiting') {
-    const isUploading = sending?.id === draft.id && draft.attachments.length > 0;
-    return isUploading && <ProgressBar label={common('uploading')} fraction={sending.progress} />;
+    const isUploading = progress !== undefined && draft.attachments.length > 0;
+    return isUploading && <ProgressBar label={common('uploading')} fraction={progress} />;
   }
   if (draft.failure) return <Notice tone="brand" text={errorText(draft.failure)} />;
   return (

@@ -2,7 +2,7 @@ import { useAtomValue } from 'jotai';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { type Draft, sendingAtom, useIsOnline, useServices } from '../../data';
+import { type Draft, sendProgressAtom, useIsOnline, useServices } from '../../data';
 import { useCommonStrings, useErrorText, useFormat, useLocale } from '../../i18n';
 import { useNavigation } from '../../navigation';
 import {
@@ -23,9 +23,17 @@ import { useConfirmDiscard } from './use-confirm-discard';
 
 const statusTones = { draft: 'muted', sending: 'jade', waiting: 'gold', refused: 'brand' } as const;
 
-function statusOf({ state, failure }: Draft, isSending: boolean): keyof typeof statusTones {
+function getStatus({ state, failure }: Draft, isSending: boolean): keyof typeof statusTones {
   if (state === 'waiting') return isSending ? 'sending' : 'waiting';
   return failure ? 'refused' : 'draft';
+}
+
+function getWaitReason(
+  { failure }: Draft,
+  isOnline: boolean,
+): 'waitsForConnection' | 'waitsForRetry' | 'waitsInQueue' {
+  if (!isOnline) return 'waitsForConnection';
+  return failure ? 'waitsForRetry' : 'waitsInQueue';
 }
 
 export function DraftCard({ draft }: { draft: Draft }): ReactNode {
@@ -38,9 +46,9 @@ export function DraftCard({ draft }: { draft: Draft }): ReactNode {
   const confirmDiscard = useConfirmDiscard();
   const isOnline = useIsOnline();
   const { outbox } = useServices();
-  const sending = useAtomValue(sendingAtom);
+  const progress = useAtomValue(sendProgressAtom)[draft.id];
   const kind = outbox.kindOf(draft);
-  const status = statusOf(draft, sending?.id === draft.id);
+  const status = getStatus(draft, isOnline && progress !== undefined);
   const summary = kind.summarise(draft.content);
   const photo = draft.attachments.find((item) => item.kind === 'photo');
 
@@ -60,15 +68,14 @@ export function DraftCard({ draft }: { draft: Draft }): ReactNode {
         </Column>
         {photo && <Picture photo={photo} size="thumb" style={styles.photo} />}
       </Row>
-      {status === 'sending' && (
-        <ProgressBar label={t('sending')} fraction={sending?.progress ?? 0} tone="jade" />
+      {status === 'sending' && <ProgressBar label={t('sending')} fraction={progress ?? 0} tone="jade" />}
+      {status !== 'sending' && draft.failure && draft.failure.code !== 'offline' && (
+        <ErrorLine text={errorText(draft.failure)} />
       )}
-      {draft.failure?.code === 'offline' ? (
+      {status === 'waiting' && (
         <Text variant="detail" tone="muted">
-          {t('waitsForConnection')}
+          {t(getWaitReason(draft, isOnline))}
         </Text>
-      ) : (
-        draft.failure && <ErrorLine text={errorText(draft.failure)} />
       )}
       <Row justify="flex-end">
         <IconButton

@@ -13,6 +13,8 @@ export const useStrings = defineStrings('drafts', {
   waiting: { en: 'Waiting to send', zh: '等待发送' },
   refused: { en: 'Not sent', zh: '发送失败' },
   waitsForConnection: { en: 'It will be sent when you’re back online.', zh: '恢复网络后将自动发送。' },
+  waitsForRetry: { en: 'It will be tried again shortly.', zh: '稍后将自动重试。' },
+  waitsInQueue: { en: 'It will be sent after the one before it.', zh: '上一条发送完成后将自动发送。' },
   savedForLater: {
     en: 'Saved as a draft. It will be sent automatically.',
     zh: '已存入草稿箱，稍后将自动发送。',

@@ -1,5 +1,5 @@
-import { useAtomValue } from 'jotai';
-import { useEffect, useRef, useState } from 'react';
+import { useStore } from 'jotai';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import type { DefaultValues, FieldValues, UseFormReturn } from 'react-hook-form';
 import type { z } from 'zod';
 import { type DraftKind, draftsAtom, newId, useServices } from '../../data';
@@ -11,11 +11,11 @@ import { useStrings } from './strings';
 interface ComposerOptions<Content extends FieldValues> {
   kind: DraftKind<Content>;
   slot: string;
-  /** Which of the slot's drafts to continue. Without it, the latest. */
+  /** Which of the slot's drafts to resume. Defaults to the latest. */
   draftId?: string;
-  /** What the content must meet to be submitted. */
+  /** Validates the content on submit. */
   schema: z.ZodType<unknown, NoInfer<Content>>;
-  /** The content to start from when the slot has no draft. */
+  /** The initial content when the slot has no draft. Content equal to it is not stored. */
   blank: NoInfer<Content>;
   sentText: string;
   /** Runs once the item is sent or waiting. Without it, the screen closes. */
@@ -25,7 +25,7 @@ interface ComposerOptions<Content extends FieldValues> {
 export interface ComposerState {
   draftId: string;
   isResumed: boolean;
-  /** Drops the draft and starts again from the blank content. */
+  /** Resets the form to `blank`. An unsubmitted draft is deleted; a submitted one stays in the outbox. */
   discard: () => void;
 }
 
@@ -35,7 +35,7 @@ interface Composer<Content extends FieldValues> extends ComposerState {
   submit: () => void;
 }
 
-/** A form that is saved as a draft at every change, and sent through the outbox. */
+/** A form that is saved as a draft on every change and submitted through the outbox. */
 export function useComposer<Content extends FieldValues>(
   options: ComposerOptions<Content>,
 ): Composer<Content> {
@@ -44,46 +44,64 @@ export function useComposer<Content extends FieldValues>(
   const t = useStrings();
   const errorText = useErrorText();
   const navigation = useNavigation();
+  const store = useStore();
   const { outbox } = useServices();
-  const candidates = useAtomValue(draftsAtom).filter(
-    (draft) => draft.kind === kind && draft.slot === slot && draft.state === 'editing',
-  );
-  const [resumed, setResumed] = useState(
-    candidates.find(({ id }) => id === options.draftId) ?? candidates.at(-1),
-  );
-  const [id] = useState(() => resumed?.id ?? newId());
-  const form = useSchemaForm(options.schema, (resumed?.content ?? blank) as DefaultValues<Content>);
-  const isInOutbox = useRef(false);
+  const [resumedDraft] = useState(() => {
+    const candidates = store
+      .get(draftsAtom)
+      .filter((draft) => draft.kind === kind && draft.slot === slot && draft.state === 'editing');
+    return candidates.find(({ id }) => id === options.draftId) ?? candidates.at(-1);
+  });
+  const initialContent = (resumedDraft?.content ?? blank) as DefaultValues<Content>;
+  const form = useSchemaForm(options.schema, initialContent);
+  const [draftId, setDraftId] = useState(() => resumedDraft?.id ?? newId());
+  // Read by form callbacks that can run before the next render.
+  const current = useRef({ id: draftId, savedJson: '', isSending: false }).current;
+  current.savedJson ||= JSON.stringify(initialContent);
 
-  useEffect(
-    () =>
-      form.subscribe({
-        formState: { values: true },
-        callback({ values: content }) {
-          if (isInOutbox.current) return;
-          const isUntouched = JSON.stringify(content) === JSON.stringify(blank);
-          const saving = isUntouched ? outbox.discard(id) : outbox.save({ id, kind, slot, content });
-          saving.catch((error: Error) => toast.error(errorText(error)));
-        },
-      }),
-    [form, outbox, id, kind, slot, blank, errorText],
-  );
+  const showError = (error: Error): void => toast.error(errorText(error));
 
-  async function send(): Promise<void> {
-    if (isInOutbox.current) return;
-    isInOutbox.current = true;
-    const outcome = await outbox
-      .submit({ id, kind, slot, content: form.getValues() })
-      .catch((error: Error) => {
-        toast.error(errorText(error));
-        return 'refused' as const;
-      });
-    isInOutbox.current = outcome !== 'refused';
-    if (outcome === 'refused') return;
+  function startNextDraft(content: Content): void {
+    current.id = newId();
+    current.savedJson = JSON.stringify(content);
+    setDraftId(current.id);
+  }
+
+  function saveDraft(): void {
+    const json = JSON.stringify(form.getValues());
+    // The form also notifies of validation and submit state, which must not clear a draft's failure.
+    if (current.isSending || json === current.savedJson) return;
+    current.savedJson = json;
+    if (json === JSON.stringify(blank)) outbox.discard(current.id).catch(showError);
+    else outbox.save({ id: current.id, kind, slot, content: JSON.parse(json) }).catch(showError);
+  }
+
+  const onFormChange = useEffectEvent(saveDraft);
+  useEffect(() => form.subscribe({ formState: { values: true }, callback: () => onFormChange() }), [form]);
+
+  async function sendDraft(): Promise<void> {
+    if (current.isSending) return;
+    current.isSending = true;
+    current.savedJson = JSON.stringify(form.getValues());
+    // A copy, because the form mutates its values in place.
+    const content = JSON.parse(current.savedJson) as Content;
+    const outcome = await outbox.submit({ id: current.id, kind, slot, content }).catch(showError);
+
+    if (outcome !== 'sent' && outcome !== 'waiting') {
+      current.isSending = false;
+      saveDraft();
+      if (outcome === 'refused' && !navigation.isFocused()) toast.error(t('refusedCount', { count: 1 }));
+      return;
+    }
 
     if (outcome === 'sent') toast.success(options.sentText);
     else toast.info(t('savedForLater'));
-    // They may have left during a long upload.
+    if (options.onSubmitted) {
+      // The screen may stay open, and what is typed next must not replace the submitted item.
+      current.isSending = false;
+      startNextDraft(content);
+    }
+    // The author may have left the screen during a long upload.
     if (!navigation.isFocused()) return;
     if (options.onSubmitted) options.onSubmitted(outcome);
     else navigation.goBack();
@@ -91,12 +109,13 @@ export function useComposer<Content extends FieldValues>(
 
   return {
     form,
-    draftId: id,
-    isResumed: resumed !== undefined,
+    draftId,
+    isResumed: resumedDraft?.id === draftId,
     isSubmitting: form.formState.isSubmitting,
-    submit: () => void form.handleSubmit(send)(),
+    submit: () => void form.handleSubmit(sendDraft)(),
     discard() {
-      setResumed(undefined);
+      outbox.discard(current.id).catch(showError);
+      startNextDraft(blank);
       form.reset(blank);
     },
   };

@@ -2,6 +2,7 @@ import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { FormPhoto } from '../../data';
 import { Picture, radius, space, Touchable } from '../../ui';
+import { getDisplayAspectRatio } from './aspect-ratio';
 import { PhotoViewer } from './PhotoViewer';
 import { useStrings } from './strings';
 import { Tiles } from './Tiles';
@@ -11,8 +12,6 @@ interface PhotoGridProps {
   /** Always three across, where the words matter more than the pictures. */
   isCompact?: boolean;
 }
-
-const singleShape = { tallest: 4 / 5, widest: 16 / 9 };
 
 /** One photo large, four as two by two, otherwise three across. A press opens the viewer. */
 export function PhotoGrid({ photos, isCompact }: PhotoGridProps): ReactNode {
@@ -36,12 +35,11 @@ export function PhotoGrid({ photos, isCompact }: PhotoGridProps): ReactNode {
       />
     </Touchable>
   ));
-  const aspectRatio = Math.min(singleShape.widest, Math.max(singleShape.tallest, first.width / first.height));
 
   return (
     <View>
       {isSingle ? (
-        <View style={{ aspectRatio }}>{tiles}</View>
+        <View style={{ aspectRatio: getDisplayAspectRatio(first) }}>{tiles}</View>
       ) : (
         <Tiles columns={photos.length === 4 && !isCompact ? 2 : 3} gap={space.xs}>
           {tiles}

@@ -23,6 +23,8 @@ export const useStrings = defineStrings('media', {
   removePhoto: { en: 'Remove photo {{number}}', zh: '移除第 {{number}} 张照片' },
   moveToFront: { en: 'Move to the front', zh: '移到最前' },
   view: { en: 'View', zh: '查看大图' },
+  playVideo: { en: 'Play video', zh: '播放视频' },
+  playbackFailed: { en: 'This video couldn’t be loaded. Tap to try again.', zh: '视频加载失败，点按重试。' },
   previousPhoto: { en: 'Previous photo', zh: '上一张' },
   nextPhoto: { en: 'Next photo', zh: '下一张' },
 });

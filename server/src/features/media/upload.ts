@@ -1,7 +1,7 @@
 import { mkdir, mkdtemp, rename, rm } from 'node:fs/promises';
 import type { IncomingMessage } from 'node:http';
 import { dirname, join, sep } from 'node:path';
-import { mediaLimits } from '@expat/contract/media';
+import { mediaLimits, uploadSizeLimits } from '@expat/contract/media';
 import type { Context } from '../../platform/context.ts';
 import type { Sql } from '../../platform/db/connection.ts';
 import { Refusal } from '../../platform/refusal.ts';
@@ -15,18 +15,10 @@ interface Upload extends MediaKey {
   ownerId: string;
 }
 
-const uploadRules = {
-  photo: {
-    maxMegabytes: mediaLimits.photoMegabytes,
-    sizeErrorCode: 'photo_too_large',
-    rateRule: { name: 'photo-uploads', points: 600, seconds: 3600 },
-  },
-  video: {
-    maxMegabytes: mediaLimits.videoMegabytes,
-    sizeErrorCode: 'video_too_large',
-    rateRule: { name: 'video-uploads', points: 60, seconds: 3600 },
-  },
-} as const;
+const rateRules = {
+  photo: { name: 'photo-uploads', points: 600, seconds: 3600 },
+  video: { name: 'video-uploads', points: 60, seconds: 3600 },
+};
 
 const maxQueuedTaskCount = 200;
 const unattachedRetentionMs = 7 * 24 * 3600 * 1000;
@@ -80,10 +72,10 @@ export async function storeUpload(ctx: Context, upload: Upload, request: Incomin
     if (renewedIds.length > 0) return;
   }
 
-  const { maxMegabytes, sizeErrorCode, rateRule } = uploadRules[upload.kind];
+  const { maxBytes, errorCode } = uploadSizeLimits[upload.kind];
   const pool = workerPools[upload.kind];
   if (pool.queueSize >= maxQueuedTaskCount) throw new Refusal('unavailable');
-  await ctx.limits.consume(rateRule, upload.ownerId);
+  await ctx.limits.consume(rateRules[upload.kind], upload.ownerId);
 
   const temporaryRoot = getTemporaryRoot(ctx.settings);
   await mkdir(temporaryRoot, { recursive: true });
@@ -91,10 +83,7 @@ export async function storeUpload(ctx: Context, upload: Upload, request: Incomin
   try {
     const inputPath = join(workingDirectory, 'input');
     const outputDirectory = join(workingDirectory, 'output');
-    await receiveFile(request, inputPath, {
-      maxBytes: maxMegabytes * 2 ** 20,
-      error: new Refusal(sizeErrorCode, mediaLimits),
-    });
+    await receiveFile(request, inputPath, { maxBytes, error: new Refusal(errorCode, mediaLimits) });
     await mkdir(outputDirectory);
 
     const result = await pool.run({ inputPath, outputDirectory });

@@ -1,4 +1,4 @@
-import type { mediaContract } from '@expat/contract/media';
+import type { MediaErrorCode } from '@expat/contract/media';
 
 export interface MediaTask {
   inputPath: string;
@@ -13,4 +13,4 @@ export interface MediaMetadata {
 }
 
 /** An error code is returned instead of thrown, because error subclasses do not cross a thread boundary. */
-export type MediaTaskResult = MediaMetadata | { errorCode: keyof typeof mediaContract.errors };
+export type MediaTaskResult = MediaMetadata | { errorCode: MediaErrorCode };

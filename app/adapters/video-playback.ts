@@ -1,3 +1,0 @@
-import type { VideoPlayback } from '../src/ports/video-playback';
-
-export const videoPlayback: VideoPlayback = {};
