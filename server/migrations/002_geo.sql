@@ -6,5 +6,10 @@ create table cities (
   time_zone text not null,
   lat double precision not null,
   lng double precision not null,
-  population integer not null
+  population integer not null,
+  -- Normalised spellings, such as |shanghai|上海|.
+  search_names text not null default '',
+  -- Initials, and the names of the districts and towns that count as this city, in the same format.
+  search_aliases text not null default ''
 );
+create index on cities (region_code);

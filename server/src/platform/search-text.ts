@@ -32,6 +32,11 @@ function simplifyCharacter(character: string): string {
   return simplified;
 }
 
+/** Converts per character, so a substring of a name converts to a substring of the converted name. */
+export function convertToSimplified(text: string): string {
+  return text.replace(hanCharacters, simplifyCharacter);
+}
+
 // Letters that Unicode decomposition leaves unchanged.
 const letterFolds: Record<string, string> = {
   ß: 'ss',
@@ -46,19 +51,15 @@ const letterFolds: Record<string, string> = {
   ς: 'σ',
 };
 
-/**
- * Splits `text` into lower-case words without accents. A run of Han characters is one word, in Simplified.
- * The conversion is per character, so a substring of a name converts to a substring of the converted name.
- */
+/** Splits `text` into lower-case words without accents. A run of Han characters is one word, in Simplified. */
 export function splitSearchWords(text: string): string[] {
   const folded = text
     .normalize('NFKD')
     .toLowerCase()
     .replace(/[\u0300-\u036f]|['’ʼ`]|\p{Default_Ignorable_Code_Point}/gu, '')
     .replace(/[ßæœøđðþłıς]/g, (letter) => letterFolds[letter] ?? letter)
-    .normalize('NFC')
-    .replace(hanCharacters, simplifyCharacter);
-  return folded.match(/\p{Script=Han}+|[[\p{L}\p{M}\p{N}]--\p{Script=Han}]+/gv) ?? [];
+    .normalize('NFC');
+  return convertToSimplified(folded).match(/\p{Script=Han}+|[[\p{L}\p{M}\p{N}]--\p{Script=Han}]+/gv) ?? [];
 }
 
 /** Replaces each Han word of `words` with its toneless pinyin syllables. ü is written as v, as it is typed. */

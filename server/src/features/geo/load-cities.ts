@@ -1,11 +1,23 @@
+import { hash } from 'node:crypto';
+import { readFile } from 'node:fs/promises';
+import { pipeline } from 'node:stream/promises';
 import type { Database } from '../../platform/db/connection.ts';
+import { setMark } from '../../platform/db/marks.ts';
 
+/** The rows of `cities`, in the text format of COPY. */
+export const cityDataUrl = new URL('data/cities.tsv', import.meta.url);
+
+/** Loads each version of the bundled list once. No city is deleted, because other rows reference them. */
 export async function loadCities(sql: Database): Promise<void> {
-  await sql`
-    insert into cities (id, name_en, name_zh, region_code, time_zone, lat, lng, population) values
-      (1796236, 'Shanghai', '上海', 'CN', 'Asia/Shanghai', 31.22222, 121.45806, 22315474),
-      (1815286, 'Chengdu', '成都', 'CN', 'Asia/Shanghai', 30.66667, 104.06667, 7415590),
-      (1609350, 'Bangkok', '曼谷', 'TH', 'Asia/Bangkok', 13.75398, 100.50144, 5104476),
-      (2643743, 'London', '伦敦', 'GB', 'Europe/London', 51.50853, -0.12574, 7556900)
-    on conflict do nothing`;
+  const data = await readFile(cityDataUrl);
+  await sql.begin(async (tx) => {
+    if (!(await setMark(tx, `cities ${hash('sha1', data)}`))) return;
+    await tx`create temporary table bundled_cities (like cities) on commit drop`;
+    await pipeline([data], await tx`copy bundled_cities from stdin`.writable());
+    await tx`
+      insert into cities select * from bundled_cities
+      on conflict (id) do update
+      set (id, name_en, name_zh, region_code, time_zone, lat, lng, population, search_names, search_aliases)
+        = row(excluded.*)`;
+  });
 }

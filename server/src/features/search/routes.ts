@@ -1,3 +1,9 @@
+import { search } from '@expat/contract/search';
 import type { Feature } from '../../platform/feature.ts';
+import { action, read } from '../../platform/http/route.ts';
+import { findDuplicates } from './find-duplicates.ts';
+import { selectVenueResults } from './find-venues.ts';
 
-export const searchFeature: Feature = { routes: [] };
+export const searchFeature: Feature = {
+  routes: [read(search.findVenues, selectVenueResults), action(search.findDuplicates, findDuplicates)],
+};

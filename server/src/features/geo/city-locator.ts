@@ -1,0 +1,62 @@
+import { type City, measureDistance, type Position } from '@expat/contract/geo';
+import type { Sql } from '../../platform/db/connection.ts';
+import { createLazyValue } from '../../platform/lazy.ts';
+
+interface CityArea extends Position {
+  population: number;
+}
+
+/** Resolves to undefined on the open sea and in a region without cities. */
+export type CityLocator = (position: Position, regionCode?: string) => Promise<City | undefined>;
+
+const maxRadiusMetres = 70_000;
+const maxRadiusDegrees = maxRadiusMetres / 111_000;
+
+const getCountryCoder = createLazyValue(() => import('@rapideditor/country-coder'));
+
+/** The distance from `position` to the centre of `city` in city radii. A city's area grows with its population. */
+function measureRelativeDistance(position: Position, city: CityArea): number {
+  const radiusMetres = Math.min(maxRadiusMetres, 15 * Math.sqrt(Math.max(1, city.population)));
+  return measureDistance(position, city) / radiusMetres;
+}
+
+export function isWithinCity(position: Position, city: CityArea): boolean {
+  return (
+    Math.abs(position.lat - city.lat) <= maxRadiusDegrees && measureRelativeDistance(position, city) <= 1
+  );
+}
+
+function findMinimum<Item>(items: Item[], getValue: (item: Item) => number): Item | undefined {
+  const values = items.map(getValue);
+  return items[values.indexOf(Math.min(...values))];
+}
+
+/**
+ * Finds a position's region, then the city there whose radius covers the position best, else the nearest one.
+ * The locator caches each region's cities for as long as it is referenced.
+ */
+export function createCityLocator(sql: Sql): CityLocator {
+  const regionCache = new Map<string, (City & CityArea)[]>();
+
+  return async (position, knownRegionCode) => {
+    const regionCode =
+      knownRegionCode ??
+      (await getCountryCoder()).iso1A2Code([position.lng, position.lat], { level: 'territory' });
+    if (!regionCode) return undefined;
+
+    const cities =
+      regionCache.get(regionCode) ??
+      (await sql<(City & CityArea)[]>`
+        select id, name_en, name_zh, region_code, time_zone, lat, lng, population
+        from cities where region_code = ${regionCode}`);
+    regionCache.set(regionCode, cities);
+
+    const covering = cities.filter((city) => isWithinCity(position, city));
+    const match =
+      findMinimum(covering, (city) => measureRelativeDistance(position, city)) ??
+      findMinimum(cities, (city) => measureDistance(position, city));
+    if (!match) return undefined;
+    const { id, nameEn, nameZh, timeZone, lat, lng } = match;
+    return { id, nameEn, nameZh, regionCode, timeZone, lat, lng };
+  };
+}

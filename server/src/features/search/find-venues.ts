@@ -1,0 +1,98 @@
+import type { ParsedInputOf } from '@expat/contract/core/endpoint';
+import type { search } from '@expat/contract/search';
+import type { Context } from '../../platform/context.ts';
+import type { Fragment, Sql } from '../../platform/db/connection.ts';
+import { literal, pageJson } from '../../platform/db/paging.ts';
+import { roundPosition } from '../geo/index.ts';
+import { buildVenueWithCityJson, formatFacet } from '../venues/index.ts';
+import { createColumnOrder, createDistanceOrder, type SortKey, type SortOrder } from './sort-order.ts';
+import {
+  buildTierQueries,
+  combineQueries,
+  excludeEarlierTiers,
+  matchFacet,
+  type TextQuery,
+} from './text-query.ts';
+
+type SearchInput = ParsedInputOf<typeof search.findVenues>;
+
+const firstSortKey: SortKey = { value: -(2 ** 31), id: '00000000-0000-0000-0000-000000000000' };
+
+/** The disjoint conditions whose matches are listed one after another. Null matches every venue. */
+function buildTiers({ query, sort, categories, priceLevels }: SearchInput): (TextQuery | null)[] {
+  const filters = [
+    categories.map((category) => formatFacet('category', category)),
+    priceLevels.map((level) => formatFacet('price', level)),
+  ]
+    .filter((facets) => facets.length > 0)
+    .map((facets) => combineQueries('|', facets.map(matchFacet)));
+  if (!query) return [filters.length > 0 ? combineQueries('&', filters) : null];
+
+  const tiers = buildTierQueries(query);
+  if (tiers.length === 0) return [];
+  return (sort === 'relevance' ? excludeEarlierTiers(tiers) : [combineQueries('|', tiers)]).map((tier) =>
+    combineQueries('&', [tier, ...filters]),
+  );
+}
+
+function createSortOrder(sql: Sql, { sort, cityId, lat = 0, lng = 0 }: SearchInput): SortOrder {
+  if (sort === 'distance') return createDistanceOrder(sql, roundPosition({ lat, lng }), cityId);
+  return createColumnOrder(sql, sort === 'rating' ? 'v.rating_order' : 'v.popularity_order', cityId);
+}
+
+/**
+ * Selects the first `limit + 1` matches that follow `after`. A common term fills the page from the head of the
+ * sort order. Only otherwise does the GIN branch run, and then the term has few matches to fetch and sort.
+ * The materialized CTEs and the subselect keep the planner from mixing the two strategies.
+ */
+function selectTierMatches(sql: Sql, input: SearchInput, tier: TextQuery | null, after: SortKey): Fragment {
+  const { cityId, tags, minRating } = input;
+  const order = createSortOrder(sql, input);
+  const rowCount = literal(sql, input.limit + 1);
+  const isMatch = sql`
+    coalesce(v.avg_rating, 0) >= ${minRating}::numeric
+    ${tier ? sql`and v.search_words @@ (select ${tier.words}::tsquery)` : sql``}
+    ${tags.length > 0 ? sql`and v.tags @> ${tags}::text[]` : sql``}`;
+
+  return sql`
+    with head_matches as materialized (
+      select id, sort_value from (${order.selectHead(after)}) v where ${isMatch} limit ${rowCount}),
+    all_matches as materialized (
+      select v.id, ${order.value} as sort_value from venues v
+      where v.status = 'visible' and ${isMatch}
+        ${tier ? sql`and v.search_keys @@ (select ${tier.keys}::tsquery)` : sql``}
+        ${cityId ? sql`and array[v.city_id] @> (select array[${cityId}::integer])` : sql``})
+    select * from head_matches where (select count(*) from head_matches) = ${rowCount}
+    union all (
+      select * from all_matches
+      where (select count(*) from head_matches) < ${rowCount}
+        and (sort_value, id) > (${after.value}::integer, ${after.id}::uuid)
+      order by sort_value, id limit ${rowCount})`;
+}
+
+function parseCursor(cursor: string | undefined): { tierIndex: number; after: SortKey } {
+  if (!cursor) return { tierIndex: 0, after: firstSortKey };
+  const [tierIndex, value, id = ''] = cursor.split('_');
+  return { tierIndex: Number(tierIndex), after: { value: Number(value), id } };
+}
+
+export function selectVenueResults({ sql }: Context, input: SearchInput): Fragment {
+  const { tierIndex, after } = parseCursor(input.cursor);
+  const selects = buildTiers(input).flatMap((tier, index) => {
+    if (index < tierIndex) return [];
+    const matches = selectTierMatches(sql, input, tier, index === tierIndex ? after : firstSortKey);
+    return [sql`select ${literal(sql, index)} as tier, * from (${matches}) matches`];
+  });
+  if (selects.length === 0) return sql`select json_build_object('items', '[]'::json, 'next', null)`;
+
+  // UNION ALL runs its branches in order and stops at the limit, so a full page skips the later tiers.
+  const results = selects.reduce((earlier, next) => sql`${earlier} union all ${next}`);
+  return pageJson(
+    sql,
+    input.limit,
+    sql`
+      select ${buildVenueWithCityJson(sql, 'result.id')} as item, concat_ws('_', tier, sort_value, id) as cursor
+      from (${results} limit ${literal(sql, input.limit + 1)}) result
+      order by tier, sort_value, id`,
+  );
+}

@@ -1,0 +1,68 @@
+import { hasHan, splitSearchWords } from '../../platform/search-text.ts';
+import { listIndexKeys, truncateSearchWord } from '../venues/index.ts';
+import { findKeywordGroups, isolateKeywords } from './keywords.ts';
+
+/** One condition as two tsquery strings: exact on `search_words`, and a superset on the indexed `search_keys`. */
+export interface TextQuery {
+  words: string;
+  keys: string;
+}
+
+const maxTermCount = 12;
+
+function matchWord(word: string, mode: 'exact' | 'prefix'): TextQuery {
+  const lexeme = truncateSearchWord(word);
+  return {
+    words: mode === 'prefix' ? `'${lexeme}':*` : `'${lexeme}'`,
+    keys: `'${listIndexKeys(lexeme).at(-1)}'`,
+  };
+}
+
+export function matchFacet(facet: string): TextQuery {
+  return { words: `'${facet}'`, keys: `'${facet}'` };
+}
+
+export function combineQueries(operator: '&' | '|', queries: TextQuery[]): TextQuery {
+  const joinOperands = (part: keyof TextQuery): string =>
+    `(${[...new Set(queries.map((query) => query[part]))].join(operator)})`;
+  return { words: joinOperands('words'), keys: joinOperands('keys') };
+}
+
+/** Matches `term` in a name, or else the category or cuisine that it names, or that word in the other language. */
+function matchTermOrKeyword(term: string): TextQuery {
+  const groups = findKeywordGroups(term);
+  const translations = groups.flatMap(({ words }) => words).filter((word) => hasHan(word) !== hasHan(term));
+  return combineQueries('|', [
+    matchWord(term, 'prefix'),
+    ...groups.map(({ facet }) => matchFacet(facet)),
+    ...translations.map((word) => matchWord(word, hasHan(word) ? 'prefix' : 'exact')),
+  ]);
+}
+
+/**
+ * The relevance tiers of `query`, best first: a whole name, the start of a name, every term in a name, and every
+ * term in a name or as a keyword. A query without letters or digits has none.
+ */
+export function buildTierQueries(query: string): TextQuery[] {
+  const allTerms = splitSearchWords(query);
+  if (allTerms.length === 0) return [];
+  const terms = allTerms.slice(0, maxTermCount);
+  return [
+    matchWord(`^${allTerms.join('')}$`, 'exact'),
+    matchWord(`^${allTerms.join('')}`, 'prefix'),
+    combineQueries(
+      '&',
+      terms.map((term) => matchWord(term, 'prefix')),
+    ),
+    combineQueries('&', isolateKeywords(terms).map(matchTermOrKeyword)),
+  ];
+}
+
+/** Removes from each tier what an earlier one matches, so that no venue is listed twice. */
+export function excludeEarlierTiers(tiers: TextQuery[]): TextQuery[] {
+  return tiers.map((tier, index) =>
+    index === 0
+      ? tier
+      : { ...tier, words: `(${tier.words}&!${combineQueries('|', tiers.slice(0, index)).words})` },
+  );
+}
