@@ -23,7 +23,7 @@ export async function endMatchBetween(
     delete from likes
     where value = 'like' and (from_id, to_id) in ((${memberId}, ${otherId}), (${otherId}, ${memberId}))`;
   const [match] = await tx<{ id: string }[]>`
-    update matches m set state = 'unmatched'
+    update matches m set state = 'unmatched', ended_at = ${ctx.clock.now()}
     where ${isMatchBetween(tx, memberId, otherId)} and m.state = 'active'
     returning m.id`;
   if (match) ctx.realtime.toMembers([memberId, otherId], 'matchEnded', { matchId: match.id });

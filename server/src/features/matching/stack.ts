@@ -1,0 +1,56 @@
+import type { ParsedInputOf } from '@expat/contract/core/endpoint';
+import type { matching } from '@expat/contract/matching';
+import type { Context } from '../../platform/context.ts';
+import type { Fragment } from '../../platform/db/connection.ts';
+import { literal } from '../../platform/db/paging.ts';
+import type { Viewer } from '../../platform/http/route.ts';
+import { isEligible } from './eligibility.ts';
+import { buildOpenEventsJson } from './met-tonight.ts';
+import { buildRankedCardsJson } from './ranking.ts';
+
+type StackFilters = ParsedInputOf<typeof matching.getStack>;
+
+// Only this many candidates are scored, so the cost does not grow with the city. The rest follow as these are decided.
+const maxCandidates = { residents: 150, likers: 100, visitors: 30 };
+
+/** The most recently active residents, those who last liked the viewer, and the next visitors. */
+function selectCandidateIds(ctx: Context, viewerId: string, filters: StackFilters): Fragment {
+  const { sql } = ctx;
+  const { cityId } = filters;
+  const isResident = cityId ? sql`u.home_city_id = ${cityId}` : sql`true`;
+  const visitors = cityId
+    ? sql`union all (
+        select t.member_id from trips t
+        where t.city_id = ${cityId} and t.expires_at > ${ctx.clock.now()}
+          and (select ${isEligible(ctx, viewerId, filters)} from users u where u.id = t.member_id)
+        order by t.starts_on limit ${literal(sql, maxCandidates.visitors)})`
+    : sql``;
+
+  return sql`
+    (select u.id from users u
+      where ${isResident} and ${isEligible(ctx, viewerId, filters)}
+      order by u.last_active_at desc limit ${literal(sql, maxCandidates.residents)})
+    union all
+    select from_id from (
+      select from_id from likes where to_id = ${viewerId} and value = 'like'
+      order by created_at desc limit ${literal(sql, maxCandidates.likers)}) liker
+    where (select ${isResident} and ${isEligible(ctx, viewerId, filters)} from users u where u.id = liker.from_id)
+    ${visitors}`;
+}
+
+function buildTripJson({ sql, clock }: Context, cityId: number): Fragment {
+  return sql`(
+    select json_build_object('startsOn', t.starts_on, 'endsOn', t.ends_on) from trips t
+    where t.member_id = u.id and t.city_id = ${cityId} and t.expires_at > ${clock.now()}
+    order by t.expires_at limit 1)`;
+}
+
+export function selectStack(ctx: Context, filters: StackFilters, viewer: Viewer): Fragment {
+  const candidateIds = selectCandidateIds(ctx, viewer.id, filters);
+  const tripJson = filters.cityId ? buildTripJson(ctx, filters.cityId) : undefined;
+  return ctx.sql`
+    select json_build_object(
+      'cards', ${buildRankedCardsJson(ctx, viewer.id, candidateIds, tripJson)},
+      'metTonightEvents', ${buildOpenEventsJson(ctx, viewer.id)})
+    from users me where me.id = ${viewer.id}`;
+}
