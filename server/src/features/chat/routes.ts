@@ -1,3 +1,18 @@
+import { chat } from '@expat/contract/chat';
 import type { Feature } from '../../platform/feature.ts';
+import { action, read } from '../../platform/http/route.ts';
+import { selectChatPage } from './chat-list.ts';
+import { selectMessagePage } from './history.ts';
+import { markRead } from './mark-read.ts';
+import { sendImage, sendPhrase, sendText } from './send-message.ts';
 
-export const chatFeature: Feature = { routes: [] };
+export const chatFeature: Feature = {
+  routes: [
+    read(chat.listChats, selectChatPage),
+    read(chat.listMessages, selectMessagePage),
+    action(chat.sendText, sendText),
+    action(chat.sendImage, sendImage),
+    action(chat.sendPhrase, sendPhrase),
+    action(chat.markRead, markRead),
+  ],
+};

@@ -1,1 +1,2 @@
+export { cancelProposalsBetween, moveProposalsToVenue } from './bulk-updates.ts';
 export { meetupsFeature } from './routes.ts';
