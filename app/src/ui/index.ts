@@ -25,6 +25,7 @@ export { FormText } from './forms/FormText';
 export { PickerField } from './forms/PickerField';
 export { SearchButton, SearchField } from './forms/SearchField';
 export { TextField } from './forms/TextField';
+export { useConfirmLeave } from './forms/use-confirm-leave';
 export { useSchemaForm } from './forms/use-schema-form';
 export { Card, Divider, RowGroup } from './layout/Card';
 export { PagedList } from './layout/PagedList';
