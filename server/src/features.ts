@@ -23,7 +23,7 @@ import { safetyFeature } from './features/safety/index.ts';
 import { searchFeature } from './features/search/index.ts';
 import { serviceFeature } from './features/service/index.ts';
 import { storiesFeature } from './features/stories/index.ts';
-import { ticketsFeature } from './features/tickets/index.ts';
+import { ticketPaymentHandler, ticketsFeature } from './features/tickets/index.ts';
 import { translationFeature } from './features/translation/index.ts';
 import { trendingFeature } from './features/trending/index.ts';
 import { venuesFeature } from './features/venues/index.ts';
@@ -47,7 +47,7 @@ export const features: Feature[] = [
   membersFeature,
   moderationFeature,
   notificationsFeature,
-  createPaymentsFeature({}),
+  createPaymentsFeature({ ticket: ticketPaymentHandler }),
   pointsFeature,
   privacyFeature,
   profilesFeature,

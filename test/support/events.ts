@@ -1,24 +1,13 @@
 import { randomBytes, randomUUID } from 'node:crypto';
+import { events } from '@expat/contract/events';
+import { notifications } from '@expat/contract/notifications';
+import { tickets } from '@expat/contract/tickets';
+import { payTestOrder } from './payments.ts';
+import { createTestVenue } from './venues.ts';
 import { cities } from './world.ts';
 
 export function addHours(date, hours) {
   return new Date(new Date(date).getTime() + hours * 3_600_000);
-}
-
-async function insertVenue(world, cityId) {
-  const venue = {
-    id: randomUUID(),
-    nameEn: 'Lantern House',
-    nameZh: '灯笼小馆',
-    cityId,
-    lat: 31.21,
-    lng: 121.45,
-    category: 'restaurant',
-    source: 'editor',
-    createdAt: world.clock.now(),
-  };
-  await world.sql`insert into venues ${world.sql(venue)}`;
-  return venue.id;
 }
 
 /** Inserts a free event in Shanghai that starts in three days. `columns` override those of `events`. */
@@ -26,7 +15,7 @@ export async function createTestEvent(world, columns = {}) {
   const cityId = columns.cityId ?? cities.shanghai;
   const event = {
     id: randomUUID(),
-    venueId: columns.venueId ?? (await insertVenue(world, cityId)),
+    venueId: columns.venueId ?? (await createTestVenue(world, { cityId })).id,
     cityId,
     titleEn: 'Dumpling night',
     titleZh: '饺子之夜',
@@ -61,3 +50,44 @@ export async function createTestTicket(world, event, member, columns = {}) {
   await world.sql`insert into tickets ${world.sql(ticket)}`;
   return ticket;
 }
+
+export const joinTestEvent = (member, event) =>
+  member.call(tickets.joinEvent, { eventId: event.id, id: randomUUID() });
+export const getTestEvent = (member, event) => member.call(events.getEvent, { eventId: event.id });
+export const getTestTicket = (member, ticket) => member.call(tickets.getTicket, { ticketId: ticket.id });
+export const cancelTestTicket = (member, ticket) =>
+  member.call(tickets.cancelTicket, { ticketId: ticket.id });
+
+/** Joins a paid event, pays in the simulator and returns the ticket. */
+export async function buyTestTicket(world, member, event) {
+  const hold = await joinTestEvent(member, event);
+  await payTestOrder(world, member, hold.id);
+  return getTestTicket(member, hold);
+}
+
+/** Saves an event as it is, apart from `changes`. */
+export async function updateTestEvent(editor, event, changes) {
+  const { title, description, kind, startsAt, priceFen, capacity, venue, cover } = await getTestEvent(
+    editor,
+    event,
+  );
+  const fields = {
+    title,
+    description,
+    kind,
+    startsAt,
+    priceFen,
+    capacity,
+    venueId: venue.id,
+    coverId: cover?.id ?? null,
+  };
+  return editor.call(events.updateEvent, { eventId: event.id, ...fields, ...changes });
+}
+
+export async function getNotificationKinds(member) {
+  const { items } = await member.call(notifications.listInbox, {});
+  return items.map(({ kind }) => kind).sort();
+}
+
+export const createTestMembers = (world, count) =>
+  Promise.all(Array.from({ length: count }, () => world.member()));

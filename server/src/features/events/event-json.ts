@@ -20,3 +20,11 @@ export function buildEventSummaryJson(sql: Sql, idColumn: string, now: Date): Fr
     from events event, lateral (${selectSeatCounts(sql, 'event', now)}) seats
     where event.id = ${sql(idColumn)})`;
 }
+
+/** The `json_build_object` arguments of a `TicketStatus` at `now`, over the alias `t`. */
+export function buildTicketStatusFields(sql: Sql, now: Date): Fragment {
+  return sql`
+    'id', t.id, 'state', case when t.hold_expires_at <= ${now} then 'released' else t.state end,
+    'source', t.source, 'priceFen', t.price_fen,
+    'holdExpiresAt', case when t.hold_expires_at > ${now} then t.hold_expires_at end`;
+}

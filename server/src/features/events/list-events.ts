@@ -4,21 +4,43 @@ import type { Context } from '../../platform/context.ts';
 import type { Fragment } from '../../platform/db/connection.ts';
 import { byTime, pageJson } from '../../platform/db/paging.ts';
 import { buildEventSummaryJson } from './event-json.ts';
+import { getEndedCutoff } from './event-times.ts';
 
-export function selectUpcomingEvents(
+function selectEventPage(
   { sql, clock }: Context,
-  { cityId, kind, cursor, limit }: ParsedInputOf<typeof events.listUpcoming>,
+  { cursor, limit }: { cursor?: string; limit: number },
+  condition: Fragment,
+  direction: 'oldestFirst' | 'newestFirst',
 ): Fragment {
-  const now = clock.now();
-  const keyset = byTime(sql, ['e.starts_at', 'e.id'], cursor, 'oldestFirst');
+  const keyset = byTime(sql, ['e.starts_at', 'e.id'], cursor, direction);
   return pageJson(
     sql,
     limit,
     sql`
-      select ${buildEventSummaryJson(sql, 'e.id', now)} as item, ${keyset.cursor} as cursor
+      select ${buildEventSummaryJson(sql, 'e.id', clock.now())} as item, ${keyset.cursor} as cursor
       from events e
-      where e.city_id = ${cityId} and e.cancelled_at is null and e.starts_at > ${now}
-        and ${kind ? sql`e.kind = ${kind}` : sql`true`} and ${keyset.isPastCursor}
+      where ${condition} and ${keyset.isPastCursor}
       order by ${keyset.order}`,
   );
+}
+
+export function selectUpcomingEvents(
+  ctx: Context,
+  { cityId, kind, ...page }: ParsedInputOf<typeof events.listUpcoming>,
+): Fragment {
+  const { sql, clock } = ctx;
+  const condition = sql`
+    e.city_id = ${cityId} and e.cancelled_at is null and e.starts_at > ${clock.now()}
+    and ${kind ? sql`e.kind = ${kind}` : sql`true`}`;
+  return selectEventPage(ctx, page, condition, 'oldestFirst');
+}
+
+export function selectManagedEvents(
+  ctx: Context,
+  { period, ...page }: ParsedInputOf<typeof events.listManaged>,
+): Fragment {
+  const cutoff = getEndedCutoff(ctx.clock.now());
+  return period === 'upcoming'
+    ? selectEventPage(ctx, page, ctx.sql`e.starts_at > ${cutoff}`, 'oldestFirst')
+    : selectEventPage(ctx, page, ctx.sql`e.starts_at <= ${cutoff}`, 'newestFirst');
 }
