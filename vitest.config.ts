@@ -10,6 +10,8 @@ export default defineConfig({
           globalSetup: 'test/support/template-database.ts',
           // Each file has its own database and server, so files can share loaded modules.
           isolate: false,
+          // Import CommonJS packages exactly as Node does in production.
+          deps: { interopDefault: false },
           testTimeout: 90_000,
           hookTimeout: 90_000,
           expect: { poll: { timeout: 20_000 } },

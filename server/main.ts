@@ -1,15 +1,17 @@
 import closeWithGrace from 'close-with-grace';
-import { createSmtpSender, smtpSettings } from './adapters/smtp.ts';
+import { loadConfiguration } from './configuration.ts';
 import { withDatabase } from './src/platform/db/connection.ts';
 import { developmentMark, hasMark } from './src/platform/db/marks.ts';
-import { readSettings } from './src/platform/environment.ts';
+import { recordFault } from './src/platform/faults.ts';
+import { createMetricsServer } from './src/platform/metrics.ts';
 import { OperatorError, runCommand } from './src/platform/operator-error.ts';
 import { prepareDatabase } from './src/prepare-database.ts';
 import { createServer } from './src/server.ts';
-import { serverSettings } from './src/settings.ts';
+
+const shutdownTimeoutMs = 20_000;
 
 await runCommand(async () => {
-  const settings = readSettings(serverSettings.and(smtpSettings), process.env);
+  const { settings, ports } = await loadConfiguration(process.env);
 
   await prepareDatabase(settings.DATABASE_URL);
   if (await withDatabase(settings.DATABASE_URL, (sql) => hasMark(sql, developmentMark))) {
@@ -18,10 +20,18 @@ await runCommand(async () => {
     );
   }
 
-  const server = await createServer(settings, {
-    clock: { now: () => new Date() },
-    mail: createSmtpSender(settings),
+  const server = await createServer(settings, ports);
+  // The library's own logging would print the message of an uncaught error, which can quote members' data.
+  closeWithGrace({ delay: shutdownTimeoutMs, logger: false }, async ({ err: uncaughtError }) => {
+    if (uncaughtError) recordFault(server.ctx, uncaughtError, 'uncaught exception');
+    await server.close();
+    await ports.errorReporter?.flush?.();
   });
-  closeWithGrace({ delay: 20_000, logger: server.ctx.log }, () => server.close());
+
+  if (settings.METRICS_PORT !== undefined) {
+    const metricsServer = createMetricsServer(server.http);
+    const metricsUrl = await metricsServer.listen({ host: settings.METRICS_HOST, port: settings.METRICS_PORT });
+    server.ctx.log.info({ metricsUrl }, 'metrics enabled');
+  }
   await server.http.listen({ host: settings.HOST, port: settings.PORT });
 });

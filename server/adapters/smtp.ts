@@ -10,10 +10,8 @@ export const smtpSettings = z.object({
   MAIL_FROM: z.string(),
 });
 
-// Someone is waiting for the code, so the library's minutes are too long.
-const timeoutMs = 10_000;
-
-export function createSmtpSender(settings: z.infer<typeof smtpSettings>): MailSender {
+/** `timeoutMs` replaces nodemailer's defaults of up to ten minutes, because a sign-in request waits for the send. */
+export function createSmtpSender(settings: z.infer<typeof smtpSettings>, timeoutMs = 10_000): MailSender {
   const auth = settings.SMTP_USER ? { user: settings.SMTP_USER, pass: settings.SMTP_PASSWORD } : undefined;
   const transport = createTransport({
     host: settings.SMTP_HOST,

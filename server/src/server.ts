@@ -56,7 +56,10 @@ export async function createServer(settings: Settings, ports: Ports): Promise<Se
     jobs,
     async close() {
       clearInterval(sessionWatch);
+      // A keep-alive connection that becomes idle after close() was called would otherwise block the shutdown.
+      const idleConnectionTimer = setInterval(() => http.server.closeIdleConnections(), 50);
       await http.close();
+      clearInterval(idleConnectionTimer);
       await ctx.jobs.stop();
       await ctx.realtime.close();
       await Promise.all([sql.end({ timeout: 5 }), libraryPool.end()]);

@@ -28,7 +28,8 @@ export const test = base.extend({
     await use(async ({ member, language = 'en', path = '/', permissions = {}, ...contextOptions } = {}) => {
       // A preview each, so that one phone can go offline alone.
       const preview = await serveBuiltPreview(world.url);
-      const stored = Object.entries(permissions).map(([name, value]) => ({
+      // Foreground pushes appear as toasts, which would replace the toasts that a test asserts.
+      const stored = Object.entries({ notifications: 'denied', ...permissions }).map(([name, value]) => ({
         name: `permission.${name}`,
         value,
       }));

@@ -7,6 +7,22 @@ export function commaList<Item extends z.ZodType<string, string>>(
   return z.preprocess((list: string) => list.split(/[\s,]+/).filter(Boolean), z.array(item));
 }
 
+/** A PEM value that `parsePem` accepts. Its line breaks may be written as `\n`, to fit on one line. */
+export function definePemSetting(parsePem: (pem: string) => unknown, sourceName: string): z.ZodString {
+  function isParsable(pem: string): boolean {
+    try {
+      parsePem(pem);
+      return true;
+    } catch {
+      return false;
+    }
+  }
+  return z
+    .string()
+    .overwrite((pem) => pem.replaceAll('\\n', '\n'))
+    .refine(isParsable, `must be the PEM text of ${sourceName}`);
+}
+
 /** Reads settings from environment variables, naming every missing or bad one at once. */
 export function readSettings<Schema extends z.ZodType>(
   schema: Schema,

@@ -1,16 +1,22 @@
 import { type Logger, pino } from 'pino';
 import type { Settings } from '../settings.ts';
 
-interface LoggedError {
+interface ErrorDescription {
   type: string;
-  code: unknown;
+  code: string | undefined;
   stack: string[];
 }
 
-/** Drivers and providers quote members' data in their messages, so only the kind and the place are kept. */
-function describeError(error: Error & { code?: unknown }): LoggedError {
-  const frames = error.stack?.split('\n').filter((frame) => frame.startsWith('    at ')) ?? [];
-  return { type: error.name, code: error.code, stack: frames.map((frame) => frame.trim()) };
+/** Keeps an error's type, code and stack frames. Its message is dropped, because drivers and providers quote members' data in it. */
+export function describeError(error: unknown): ErrorDescription {
+  if (!(error instanceof Error)) return { type: typeof error, code: undefined, stack: [] };
+
+  const { name, message, stack = '', code } = error as Error & { code?: string | number };
+  const frames = stack
+    .replace(message, '')
+    .split('\n')
+    .filter((line) => line.startsWith('    at '));
+  return { type: name, code: code?.toString(), stack: frames.map((frame) => frame.trim()) };
 }
 
 export function createLog(settings: Pick<Settings, 'LOG_LEVEL'>): Logger {

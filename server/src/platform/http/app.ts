@@ -59,7 +59,11 @@ export async function createHttp(ctx: Context, routes: Route[], hub: SocketHub):
 
   await http.register(helmet);
   await http.register(staticFiles, { serve: false });
-  await http.register(websocket, { options: { maxPayload: transportLimits.socketFrameBytes } });
+  await http.register(websocket, {
+    options: { maxPayload: transportLimits.socketFrameBytes },
+    // A protocol violation, such as an oversized frame, is a client error and `ws` already closes the socket.
+    errorHandler: (error) => ctx.log.info({ err: error }, 'socket error'),
+  });
 
   http.get(socketPath, { websocket: true }, (socket) => serveSocket(ctx, hub, socket));
   for (const route of routes) {
