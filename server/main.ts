@@ -30,7 +30,10 @@ await runCommand(async () => {
 
   if (settings.METRICS_PORT !== undefined) {
     const metricsServer = createMetricsServer(server.http);
-    const metricsUrl = await metricsServer.listen({ host: settings.METRICS_HOST, port: settings.METRICS_PORT });
+    const metricsUrl = await metricsServer.listen({
+      host: settings.METRICS_HOST,
+      port: settings.METRICS_PORT,
+    });
     server.ctx.log.info({ metricsUrl }, 'metrics enabled');
   }
   await server.http.listen({ host: settings.HOST, port: settings.PORT });

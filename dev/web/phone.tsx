@@ -1,6 +1,6 @@
 import { onlineManager } from '@tanstack/react-query';
 import { createRoot } from 'react-dom/client';
-import { mediaPicker } from '../../app/adapters/media-picker';
+import { mediaPicker } from './stand-ins/media-picker';
 import { createNetwork } from '../../app/adapters/network';
 import { openSqlite } from '../../app/adapters/sqlite';
 import { videoPlayback } from '../../app/adapters/video-playback';

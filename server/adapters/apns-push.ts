@@ -21,7 +21,8 @@ function classifyFailure(failure: ResponseFailure): PushResult {
   if (httpStatus === 410) return { status: 'invalidToken' };
   if (httpStatus >= 500) return { status: 'retry', delaySeconds: serverErrorDelaySeconds, reason };
   // `error` is set for timeouts, connection errors and ExpiredProviderToken, after which the library renews its JWT.
-  if (httpStatus === 429 || failure.error) return { status: 'retry', delaySeconds: retryDelaySeconds, reason };
+  if (httpStatus === 429 || failure.error)
+    return { status: 'retry', delaySeconds: retryDelaySeconds, reason };
   return { status: 'failed', reason };
 }
 

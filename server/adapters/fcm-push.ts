@@ -65,12 +65,15 @@ export async function createFcmPushSender(
         data: { link },
         android: { priority: 'high', ttl: `${ttlSeconds}s`, notification: { tag: collapseKey } },
       };
-      const response = await fetch(`${settings.FCM_URL}/v1/projects/${settings.FCM_PROJECT_ID}/messages:send`, {
-        method: 'POST',
-        headers: { authorization: `Bearer ${accessToken}`, 'content-type': 'application/json' },
-        body: JSON.stringify({ message }),
-        signal: AbortSignal.timeout(timeoutMs),
-      });
+      const response = await fetch(
+        `${settings.FCM_URL}/v1/projects/${settings.FCM_PROJECT_ID}/messages:send`,
+        {
+          method: 'POST',
+          headers: { authorization: `Bearer ${accessToken}`, 'content-type': 'application/json' },
+          body: JSON.stringify({ message }),
+          signal: AbortSignal.timeout(timeoutMs),
+        },
+      );
       if (!response.ok) return classifyFailure(response);
       await response.body?.cancel();
       return { status: 'delivered' };

@@ -19,7 +19,9 @@ export function routeSms({ mainland, international }: SmsSenders): SmsSender | u
 }
 
 /** Selects the sender by `device.provider`. Returns undefined when neither is configured. */
-export function routePush(senders: Partial<Record<PushDevice['provider'], PushSender>>): PushSender | undefined {
+export function routePush(
+  senders: Partial<Record<PushDevice['provider'], PushSender>>,
+): PushSender | undefined {
   if (!senders.apns && !senders.fcm) return undefined;
   return {
     async send(device, message) {

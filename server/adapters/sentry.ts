@@ -15,7 +15,10 @@ function redactError(error: unknown): Error {
 export async function createSentryReporter(settings: z.infer<typeof sentrySettings>): Promise<ErrorReporter> {
   const sentry = await import('@sentry/node');
   // The default integrations attach request bodies, headers, local variables and console output.
-  sentry.initWithoutDefaultIntegrations({ dsn: settings.SENTRY_DSN, dataCollection: { userInfo: false, hostName: false } });
+  sentry.initWithoutDefaultIntegrations({
+    dsn: settings.SENTRY_DSN,
+    dataCollection: { userInfo: false, hostName: false },
+  });
 
   return {
     report: (error, during) => void sentry.captureException(redactError(error), { tags: { during } }),

@@ -21,7 +21,9 @@ export async function createTwilioSmsSender(
 ): Promise<SmsSender> {
   // Imported on demand, so that a server without this provider does not hold its SDK in memory.
   const { default: createClient } = await import('twilio');
-  const client = createClient(settings.TWILIO_ACCOUNT_SID, settings.TWILIO_AUTH_TOKEN, { timeout: timeoutMs });
+  const client = createClient(settings.TWILIO_ACCOUNT_SID, settings.TWILIO_AUTH_TOKEN, {
+    timeout: timeoutMs,
+  });
   client.api.baseUrl = settings.TWILIO_URL;
 
   return {

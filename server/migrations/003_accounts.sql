@@ -47,3 +47,11 @@ create table submissions (
   member_id uuid not null references users on delete cascade
 );
 create index on submissions (member_id);
+
+-- A user id is also the holder id of the profile's photos, so no client-made id may equal it.
+create function reserve_user_id() returns trigger language plpgsql as $$
+begin
+  insert into submissions (id, member_id) values (new.id, new.id);
+  return null;
+end $$;
+create trigger reserve_user_id after insert on users for each row execute function reserve_user_id();

@@ -8,7 +8,11 @@ import { collectDefaultMetrics, Gauge, Histogram, Registry } from 'prom-client';
 export function createMetricsServer(http: FastifyInstance): FastifyInstance {
   const registry = new Registry();
   collectDefaultMetrics({ register: registry });
-  const socketCount = new Gauge({ name: 'websocket_connections', help: 'Open WebSockets', registers: [registry] });
+  const socketCount = new Gauge({
+    name: 'websocket_connections',
+    help: 'Open WebSockets',
+    registers: [registry],
+  });
   const requestDuration = new Histogram({
     name: 'http_request_duration_seconds',
     help: 'Duration of HTTP requests, by route pattern',

@@ -8,7 +8,13 @@ import { routePush } from '../../../server/adapters/routing.ts';
 import { startHttpStub } from '../../support/http-stub.ts';
 import { createLoopbackCertificate } from '../../support/tls.ts';
 
-const message = { title: '浩然', body: '发来一条消息', link: 'expatsocial://chats', collapseKey: 'chat', ttlSeconds: 600 };
+const message = {
+  title: '浩然',
+  body: '发来一条消息',
+  link: 'expatsocial://chats',
+  collapseKey: 'chat',
+  ttlSeconds: 600,
+};
 const pemEncoding = {
   privateKeyEncoding: { type: 'pkcs8', format: 'pem' },
   publicKeyEncoding: { type: 'spki', format: 'pem' },
@@ -17,7 +23,12 @@ const pemEncoding = {
 describe('APNs', () => {
   const device = { provider: 'apns', environment: 'production', token: 'a1b2' };
   const keys = generateKeyPairSync('ec', { namedCurve: 'P-256', ...pemEncoding });
-  const settings = { APNS_PRIVATE_KEY: keys.privateKey, APNS_KEY_ID: 'KEY', APNS_TEAM_ID: 'TEAM', APNS_BUNDLE_ID: 'com.expatsocial' };
+  const settings = {
+    APNS_PRIVATE_KEY: keys.privateKey,
+    APNS_KEY_ID: 'KEY',
+    APNS_TEAM_ID: 'TEAM',
+    APNS_BUNDLE_ID: 'com.expatsocial',
+  };
 
   async function startApns(response, requestTimeout = 20_000) {
     const certificate = await createLoopbackCertificate();
@@ -88,7 +99,11 @@ describe('FCM', () => {
       FCM_URL: url,
       FCM_TOKEN_URL: oauth.url,
     };
-    return { requests, tokenRequests: oauth.requests, sender: await createFcmPushSender(settings, timeoutMs) };
+    return {
+      requests,
+      tokenRequests: oauth.requests,
+      sender: await createFcmPushSender(settings, timeoutMs),
+    };
   }
 
   test('posts a notification with the link and the access token', async () => {
@@ -121,11 +136,26 @@ describe('FCM', () => {
 
   test.each([
     [{ status: 404, body: createErrorBody({ errorCode: 'UNREGISTERED' }) }, { status: 'invalidToken' }],
-    [{ status: 400, body: createErrorBody({ fieldViolations: [{ field: 'message.token' }] }) }, { status: 'invalidToken' }],
-    [{ status: 400, body: createErrorBody({ errorCode: 'INVALID_ARGUMENT' }) }, { status: 'failed', reason: 'INVALID_ARGUMENT' }],
-    [{ status: 429, body: createErrorBody({ errorCode: 'QUOTA_EXCEEDED' }) }, { status: 'retry', delaySeconds: 60 }],
-    [{ status: 502, body: '<html>Bad gateway</html>' }, { status: 'retry', delaySeconds: 60 }],
-    [{ status: 503, headers: { 'retry-after': '300' } }, { status: 'retry', delaySeconds: 300 }],
+    [
+      { status: 400, body: createErrorBody({ fieldViolations: [{ field: 'message.token' }] }) },
+      { status: 'invalidToken' },
+    ],
+    [
+      { status: 400, body: createErrorBody({ errorCode: 'INVALID_ARGUMENT' }) },
+      { status: 'failed', reason: 'INVALID_ARGUMENT' },
+    ],
+    [
+      { status: 429, body: createErrorBody({ errorCode: 'QUOTA_EXCEEDED' }) },
+      { status: 'retry', delaySeconds: 60 },
+    ],
+    [
+      { status: 502, body: '<html>Bad gateway</html>' },
+      { status: 'retry', delaySeconds: 60 },
+    ],
+    [
+      { status: 503, headers: { 'retry-after': '300' } },
+      { status: 'retry', delaySeconds: 300 },
+    ],
   ])('classifies %j after a single request', async (response, expectedResult) => {
     const { sender, requests } = await startFcm(response);
 
@@ -143,5 +173,8 @@ describe('FCM', () => {
 test('a push for an unconfigured provider fails permanently', async () => {
   const sender = routePush({ apns: { send: async () => ({ status: 'delivered' }) } });
 
-  expect(await sender.send({ provider: 'fcm' }, message)).toEqual({ status: 'failed', reason: 'fcm is not configured' });
+  expect(await sender.send({ provider: 'fcm' }, message)).toEqual({
+    status: 'failed',
+    reason: 'fcm is not configured',
+  });
 });

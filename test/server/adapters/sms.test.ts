@@ -65,7 +65,12 @@ describe('Aliyun', () => {
 describe('Twilio', () => {
   async function startTwilio(response, timeoutMs) {
     const { url, requests } = await startHttpStub(() => response);
-    const settings = { TWILIO_ACCOUNT_SID: 'AC1', TWILIO_AUTH_TOKEN: 'token', TWILIO_FROM: '+15005550006', TWILIO_URL: url };
+    const settings = {
+      TWILIO_ACCOUNT_SID: 'AC1',
+      TWILIO_AUTH_TOKEN: 'token',
+      TWILIO_FROM: '+15005550006',
+      TWILIO_URL: url,
+    };
     return { requests, sender: await createTwilioSmsSender(settings, timeoutMs) };
   }
 

@@ -42,7 +42,9 @@ test('credentials are sent after STARTTLS', async () => {
 test('credentials are not sent to a server without STARTTLS', async () => {
   const { settings, logins } = await startSmtpServer({ disabledCommands: ['STARTTLS'] });
 
-  await expect(createSmtpSender({ ...settings, ...credentials }).send(mail)).rejects.toMatchObject({ code: 'ETLS' });
+  await expect(createSmtpSender({ ...settings, ...credentials }).send(mail)).rejects.toMatchObject({
+    code: 'ETLS',
+  });
   expect(logins).toEqual([]);
 });
 
@@ -59,5 +61,7 @@ test('a rejected recipient fails the send', async () => {
 test('a server that sends no greeting times out', async () => {
   const { port } = await startHttpStub(() => undefined);
 
-  await expect(createSmtpSender({ ...baseSettings, SMTP_PORT: port }, 100).send(mail)).rejects.toMatchObject({ code: 'ETIMEDOUT' });
+  await expect(createSmtpSender({ ...baseSettings, SMTP_PORT: port }, 100).send(mail)).rejects.toMatchObject({
+    code: 'ETIMEDOUT',
+  });
 });

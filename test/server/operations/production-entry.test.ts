@@ -37,7 +37,9 @@ describe('with METRICS_PORT set', () => {
     await createClient(server.url).call(service.ready, {});
 
     const metrics = await (await fetch(`${metricsUrl}/metrics`)).text();
-    expect(metrics).toContain('http_request_duration_seconds_count{method="GET",route="/ready",status="200"} 1');
+    expect(metrics).toContain(
+      'http_request_duration_seconds_count{method="GET",route="/ready",status="200"} 1',
+    );
   });
 
   test('the public port serves no metrics', async () => {
@@ -49,8 +51,13 @@ test('SIGTERM lets a request in progress finish, then exits with code 0', async 
   const server = await startServerProcess(database.url, mediaDirectory);
   const client = createClient(server.url);
   const countBlockedStatements = async () =>
-    (await sql`select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'`).length;
-  const isAcceptingRequests = () => client.send(service.health, {}).then(({ ok }) => ok, () => false);
+    (await sql`select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'`)
+      .length;
+  const isAcceptingRequests = () =>
+    client.send(service.health, {}).then(
+      ({ ok }) => ok,
+      () => false,
+    );
   let response, exitCode;
 
   await sql.begin(async (tx) => {
@@ -67,7 +74,9 @@ test('SIGTERM lets a request in progress finish, then exits with code 0', async 
 
 test('an internal error reaches Sentry and the log without the request data or the error message', async () => {
   const sentry = await startHttpStub(() => ({}));
-  const server = await startServerProcess(database.url, mediaDirectory, { SENTRY_DSN: `http://key@127.0.0.1:${sentry.port}/7` });
+  const server = await startServerProcess(database.url, mediaDirectory, {
+    SENTRY_DSN: `http://key@127.0.0.1:${sentry.port}/7`,
+  });
   await sql`
     create function raise_error() returns trigger language plpgsql as 'begin raise ''private message text''; end';
     create trigger raise_error before insert on wrong_code_tries execute function raise_error()`.simple();

@@ -5,14 +5,18 @@ export function literal(sql: Sql, value: number): Fragment {
   return sql.unsafe(String(Math.trunc(value)));
 }
 
-/** Selects a `Page`. `rows` is ordered, has no limit, and selects `item` (JSON) and `cursor` (text). */
-export function pageJson(sql: Sql, limit: number, rows: Fragment): Fragment {
+/**
+ * Selects a `Page`. `rows` is ordered, has no limit, and selects `item` (JSON) and `cursor` (text).
+ * `extraFields` are further `json_build_object` arguments.
+ */
+export function pageJson(sql: Sql, limit: number, rows: Fragment, extraFields?: Fragment): Fragment {
   const size = literal(sql, limit);
   return sql`
     select json_build_object(
-      'items', coalesce(json_agg(item) filter (where place <= ${size}), '[]'),
-      'next', case when count(*) > ${size} then min(cursor) filter (where place = ${size}) end)
-    from (select item, cursor, row_number() over () as place from (${rows} limit ${size} + 1) fetched) numbered`;
+      'items', coalesce(json_agg(item) filter (where row_number <= ${size}), '[]'),
+      'next', case when count(*) > ${size} then min(cursor) filter (where row_number = ${size}) end
+      ${extraFields ? sql`, ${extraFields}` : sql``})
+    from (select item, cursor, row_number() over () from (${rows} limit ${size} + 1) fetched) numbered`;
 }
 
 interface TimeKeyset {
