@@ -26,6 +26,7 @@ export { PickerField } from './forms/PickerField';
 export { SearchButton, SearchField } from './forms/SearchField';
 export { TextField } from './forms/TextField';
 export { useConfirmLeave } from './forms/use-confirm-leave';
+export { useDebouncedValue } from './forms/use-debounced-value';
 export { useSchemaForm } from './forms/use-schema-form';
 export { Card, Divider, RowGroup } from './layout/Card';
 export { PagedList } from './layout/PagedList';

@@ -1,4 +1,7 @@
-import type { AppFeature } from '../../navigation';
+import { type AppFeature, screen } from '../../navigation';
+import { SavedVenuesSync } from './saved-venues';
+import { SavedVenuesScreen } from './SavedVenuesScreen';
+import { errors } from './strings';
 
 declare module '../../navigation/routes' {
   interface Routes {
@@ -6,4 +9,8 @@ declare module '../../navigation/routes' {
   }
 }
 
-export const venuesFeature: AppFeature = {};
+export const venuesFeature: AppFeature = {
+  screens: [screen('SavedVenues', SavedVenuesScreen, 'saved')],
+  Companion: SavedVenuesSync,
+  errors,
+};

@@ -1,1 +1,16 @@
+export { categoryIcons, categoryTones } from './category-styles';
+export { CityScopeChip } from './CityScopeChip';
+export { DataCredits } from './DataCredits';
 export { venuesFeature } from './feature';
+export { PartnerLinksField } from './PartnerLinksField';
+export { useSavedVenues } from './saved-venues';
+export { SaveVenueButton } from './SaveVenueButton';
+export { getVenueName, getVenueNames } from './venue-names';
+export { VenueCard } from './VenueCard';
+export { VenueChip } from './VenueChip';
+export { formatPriceLevel, VenueFacts } from './VenueFacts';
+export { VenueName } from './VenueName';
+export { VenuePickerField } from './VenuePickerField';
+export { VenuePickerSheet } from './VenuePickerSheet';
+export { VenuePicture } from './VenuePicture';
+export { VenueRow, venueRowHeight } from './VenueRow';

@@ -1,0 +1,23 @@
+import { defineStrings } from '../../i18n';
+
+export const useStrings = defineStrings('geo', {
+  chooseCity: { en: 'Choose a city', zh: '选择城市' },
+  searchCities: { en: 'Search cities', zh: '搜索城市名或拼音' },
+  useLocation: { en: 'Use my location', zh: '使用当前位置' },
+  locating: { en: 'Finding your city…', zh: '正在定位…' },
+  worldwide: { en: 'Worldwide', zh: '全球' },
+  noCities: { en: 'No city by that name', zh: '没有找到这个城市' },
+  noCitiesHint: {
+    en: 'Try another spelling, or the nearest large city.',
+    zh: '换个写法，或试试附近的大城市。',
+  },
+  locationDenied: {
+    en: 'Location is off for this app. Tap to turn it on in Settings.',
+    zh: '未开启定位权限，点此前往设置开启。',
+  },
+  locationUnavailable: { en: 'Your phone couldn’t tell where it is.', zh: '暂时无法获取你的位置。' },
+  cityUnknown: {
+    en: 'We couldn’t find your city. Choose it below.',
+    zh: '无法确定你所在的城市，请手动选择。',
+  },
+});

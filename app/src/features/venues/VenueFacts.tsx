@@ -1,0 +1,51 @@
+import { measureDistance } from '@expat/contract/geo';
+import { categoryLabels } from '@expat/contract/labels/categories';
+import { cuisineLabels } from '@expat/contract/labels/cuisines';
+import type { VenueSummary } from '@expat/contract/venues';
+import Star from 'lucide-react-native/icons/star';
+import type { ReactNode } from 'react';
+import { useFormat, useLocale } from '../../i18n';
+import { Icon, Row, Text } from '../../ui';
+import { useDevicePosition } from '../geo';
+import { useStrings } from './strings';
+
+export function formatPriceLevel(level: number): string {
+  return '¥'.repeat(level);
+}
+
+/** One line such as "★ 4.3 (128) · ¥¥ · 1.2 km · Sichuan". The distance is computed on the device. */
+export function VenueFacts({ venue }: { venue: VenueSummary }): ReactNode {
+  const t = useStrings();
+  const format = useFormat();
+  const locale = useLocale();
+  const { position } = useDevicePosition();
+  const rating = venue.avgRating?.toFixed(1);
+  const cuisine = venue.category === 'restaurant' ? venue.cuisines[0] : undefined;
+  const facts = [
+    rating ? `(${format.count(venue.reviewCount)})` : t('noRatings'),
+    venue.priceLevel && formatPriceLevel(venue.priceLevel),
+    position && format.distance(measureDistance(position, venue)),
+    (cuisine ? cuisineLabels[cuisine] : categoryLabels[venue.category])[locale],
+  ];
+
+  return (
+    <Row gap="xs">
+      {rating ? (
+        <Row
+          gap="xs"
+          accessible
+          role="img"
+          aria-label={t('ratingSummary', { rating, count: venue.reviewCount })}
+        >
+          <Icon shape={Star} size={13} tone="gold" isFilled />
+          <Text variant="detail" tone="gold" isStrong>
+            {rating}
+          </Text>
+        </Row>
+      ) : null}
+      <Text variant="detail" tone="muted" numberOfLines={1}>
+        {facts.filter(Boolean).join(' · ')}
+      </Text>
+    </Row>
+  );
+}

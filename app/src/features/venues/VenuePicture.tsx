@@ -1,0 +1,77 @@
+import type { PhotoSize } from '@expat/contract/media';
+import type { VenueSummary } from '@expat/contract/venues';
+import type { ReactNode } from 'react';
+import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+import { Icon, Picture, radius, Text, tintOf, usePalette } from '../../ui';
+import { categoryIcons, categoryTones } from './category-styles';
+import { getVenueName, type NamedVenue } from './venue-names';
+
+interface VenuePictureProps {
+  venue: NamedVenue & Pick<VenueSummary, 'category' | 'cover'>;
+  size: PhotoSize;
+  /** Sets the dimensions. */
+  style?: StyleProp<ViewStyle>;
+}
+
+function getInitial(venue: NamedVenue): string {
+  return /[\p{L}\p{N}]/u.exec(getVenueName(venue, 'zh'))?.[0].toUpperCase() ?? '';
+}
+
+/** The cover photo or, without one, the first character of the name as a stamp on the category's tint. */
+export function VenuePicture({ venue, size, style }: VenuePictureProps): ReactNode {
+  const palette = usePalette();
+  if (venue.cover) return <Picture photo={venue.cover} size={size} style={style} />;
+
+  const tone = categoryTones[venue.category];
+  const isThumb = size === 'thumb';
+  const border = { borderColor: palette[tone] };
+  const initial = (
+    <Text
+      tone={tone}
+      isStrong
+      allowFontScaling={false}
+      style={isThumb ? styles.smallInitial : styles.initial}
+    >
+      {getInitial(venue)}
+    </Text>
+  );
+
+  return (
+    <View aria-hidden style={[styles.frame, { backgroundColor: palette[tintOf(tone)] }, style]}>
+      <View style={[styles.watermark, isThumb && styles.smallWatermark]}>
+        <Icon shape={categoryIcons[venue.category]} size={isThumb ? 34 : 116} tone={tone} />
+      </View>
+      {isThumb ? (
+        initial
+      ) : (
+        <View style={[styles.outerRing, border]}>
+          <View style={[styles.innerRing, border]}>{initial}</View>
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { alignItems: 'center', justifyContent: 'center', overflow: 'hidden' },
+  watermark: {
+    position: 'absolute',
+    right: -22,
+    bottom: -22,
+    opacity: 0.14,
+    transform: [{ rotate: '-12deg' }],
+  },
+  smallWatermark: { right: -6, bottom: -6, opacity: 0.2 },
+  outerRing: { padding: 3, borderWidth: 2, borderRadius: radius.round, transform: [{ rotate: '-8deg' }] },
+  innerRing: {
+    width: 72,
+    height: 72,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderWidth: 1,
+    borderStyle: 'dashed',
+    borderRadius: radius.round,
+  },
+  initial: { fontSize: 38, lineHeight: 50 },
+  smallInitial: { fontSize: 26, lineHeight: 34 },
+});
