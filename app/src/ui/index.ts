@@ -19,6 +19,7 @@ export { Notice } from './feedback/Notice';
 export { ProgressBar } from './feedback/ProgressBar';
 export { CardSkeleton, RowsSkeleton, Skeleton } from './feedback/Skeleton';
 export { toast } from './feedback/toast';
+export { useOpenUrl } from './feedback/use-open-url';
 export { DateTimeField } from './forms/DateTimeField';
 export { ErrorLine, Field, type FieldProps } from './forms/Field';
 export { FormText } from './forms/FormText';

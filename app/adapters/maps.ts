@@ -1,3 +1,0 @@
-import type { Maps } from '../src/ports/maps';
-
-export const maps: Maps = {};

@@ -1,0 +1,27 @@
+import type { VenueAddress } from '@expat/contract/maps';
+
+const chineseSpeakingRegions = ['CN', 'HK', 'MO', 'TW'];
+
+const driverRequests: Record<string, string> = {
+  CN: '师傅，请带我去这里',
+  HK: '唔該，我想去呢度',
+  MO: '唔該，我想去呢度',
+  TW: '麻煩載我到這裡',
+  JP: 'ここまでお願いします',
+  KR: '여기로 가 주세요',
+  TH: 'กรุณาพาไปที่นี่',
+  VN: 'Vui lòng đưa tôi đến đây',
+};
+
+/** "Please take me here" in the language of the venue's region. */
+export function getDriverRequest({ regionCode }: VenueAddress): string {
+  return driverRequests[regionCode] ?? 'Please take me here';
+}
+
+/** The name that a driver in the venue's region is most likely to read. */
+export function getLocalName({ regionCode, nameEn, nameZh, nameLocal }: VenueAddress): string {
+  const names = chineseSpeakingRegions.includes(regionCode)
+    ? [nameZh, nameLocal, nameEn]
+    : [nameLocal, nameEn, nameZh];
+  return names.find(Boolean) ?? '';
+}

@@ -1,3 +1,0 @@
-import type { Maps } from '../../../app/src/ports/maps';
-
-export const maps: Maps = {};
