@@ -38,7 +38,7 @@ module.exports = {
     forbid(
       'contract-stands-alone',
       { path: '^contract/' },
-      { pathNot: '^contract/|node_modules/(zod|unicode-segmenter)/' },
+      { pathNot: '^contract/|node_modules/(zod|unicode-segmenter|htmlparser2)/' },
     ),
     forbid('app-without-server', { path: '^app/' }, { path: '^server/' }),
     forbid('server-without-app', { path: '^server/' }, { path: '^app/' }),

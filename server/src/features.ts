@@ -27,7 +27,7 @@ import { ticketPaymentHandler, ticketsFeature } from './features/tickets/index.t
 import { translationFeature } from './features/translation/index.ts';
 import { trendingFeature } from './features/trending/index.ts';
 import { venuesFeature } from './features/venues/index.ts';
-import { walletFeature } from './features/wallet/index.ts';
+import { tipPaymentHandler, walletFeature } from './features/wallet/index.ts';
 import type { Feature } from './platform/feature.ts';
 
 export const features: Feature[] = [
@@ -47,7 +47,7 @@ export const features: Feature[] = [
   membersFeature,
   moderationFeature,
   notificationsFeature,
-  createPaymentsFeature({ ticket: ticketPaymentHandler }),
+  createPaymentsFeature({ ticket: ticketPaymentHandler, tip: tipPaymentHandler }),
   pointsFeature,
   privacyFeature,
   profilesFeature,

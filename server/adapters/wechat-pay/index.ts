@@ -80,7 +80,7 @@ export function createWechatPayProvider(settings: WechatPaySettings): PaymentPro
           await sendRequest('GET', `${buildOrderPath(paymentId)}?mchid=${merchantId}`),
         );
       } catch (error) {
-        if (error instanceof WechatPayError && error.code === 'ORDER_NOT_EXIST') return { state: 'closed' };
+        if (error instanceof WechatPayError && error.code === 'ORDER_NOT_EXIST') return { state: 'missing' };
         throw error;
       }
     },

@@ -1,22 +1,7 @@
 import { createPrivateKey, createPublicKey, X509Certificate } from 'node:crypto';
 import { payments } from '@expat/contract/payments';
 import { z } from 'zod';
-
-/** PEM text, with real line breaks or `\n` escapes. */
-function definePemSetting(parsePem: (pem: string) => unknown, fileName: string): z.ZodString {
-  function isValidPem(pem: string): boolean {
-    try {
-      parsePem(pem);
-      return true;
-    } catch {
-      return false;
-    }
-  }
-  return z
-    .string()
-    .overwrite((pem) => pem.replaceAll('\\n', '\n'))
-    .refine(isValidPem, `must be the PEM text of ${fileName}`);
-}
+import { definePemSetting } from '../../src/platform/environment.ts';
 
 const notificationPath = payments.receiveNotification.path;
 

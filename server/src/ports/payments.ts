@@ -21,8 +21,8 @@ export interface PaidOrder {
   transactionId: string;
 }
 
-/** An order that the provider does not know is `closed`: nobody can pay it. */
-export type OrderStatus = PaidOrder | { state: 'unpaid' | 'closed' };
+/** An order is `missing` until its payer first launches it. */
+export type OrderStatus = PaidOrder | { state: 'missing' | 'unpaid' | 'closed' };
 
 /** `errorCode` is `CLOSED` when a retry needs a new `attemptId`. */
 export type RefundStatus = { attemptId: string } & (

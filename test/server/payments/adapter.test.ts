@@ -72,8 +72,8 @@ describe('orders', () => {
     expect(await provider.queryOrder(paymentId)).toMatchObject({ state: 'paid', paymentId, amountFen: 100 });
   });
 
-  test('a query reports an unknown order as closed', async () => {
-    expect(await provider.queryOrder(randomUUID())).toEqual({ state: 'closed' });
+  test('a query reports an unknown order as missing', async () => {
+    expect(await provider.queryOrder(randomUUID())).toEqual({ state: 'missing' });
   });
 
   test('a closed order cannot be paid', async () => {
@@ -165,7 +165,7 @@ describe('settings', () => {
   test('a key may use \\n escapes', async () => {
     const escapedKey = simulator.settings.WECHAT_PAY_MERCHANT_PRIVATE_KEY.replaceAll('\n', '\\n');
     const query = createProvider({ WECHAT_PAY_MERCHANT_PRIVATE_KEY: escapedKey }).queryOrder(randomUUID());
-    expect(await query).toEqual({ state: 'closed' });
+    expect(await query).toEqual({ state: 'missing' });
   });
 
   test.each([

@@ -14,6 +14,8 @@ export const useStrings = defineStrings('payments', {
 });
 
 export const errors: ErrorWording<typeof paymentsContract> = {
+  refund_not_failed: { en: 'This refund has already been handled.', zh: '这笔退款已被处理。' },
+  own_refund: { en: 'Another editor has to record your own refund.', zh: '你本人的退款需由其他编辑登记。' },
   payment_unavailable: {
     en: 'WeChat Pay isn’t answering. Try again in a moment.',
     zh: '微信支付暂时没有响应，请稍后再试。',

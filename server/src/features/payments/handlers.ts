@@ -22,10 +22,4 @@ export interface PaymentHandler {
   onRefunded(ctx: Context, tx: Transaction, payment: Payment): Promise<void>;
 }
 
-export type PaymentHandlers = Partial<Record<PaymentPurpose, PaymentHandler>>;
-
-export function getHandler(handlers: PaymentHandlers, purpose: PaymentPurpose): PaymentHandler {
-  const handler = handlers[purpose];
-  if (!handler) throw new Error(`No payment handler is registered for purpose "${purpose}"`);
-  return handler;
-}
+export type PaymentHandlers = Record<PaymentPurpose, PaymentHandler>;

@@ -2,6 +2,7 @@ import type { PaymentPurpose } from '@expat/contract/payments';
 import type { Context } from '../../platform/context.ts';
 import type { Transaction } from '../../platform/db/connection.ts';
 import type { Job } from '../../platform/jobs.ts';
+import { Refusal } from '../../platform/refusal.ts';
 import { requireProvider } from './provider.ts';
 
 export interface PaymentBatch {
@@ -34,9 +35,11 @@ export async function enqueueBatch(
 export async function createPayment(ctx: Context, tx: Transaction, payment: NewPayment): Promise<void> {
   requireProvider(ctx);
   const { id, purpose, payerId, amountFen, description, expiresAt } = payment;
-  await tx`
+  const inserted = await tx`
     insert into payments (id, purpose, payer_id, amount_fen, description, expires_at, created_at)
-    values (${id}, ${purpose}, ${payerId}, ${amountFen}, ${description}, ${expiresAt}, ${ctx.clock.now()})`;
+    values (${id}, ${purpose}, ${payerId}, ${amountFen}, ${description}, ${expiresAt}, ${ctx.clock.now()})
+    on conflict do nothing`;
+  if (inserted.count === 0) throw new Refusal('id_taken');
 }
 
 /** Queues the closing of unpaid orders. It locks no payment row, so the caller may hold any other lock. */

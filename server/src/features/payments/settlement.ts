@@ -1,9 +1,9 @@
 import type { PaymentPurpose, PaymentState } from '@expat/contract/payments';
 import type { Context } from '../../platform/context.ts';
-import type { Transaction } from '../../platform/db/connection.ts';
+import type { Fragment, Transaction } from '../../platform/db/connection.ts';
 import { runTransaction } from '../../platform/transaction.ts';
 import type { PaidOrder, RefundStatus } from '../../ports/payments.ts';
-import { type ClosedState, getHandler, type Payment, type PaymentHandlers } from './handlers.ts';
+import type { ClosedState, Payment, PaymentHandlers } from './handlers.ts';
 import { requestRefunds } from './requests.ts';
 
 type PaymentRow = Payment & { purpose: PaymentPurpose };
@@ -17,6 +17,16 @@ function publishState(ctx: Context, { id, purpose, payerId }: PaymentRow, state:
   if (payerId) ctx.realtime.toMembers([payerId], 'paymentSettled', { paymentId: id, purpose, state });
 }
 
+/**
+ * Returns the payer's id. Account deletion locks the member and then their payments, so settlement takes the
+ * same order to avoid a deadlock.
+ */
+export async function lockPayer(tx: Transaction, paymentId: string | Fragment): Promise<string | undefined> {
+  const [payer] = await tx<{ id: string }[]>`
+    select id from users where id = (select payer_id from payments where id = ${paymentId}) for key share`;
+  return payer?.id;
+}
+
 /** The only code that marks a payment paid. Notifications and queries both end here, any number of times. */
 export async function settlePaidOrder(
   ctx: Context,
@@ -24,6 +34,7 @@ export async function settlePaidOrder(
   order: PaidOrder,
 ): Promise<void> {
   await runTransaction(ctx, async (ctx, tx) => {
+    await lockPayer(tx, order.paymentId);
     const [payment] = await tx<(PaymentRow & { state: PaymentState })[]>`
       select id, purpose, payer_id, amount_fen, state from payments where id = ${order.paymentId} for no key update`;
     if (payment?.amountFen !== order.amountFen) {
@@ -36,7 +47,7 @@ export async function settlePaidOrder(
     await tx`
       update payments set state = 'paid', transaction_id = ${order.transactionId}, paid_at = ${ctx.clock.now()}
       where id = ${payment.id}`;
-    const outcome = await getHandler(handlers, payment.purpose).onPaid(ctx, tx, payment);
+    const outcome = await handlers[payment.purpose].onPaid(ctx, tx, payment);
     if (outcome === 'refund') await requestRefunds(ctx, tx, [payment.id]);
     publishState(ctx, payment, 'paid');
   });
@@ -50,11 +61,12 @@ export async function settleClosedOrder(
   state: ClosedState,
 ): Promise<void> {
   await runTransaction(ctx, async (ctx, tx) => {
+    await lockPayer(tx, paymentId);
     const [payment] = await tx<PaymentRow[]>`
       update payments set state = ${state} where id = ${paymentId} and state = 'pending'
       returning id, purpose, payer_id, amount_fen`;
     if (!payment) return;
-    await getHandler(handlers, payment.purpose).onClosed(ctx, tx, payment, state);
+    await handlers[payment.purpose].onClosed(ctx, tx, payment, state);
     publishState(ctx, payment, state);
   });
 }
@@ -65,12 +77,13 @@ export async function completeRefund(
   handlers: PaymentHandlers,
   attemptId: string,
 ): Promise<void> {
+  await lockPayer(tx, tx`(select payment_id from refunds where attempt_id = ${attemptId})`);
   const [payment] = await tx<PaymentRow[]>`
     update refunds r set state = 'succeeded', succeeded_at = ${ctx.clock.now()}
     from payments p
     where r.attempt_id = ${attemptId} and r.state <> 'succeeded' and p.id = r.payment_id
     returning p.id, p.purpose, p.payer_id, p.amount_fen`;
-  if (payment) await getHandler(handlers, payment.purpose).onRefunded(ctx, tx, payment);
+  if (payment) await handlers[payment.purpose].onRefunded(ctx, tx, payment);
 }
 
 /** Applies a status from a response, a query or a notification. A stale one never moves the state backwards. */

@@ -28,7 +28,8 @@ export async function syncOrder(
   if (status.state === 'unpaid' && closeAs) status = await closeUnpaidOrder(provider, paymentId);
 
   if (status.state === 'paid') await settlePaidOrder(ctx, handlers, status);
-  if (status.state === 'closed') await settleClosedOrder(ctx, handlers, paymentId, closeAs ?? 'expired');
+  const isClosed = status.state === 'closed' || (status.state === 'missing' && closeAs);
+  if (isClosed) await settleClosedOrder(ctx, handlers, paymentId, closeAs ?? 'expired');
 }
 
 /** Submits a pending refund or queries a processing one, and settles the result. */

@@ -1,0 +1,83 @@
+import { randomUUID } from 'node:crypto';
+import type { ParsedInputOf } from '@expat/contract/core/endpoint';
+import type { PayoutAccount, wallet as walletEndpoints } from '@expat/contract/wallet';
+import type { Context } from '../../platform/context.ts';
+import type { Transaction } from '../../platform/db/connection.ts';
+import { isFirstSubmission } from '../../platform/db/submissions.ts';
+import type { Viewer } from '../../platform/http/route.ts';
+import { found, Refusal } from '../../platform/refusal.ts';
+import { runTransaction } from '../../platform/transaction.ts';
+import { confirmWithCode } from '../accounts/index.ts';
+import { appendEntry, lockWallet } from './ledger.ts';
+import { selectAvailableFen } from './queries.ts';
+
+interface NewWithdrawal {
+  id: string;
+  amountFen: number;
+  account: PayoutAccount;
+}
+
+export async function reserveWithdrawal(
+  ctx: Context,
+  tx: Transaction,
+  memberId: string,
+  { id, amountFen, account }: NewWithdrawal,
+): Promise<void> {
+  const wallet = await lockWallet(tx, memberId);
+  if (wallet.availableFen < amountFen) throw new Refusal('insufficient_balance');
+  await tx`
+    insert into withdrawals (id, wallet_id, amount_fen, account, created_at)
+    values (${id}, ${wallet.id}, ${amountFen}, ${tx.json(account)}, ${ctx.clock.now()})`;
+  await appendEntry(ctx, tx, wallet, { kind: 'reserve', sourceId: id, amountFen });
+}
+
+export async function requestWithdrawal(
+  ctx: Context,
+  { code, ...withdrawal }: ParsedInputOf<typeof walletEndpoints.requestWithdrawal>,
+  member: Viewer,
+): Promise<void> {
+  // Checked first because a code works once: a retry must succeed, and a wrong amount must not use the code up.
+  const { isRetry, availableFen } = found(
+    await ctx.sql<{ isRetry: boolean; availableFen: number }[]>`
+      select ${selectAvailableFen(ctx.sql, member.id)} as available_fen, exists (
+        select from withdrawals w join wallets on wallets.id = w.wallet_id
+        where w.id = ${withdrawal.id} and wallets.member_id = ${member.id}) as is_retry`,
+  );
+  if (isRetry) return;
+  if (availableFen < withdrawal.amountFen) throw new Refusal('insufficient_balance');
+
+  await confirmWithCode(ctx, member.id, code);
+  await runTransaction(ctx, async (ctx, tx) => {
+    if (!(await isFirstSubmission(tx, withdrawal.id, member.id))) throw new Refusal('id_taken');
+    await reserveWithdrawal(ctx, tx, member.id, withdrawal);
+  });
+}
+
+/** Keeps the amounts and references of a deleted member's decided withdrawals, and erases the rest. */
+export async function erasePayoutDetails(tx: Transaction, walletId: string): Promise<void> {
+  await tx`
+    update withdrawals set account = null, rejection_reason = null
+    where wallet_id = ${walletId} and state <> 'requested'`;
+}
+
+/**
+ * Call it before deleting the member's row. The available balance, even under the minimum, becomes a withdrawal
+ * to `account`; without an account it is recorded as forfeited. Waiting withdrawals stay in the payout queue.
+ */
+export async function closeMemberWallet(
+  ctx: Context,
+  tx: Transaction,
+  memberId: string,
+  account: PayoutAccount | undefined,
+): Promise<void> {
+  // Conflicts with the lock that a settling tip takes, so nothing is credited after the balance is read.
+  await tx`select from users where id = ${memberId} for update`;
+  if ((await tx`select from wallets where member_id = ${memberId}`).length === 0) return;
+
+  const wallet = await lockWallet(tx, memberId);
+  const amountFen = wallet.availableFen;
+  await erasePayoutDetails(tx, wallet.id);
+  if (amountFen === 0) return;
+  if (account) await reserveWithdrawal(ctx, tx, memberId, { id: randomUUID(), amountFen, account });
+  else await appendEntry(ctx, tx, wallet, { kind: 'forfeit', sourceId: wallet.id, amountFen });
+}
