@@ -1,1 +1,5 @@
+export { movePostsToVenue } from './change-post.ts';
+export { setCommentHidden, setPostHidden } from './hide.ts';
+export { buildPostJson } from './post-json.ts';
+export { selectMemberPosts } from './post-queries.ts';
 export { feedFeature } from './routes.ts';

@@ -1,3 +1,26 @@
+import { feed } from '@expat/contract/feed';
 import type { Feature } from '../../platform/feature.ts';
+import { action, read } from '../../platform/http/route.ts';
+import { deletePost, updatePost } from './change-post.ts';
+import { createComment, deleteComment, updateComment } from './comments.ts';
+import { createPost } from './create-post.ts';
+import { selectFollowingFeed } from './following-feed.ts';
+import { setLiked } from './likes.ts';
+import { selectMemberPosts, selectPostWithComments } from './post-queries.ts';
+import { selectTrendingFeed } from './trending-feed.ts';
 
-export const feedFeature: Feature = { routes: [] };
+export const feedFeature: Feature = {
+  routes: [
+    read(feed.listFollowing, selectFollowingFeed),
+    read(feed.listTrending, selectTrendingFeed),
+    read(feed.listByMember, selectMemberPosts),
+    read(feed.getPost, selectPostWithComments),
+    action(feed.createPost, createPost),
+    action(feed.updatePost, updatePost),
+    action(feed.deletePost, deletePost),
+    action(feed.setLiked, setLiked),
+    action(feed.createComment, createComment),
+    action(feed.updateComment, updateComment),
+    action(feed.deleteComment, deleteComment),
+  ],
+};

@@ -1,1 +1,3 @@
+export { removeFollowsBetween } from './follow.ts';
+export { buildExpertsJson, isFollowedBy, selectFollowerCount, selectIfMemberVisible } from './queries.ts';
 export { followsFeature } from './routes.ts';

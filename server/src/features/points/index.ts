@@ -1,2 +1,2 @@
-export { awardPoints, moveReviewPoints, restorePoints, revokePoints } from './ledger.ts';
+export { awardPoints, buildAwardStatement, moveReviewPoints, restorePoints, revokePoints } from './ledger.ts';
 export { pointsFeature } from './routes.ts';

@@ -1,6 +1,6 @@
 import { type PointKind, pointValues } from '@expat/contract/points';
 import type { Context } from '../../platform/context.ts';
-import type { Transaction } from '../../platform/db/connection.ts';
+import type { Fragment, Sql, Transaction } from '../../platform/db/connection.ts';
 
 type LedgerContext = Pick<Context, 'clock'>;
 
@@ -11,16 +11,21 @@ interface PointSource {
   sourceId: string;
 }
 
+/** `awardPoints` as a statement to nest in a CTE. `sources` selects member id, source id and time, in that order. */
+export function buildAwardStatement(sql: Sql, kind: PointKind, sources: Fragment): Fragment {
+  return sql`
+    insert into point_entries as entry (member_id, source_id, earned_at, kind, points)
+    select source.*, ${kind}, ${pointValues[kind]} from (${sources}) source
+    on conflict (member_id, kind, source_id) do update set is_active = true where not entry.is_active`;
+}
+
 /** Idempotent. A source that was revoked is reactivated in the month in which it was first earned. */
 export async function awardPoints(
   { clock }: LedgerContext,
   tx: Transaction,
   { memberId, kind, sourceId }: PointSource,
 ): Promise<void> {
-  await tx`
-    insert into point_entries as entry (member_id, kind, source_id, points, earned_at)
-    values (${memberId}, ${kind}, ${sourceId}, ${pointValues[kind]}, ${clock.now()})
-    on conflict (member_id, kind, source_id) do update set is_active = true where not entry.is_active`;
+  await buildAwardStatement(tx, kind, tx`select ${memberId}::uuid, ${sourceId}::uuid, ${clock.now()}::timestamptz`);
 }
 
 async function setEntryActive(
