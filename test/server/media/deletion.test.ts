@@ -1,6 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { mkdir, readdir, utimes } from 'node:fs/promises';
+import { request } from 'node:http';
 import { join } from 'node:path';
+import { toRequest } from '@expat/contract/core/request';
 import { media } from '@expat/contract/media';
 import { expect, test } from 'vitest';
 import { deleteUnattachedMediaJob } from '../../../server/src/features/media/deletion.ts';
@@ -89,14 +91,13 @@ test('deleteMemberMedia deletes own and received photos, and keeps an event’s 
 
 test('an aborted upload leaves no temporary file', async () => {
   const member = await world.member();
-  const controller = new AbortController();
-  const body = new ReadableStream({ start: (stream) => stream.enqueue(new Uint8Array(1000)) });
-  const upload = member.send(media.uploadVideo, { id: randomUUID() }, { body, duplex: 'half', signal: controller.signal });
+  const { path, ...options } = toRequest(media.uploadVideo, { id: randomUUID() }, member.token);
+  const upload = request(world.url + path, options).on('error', () => {});
+  upload.write(Buffer.alloc(1000));
   await expect.poll(listTemporaryDirectories, { timeout: 10_000 }).toHaveLength(1);
 
-  controller.abort();
+  upload.destroy();
 
-  await expect(upload).rejects.toThrow();
   await expect.poll(listTemporaryDirectories, { timeout: 10_000 }).toEqual([]);
 });
 

@@ -4,6 +4,7 @@ import { mediaLimits, type PhotoSize, photoSize } from '@expat/contract/media';
 import sharp, { type Sharp } from 'sharp';
 import { rgbaToThumbHash } from 'thumbhash';
 import { getPhotoFileName } from '../paths.ts';
+import { isContainerTruncated } from './container.ts';
 import type { MediaTask, MediaTaskResult } from './task.ts';
 
 interface Dimensions {
@@ -55,37 +56,20 @@ function resizeBitmap({ pixels, ...raw }: Bitmap, limits: EdgeLimits): Sharp {
   return resizeToFit(sharp(pixels, { raw }), raw, limits);
 }
 
-/** True if the last top-level box extends past the end of the file. libheif would render the missing tiles black. */
-function isTruncatedHeic(bytes: Buffer): boolean {
-  let offset = 0;
-  while (offset + 16 <= bytes.length) {
-    // A size of 1 means that a 64-bit size follows the type; 0 means that the box ends with the file.
-    const shortSize = bytes.readUInt32BE(offset);
-    const size = shortSize === 1 ? Number(bytes.readBigUInt64BE(offset + 8)) : shortSize;
-    if (size === 0) return false;
-    offset += size;
-  }
-  return offset > bytes.length;
-}
-
 /** sharp's prebuilt binary reads HEIC headers but has no HEVC decoder. libheif applies the rotation itself. */
 async function openHeic(bytes: Buffer): Promise<Sharp> {
-  if (isTruncatedHeic(bytes)) throw new Error('The HEIC file is truncated.');
   const { default: decodeHeic } = await import('heic-decode');
   const { width, height, data } = await decodeHeic({ buffer: bytes });
   return sharp(data, { raw: { width, height, channels: 4 } });
 }
 
 /** The only decode of the upload: every stored size is derived from the bitmap that this returns. */
-async function decodePhoto(bytes: Buffer): Promise<Bitmap | 'photo_unreadable' | 'photo_too_large'> {
-  const header = bytes.toString('latin1', 0, 12);
-  if (!Object.values(signatures).some((signature) => signature.test(header))) return 'photo_unreadable';
-
+async function decodePhoto(bytes: Buffer, isHeic: boolean): Promise<Bitmap | 'photo_too_large'> {
   const { width, height } = await sharp(bytes, { limitInputPixels: false, failOn: 'truncated' }).metadata();
   if (width * height > maxPixelCount) return 'photo_too_large';
 
   // The default failOn rejects valid camera files over harmless decoder warnings.
-  const image = signatures.heic.test(header)
+  const image = isHeic
     ? await openHeic(bytes)
     : sharp(bytes, { autoOrient: true, failOn: 'truncated' });
   const { autoOrient: uprightDimensions } = await image.metadata();
@@ -109,7 +93,12 @@ export default async function convertPhoto({
   outputDirectory,
 }: MediaTask): Promise<MediaTaskResult> {
   const bytes = await readFile(inputPath);
-  const bitmap = await decodePhoto(bytes).catch(() => 'photo_unreadable' as const);
+  const header = bytes.toString('latin1', 0, 12);
+  const isSupported = Object.values(signatures).some((signature) => signature.test(header));
+  const isHeic = signatures.heic.test(header);
+  if (!isSupported || (isHeic && (await isContainerTruncated(inputPath)))) return { errorCode: 'photo_unreadable' };
+
+  const bitmap = await decodePhoto(bytes, isHeic).catch(() => 'photo_unreadable' as const);
   if (typeof bitmap === 'string') return { errorCode: bitmap };
 
   // Sequential, so that a worker occupies one thread of the libuv pool that also serves files.

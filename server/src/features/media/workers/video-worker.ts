@@ -11,6 +11,7 @@ import {
   QTFF,
 } from 'mediabunny';
 import { videoFileName } from '../paths.ts';
+import { isContainerTruncated } from './container.ts';
 import type { MediaTask, MediaTaskResult } from './task.ts';
 
 /** Copies the primary video and audio tracks into a new MP4. Tags and timed-metadata tracks are dropped. */
@@ -53,6 +54,8 @@ export default async function convertVideo({
   inputPath,
   outputDirectory,
 }: MediaTask): Promise<MediaTaskResult> {
+  if (await isContainerTruncated(inputPath)) return { errorCode: 'video_unreadable' };
+
   const input = new Input({ source: new FilePathSource(inputPath), formats: [MP4, QTFF] });
   try {
     return await remuxVideo(input, join(outputDirectory, videoFileName));
