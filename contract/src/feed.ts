@@ -10,7 +10,12 @@ import { photo, video } from './media.ts';
 import { memberSummary } from './profiles.ts';
 import { venueSummary } from './venues.ts';
 
-export const feedLimits = { postCharacters: 2000, postPhotos: 9, commentCharacters: 500, trendingPosts: 100 } as const;
+export const feedLimits = {
+  postCharacters: 2000,
+  postPhotos: 9,
+  commentCharacters: 500,
+  trendingPosts: 100,
+} as const;
 
 const authoredText = z.object({
   id,

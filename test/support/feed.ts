@@ -5,7 +5,12 @@ import { cities } from './world.ts';
 
 /** Returns the input that was sent, including its `id`. */
 export async function createTestPost(author, overrides = {}) {
-  const input = { id: randomUUID(), text: 'A quiet morning on Wukang Road.', cityId: cities.shanghai, ...overrides };
+  const input = {
+    id: randomUUID(),
+    text: 'A quiet morning on Wukang Road.',
+    cityId: cities.shanghai,
+    ...overrides,
+  };
   await author.call(feed.createPost, input);
   return input;
 }

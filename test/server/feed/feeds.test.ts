@@ -35,7 +35,11 @@ describe('Following', () => {
     const [viewer, followee, stranger] = await createMembers(3);
     await createTestFollow(viewer, followee);
     // Long runs by the stranger exhaust the scanned window, so both query strategies are exercised.
-    const run = fc.record({ authorIndex: fc.nat(2), count: fc.integer({ min: 1, max: 25 }), isHidden: fc.boolean() });
+    const run = fc.record({
+      authorIndex: fc.nat(2),
+      count: fc.integer({ min: 1, max: 25 }),
+      isHidden: fc.boolean(),
+    });
 
     await fc.assert(
       fc.asyncProperty(fc.array(run, { maxLength: 6 }), fc.constantFrom(4, 20), async (runs, limit) => {
@@ -44,7 +48,9 @@ describe('Following', () => {
         for (const { authorIndex, count, isHidden } of runs) {
           world.clock.advance({ minutes: 1 });
           const author = [viewer, followee, stranger][authorIndex];
-          const posts = await insertTestPosts(world, author, count, { status: isHidden ? 'hidden' : 'visible' });
+          const posts = await insertTestPosts(world, author, count, {
+            status: isHidden ? 'hidden' : 'visible',
+          });
           if (author === viewer || (author === followee && !isHidden)) expectedIds.unshift(...getIds(posts));
         }
         expect(getIds(await readAllPages(viewer, feed.listFollowing, { limit }))).toEqual(expectedIds);
@@ -58,7 +64,9 @@ describe('Following', () => {
     await createTestFollow(viewer, followee);
     const posts = await insertTestPosts(world, followee, 30, { createdAt: world.clock.now() });
 
-    const items = await readAllPages(viewer, feed.listFollowing, { limit: 4 }, () => createTestPost(followee));
+    const items = await readAllPages(viewer, feed.listFollowing, { limit: 4 }, () =>
+      createTestPost(followee),
+    );
 
     expect(getIds(items).sort()).toEqual(getIds(posts).sort());
   });
@@ -66,7 +74,10 @@ describe('Following', () => {
   test('suggests unfollowed experts to a new member, home city first', async () => {
     const viewer = await world.member();
     const remote = await world.member({ isExpert: true, homeCityId: cities.bangkok });
-    const [local, followed] = [await world.member({ isExpert: true }), await world.member({ isExpert: true })];
+    const [local, followed] = [
+      await world.member({ isExpert: true }),
+      await world.member({ isExpert: true }),
+    ];
     await Promise.all([createTestFollow(viewer, followed), createTestFollow(followed, remote)]);
 
     const { suggestedExperts } = await viewer.call(feed.listFollowing, {});
@@ -88,7 +99,11 @@ describe('Trending', () => {
     const [author, first, second] = await createMembers(3);
     const [byOne, byTwo] = await insertTestPosts(world, author, 2);
     await Promise.all([likeTestPost(first, byTwo), createTestComment(second, byTwo)]);
-    await Promise.all([likeTestPost(first, byOne), createTestComment(first, byOne), createTestComment(first, byOne)]);
+    await Promise.all([
+      likeTestPost(first, byOne),
+      createTestComment(first, byOne),
+      createTestComment(first, byOne),
+    ]);
 
     expect(getIds(await readAllPages(author, feed.listTrending))).toEqual([byTwo.id, byOne.id]);
   });
@@ -126,8 +141,12 @@ describe('Trending', () => {
     await likeTestPost(reader, moved);
     await author.call(feed.updatePost, { ...moved, postId: moved.id, cityId: cities.london });
 
-    expect(getIds(await readAllPages(reader, feed.listTrending, { cityId: cities.london }))).toEqual([moved.id]);
-    expect(getIds(await readAllPages(reader, feed.listTrending, { cityId: cities.shanghai }))).toEqual([local.id]);
+    expect(getIds(await readAllPages(reader, feed.listTrending, { cityId: cities.london }))).toEqual([
+      moved.id,
+    ]);
+    expect(getIds(await readAllPages(reader, feed.listTrending, { cityId: cities.shanghai }))).toEqual([
+      local.id,
+    ]);
     expect(getIds(await readAllPages(reader, feed.listTrending))).toEqual([moved.id, local.id]);
   });
 

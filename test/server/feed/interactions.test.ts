@@ -2,7 +2,13 @@ import { feed } from '@expat/contract/feed';
 import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { setCommentHidden } from '../../../server/src/features/feed/index.ts';
-import { createTestComment, createTestPost, getTestPost, insertTestBlock, likeTestPost } from '../../support/feed.ts';
+import {
+  createTestComment,
+  createTestPost,
+  getTestPost,
+  insertTestBlock,
+  likeTestPost,
+} from '../../support/feed.ts';
 import { expectRefusal, useWorld } from '../../support/use-world.ts';
 
 const world = useWorld();
@@ -41,9 +47,13 @@ test('concurrent likes, unlikes and comments leave exact counts and an exact tre
   const [author, ...readers] = await createMembers(21);
   const post = await createTestPost(author);
 
-  await Promise.all(readers.flatMap((reader) => [likeTestPost(reader, post), createTestComment(reader, post)]));
+  await Promise.all(
+    readers.flatMap((reader) => [likeTestPost(reader, post), createTestComment(reader, post)]),
+  );
   await expectExactTrendScore(post);
-  await Promise.all(readers.slice(5).map((reader) => reader.call(feed.setLiked, { postId: post.id, isLiked: false })));
+  await Promise.all(
+    readers.slice(5).map((reader) => reader.call(feed.setLiked, { postId: post.id, isLiked: false })),
+  );
 
   expect(await getTestPost(author, post)).toMatchObject({ likeCount: 5, commentCount: 20 });
 });
@@ -98,7 +108,10 @@ test('a comment can be deleted by its author or the post’s author, and by nobo
   await reader.call(feed.deleteComment, { commentId: first.id });
   await author.call(feed.deleteComment, { commentId: second.id });
 
-  expect(await author.call(feed.getPost, { postId: post.id })).toMatchObject({ items: [], post: { commentCount: 0 } });
+  expect(await author.call(feed.getPost, { postId: post.id })).toMatchObject({
+    items: [],
+    post: { commentCount: 0 },
+  });
 });
 
 test('a hidden comment is uncounted and visible only to its author', async () => {
@@ -108,7 +121,10 @@ test('a hidden comment is uncounted and visible only to its author', async () =>
 
   await world.sql.begin((tx) => setCommentHidden(world.ctx, tx, comment.id, true));
 
-  expect(await author.call(feed.getPost, { postId: post.id })).toMatchObject({ items: [], post: { commentCount: 0 } });
+  expect(await author.call(feed.getPost, { postId: post.id })).toMatchObject({
+    items: [],
+    post: { commentCount: 0 },
+  });
   expect(await listComments(reader, post)).toMatchObject([{ isHidden: true }]);
 });
 

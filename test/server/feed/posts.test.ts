@@ -12,9 +12,11 @@ import { cities } from '../../support/world.ts';
 
 const world = useWorld();
 
-const hidePost = (post, isHidden = true) => world.sql.begin((tx) => setPostHidden(world.ctx, tx, post.id, isHidden));
+const hidePost = (post, isHidden = true) =>
+  world.sql.begin((tx) => setPostHidden(world.ctx, tx, post.id, isHidden));
 const listPosts = async (author) => (await author.call(feed.listByMember, { memberId: author.id })).items;
-const updatePost = (author, post, changes) => author.call(feed.updatePost, { ...post, postId: post.id, ...changes });
+const updatePost = (author, post, changes) =>
+  author.call(feed.updatePost, { ...post, postId: post.id, ...changes });
 
 test('a post keeps its photos in the order given', async () => {
   const author = await world.member();
@@ -68,7 +70,10 @@ test('a tagged venue determines the city', async () => {
 
   const post = await createTestPost(author, { venueId: venue.id, cityId: cities.shanghai });
 
-  expect(await getTestPost(author, post)).toMatchObject({ venue: { id: venue.id }, city: { id: cities.bangkok } });
+  expect(await getTestPost(author, post)).toMatchObject({
+    venue: { id: venue.id },
+    city: { id: cities.bangkok },
+  });
 });
 
 test('a post can tag an event', async () => {
@@ -128,7 +133,10 @@ test('an edit is marked only if it changes the post', async () => {
   const post = await createTestPost(author);
 
   expect((await updatePost(author, post, {})).editedAt).toBeNull();
-  expect(await updatePost(author, post, { text: '改了' })).toMatchObject({ text: '改了', editedAt: expect.any(String) });
+  expect(await updatePost(author, post, { text: '改了' })).toMatchObject({
+    text: '改了',
+    editedAt: expect.any(String),
+  });
 });
 
 test('only the author can edit or delete a post', async () => {

@@ -72,9 +72,12 @@ test('a follow that arrives during a block’s transaction is rejected', async (
     await removeFollowsBetween(world.ctx, tx, blocker.id, blocked.id);
     errorCode = createTestFollow(blocked, blocker).catch((error) => error.code);
     await expect
-      .poll(() => tx`select from pg_locks where not granted and pg_backend_pid() = any(pg_blocking_pids(pid))`, {
-        timeout: 10_000,
-      })
+      .poll(
+        () => tx`select from pg_locks where not granted and pg_backend_pid() = any(pg_blocking_pids(pid))`,
+        {
+          timeout: 10_000,
+        },
+      )
       .toHaveLength(1);
   });
 

@@ -102,7 +102,8 @@ test('an aborted upload leaves no temporary file', async () => {
 });
 
 test('the clean-up removes only stale temporary directories', async () => {
-  for (const name of ['stale', 'recent']) await mkdir(join(world.mediaDir, 'temporary', name), { recursive: true });
+  for (const name of ['stale', 'recent'])
+    await mkdir(join(world.mediaDir, 'temporary', name), { recursive: true });
   await utimes(join(world.mediaDir, 'temporary', 'stale'), 0, 0);
 
   await runCleanUp();

@@ -13,7 +13,8 @@ import { expectRefusal, useWorld } from '../../support/use-world.ts';
 
 const world = useWorld();
 
-const uploadBytes = async (bytes) => (await world.member()).call(media.uploadPhoto, { id: randomUUID() }, bytes);
+const uploadBytes = async (bytes) =>
+  (await world.member()).call(media.uploadPhoto, { id: randomUUID() }, bytes);
 const readHeicFixture = () => readFile(getMediaFixturePath('with-location.heic'));
 
 async function downloadPhoto(photo, size = 'full') {
@@ -36,22 +37,28 @@ test.each([
   [6, 1],
   [7, 3],
   [8, 2],
-])('EXIF orientation %i moves the stored top-left corner to quadrant %i', async (orientation, expectedQuadrant) => {
-  const corner = await createTestImage({ width: 40, height: 20, background: 'white' });
-  const source = sharp(corner).extend({ right: 40, bottom: 20, background: 'black' });
+])(
+  'EXIF orientation %i moves the stored top-left corner to quadrant %i',
+  async (orientation, expectedQuadrant) => {
+    const corner = await createTestImage({ width: 40, height: 20, background: 'white' });
+    const source = sharp(corner).extend({ right: 40, bottom: 20, background: 'black' });
 
-  const photo = await uploadBytes(await source.withMetadata({ orientation }).jpeg().toBuffer());
+    const photo = await uploadBytes(await source.withMetadata({ orientation }).jpeg().toBuffer());
 
-  expect(photo).toMatchObject(orientation <= 4 ? { width: 80, height: 40 } : { width: 40, height: 80 });
-  expect(await findBrightestQuadrant(await downloadPhoto(photo))).toBe(expectedQuadrant);
-});
+    expect(photo).toMatchObject(orientation <= 4 ? { width: 80, height: 40 } : { width: 40, height: 80 });
+    expect(await findBrightestQuadrant(await downloadPhoto(photo))).toBe(expectedQuadrant);
+  },
+);
 
 test.each(['jpeg', 'png', 'webp', 'heic'])('no size of a %s with a location has metadata', async (format) => {
   const gps = { GPSLatitudeRef: 'N', GPSLatitude: '31/1 13/1 49/1' };
   const bytes =
     format === 'heic'
       ? await readHeicFixture()
-      : await sharp(await createTestImage()).withExif({ IFD3: gps }).toFormat(format).toBuffer();
+      : await sharp(await createTestImage())
+          .withExif({ IFD3: gps })
+          .toFormat(format)
+          .toBuffer();
   expect((await sharp(bytes).metadata()).exif).toBeDefined();
 
   const photo = await uploadBytes(bytes);
@@ -95,7 +102,9 @@ test.each([
 });
 
 test('a photo over 120 megapixels is rejected from its header', async () => {
-  const png = await sharp(await createTestImage()).png().toBuffer();
+  const png = await sharp(await createTestImage())
+    .png()
+    .toBuffer();
   // The width, height and checksum of the IHDR chunk.
   png.writeUInt32BE(11_000, 16);
   png.writeUInt32BE(11_000, 20);
@@ -110,7 +119,9 @@ test.each([
 ])('a %s body over 30 MB is rejected', async (_name, toBody) => {
   const body = toBody(new Blob([new Uint8Array(uploadSizeLimits.photo.maxBytes + 1)]));
 
-  const response = await (await world.member()).send(media.uploadPhoto, { id: randomUUID() }, { body, duplex: 'half' });
+  const response = await (
+    await world.member()
+  ).send(media.uploadPhoto, { id: randomUUID() }, { body, duplex: 'half' });
 
   expect(await response.json()).toMatchObject({ error: { code: 'photo_too_large' } });
 });
@@ -147,7 +158,9 @@ describe('a chat photo', () => {
     const { id: photoId } = await uploadTestPhoto(sender, { matchId });
     const getStatuses = (caller, endpoint = media.chatPhotoFile) =>
       Promise.all(
-        photoSize.options.map(async (size) => (await caller.send(endpoint, { matchId, photoId, size })).status),
+        photoSize.options.map(
+          async (size) => (await caller.send(endpoint, { matchId, photoId, size })).status,
+        ),
       );
     return { sender, recipient, matchId, photoId, getStatuses };
   }

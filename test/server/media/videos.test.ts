@@ -64,5 +64,8 @@ test.each([
   ['a photo', () => createTestImage()],
   ['an MP4 truncated after its index', async () => servedBytes.subarray(0, -2000)],
 ])('%s is rejected', async (_name, createBytes) => {
-  await expectRefusal(member.call(media.uploadVideo, { id: randomUUID() }, await createBytes()), 'video_unreadable');
+  await expectRefusal(
+    member.call(media.uploadVideo, { id: randomUUID() }, await createBytes()),
+    'video_unreadable',
+  );
 });

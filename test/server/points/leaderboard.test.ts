@@ -58,7 +58,8 @@ test('the leaderboard resets at 00:00 on the 1st in Asia/Shanghai without a job,
 
 test('a tie goes to whoever reached the total first', async () => {
   const [startedFirst, finishedFirst] = await createMembers(2);
-  for (const member of [startedFirst, finishedFirst, finishedFirst, startedFirst]) await earnPoints(member, 'review');
+  for (const member of [startedFirst, finishedFirst, finishedFirst, startedFirst])
+    await earnPoints(member, 'review');
 
   const { entries, own } = await getLeaderboard(startedFirst);
 
@@ -103,7 +104,10 @@ test('a review deleted and rewritten in a later month keeps its first month', as
 
 test('both totals equal the active entries after any sequence of awards, revocations and restorations', async () => {
   const operations = { awardPoints, revokePoints, restorePoints };
-  const step = fc.tuple(fc.constantFrom(...Object.keys(operations)), fc.constantFrom('review', 'post', 'story'));
+  const step = fc.tuple(
+    fc.constantFrom(...Object.keys(operations)),
+    fc.constantFrom('review', 'post', 'story'),
+  );
   const sourceId = randomUUID();
 
   await fc.assert(

@@ -45,7 +45,11 @@ export async function deletePost(ctx: Context, { postId }: { postId: string }, a
 }
 
 /** Retags the posts of a merged venue. With equal ids, it updates their city after the venue has moved. */
-export async function movePostsToVenue(tx: Transaction, sourceVenueId: string, targetVenueId: string): Promise<void> {
+export async function movePostsToVenue(
+  tx: Transaction,
+  sourceVenueId: string,
+  targetVenueId: string,
+): Promise<void> {
   await tx`
     with moved as (
       update posts p set venue_id = target.id, city_id = target.city_id

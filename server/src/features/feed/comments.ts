@@ -43,7 +43,11 @@ export async function updateComment(
   );
 }
 
-export async function deleteComment({ sql }: Context, { commentId }: { commentId: string }, actor: Actor): Promise<void> {
+export async function deleteComment(
+  { sql }: Context,
+  { commentId }: { commentId: string },
+  actor: Actor,
+): Promise<void> {
   found(
     await sql`
       delete from comments c using posts p

@@ -32,18 +32,25 @@ async function insertPost(sql: Sql, post: NewPost, authorId: string, now: Date):
   if (isInserted) return true;
 
   // A separate statement, whose snapshot includes a concurrent submission of the same id.
-  const [submission] = await sql<{ memberId: string }[]>`select member_id from submissions where id = ${post.id}`;
+  const [submission] = await sql<
+    { memberId: string }[]
+  >`select member_id from submissions where id = ${post.id}`;
   if (submission?.memberId !== authorId) throw new Refusal(errorCode ?? 'id_taken');
   return false;
 }
 
-export async function createPost({ sql, clock, limits }: Context, post: NewPost, author: Actor): Promise<void> {
+export async function createPost(
+  { sql, clock, limits }: Context,
+  post: NewPost,
+  author: Actor,
+): Promise<void> {
   await limits.consume(postRateRule, author.id);
   if (post.photoIds.length === 0 && !post.videoId) {
     await insertPost(sql, post, author.id, clock.now());
     return;
   }
   await sql.begin(async (tx) => {
-    if (await insertPost(tx, post, author.id, clock.now())) await attachPostMedia(tx, post.id, author.id, post);
+    if (await insertPost(tx, post, author.id, clock.now()))
+      await attachPostMedia(tx, post.id, author.id, post);
   });
 }

@@ -3,7 +3,12 @@ import type { Transaction } from '../../platform/db/connection.ts';
 import { restorePoints, revokePoints } from '../points/index.ts';
 
 /** Hides or restores a post and its points. Idempotent, and does nothing if the post was deleted. */
-export async function setPostHidden(ctx: Context, tx: Transaction, postId: string, isHidden: boolean): Promise<void> {
+export async function setPostHidden(
+  ctx: Context,
+  tx: Transaction,
+  postId: string,
+  isHidden: boolean,
+): Promise<void> {
   const [post] = await tx<{ authorId: string; text: string }[]>`
     update posts set status = ${isHidden ? 'hidden' : 'visible'} where id = ${postId} returning author_id, text`;
   if (!isHidden) await tx`delete from hidden_post_texts where post_id = ${postId}`;

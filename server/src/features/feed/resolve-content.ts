@@ -1,6 +1,7 @@
 import type { feedContract, PostContent } from '@expat/contract/feed';
 import type { Fragment, Sql, Transaction } from '../../platform/db/connection.ts';
 import { attachMedia } from '../media/index.ts';
+import { selectCurrentVenueId } from '../venues/index.ts';
 
 export interface ResolvedContent {
   venueId: string | null;
@@ -9,7 +10,12 @@ export interface ResolvedContent {
 }
 
 /** Selects one `ResolvedContent` row. A draft may name a venue that was merged while it waited. */
-export function selectResolvedContent(sql: Sql, postId: string, authorId: string, content: PostContent): Fragment {
+export function selectResolvedContent(
+  sql: Sql,
+  postId: string,
+  authorId: string,
+  content: PostContent,
+): Fragment {
   return sql`
     select venue.id as venue_id,
       coalesce(venue.city_id, (select city_id from events where id = ${content.eventId}), ${content.cityId}) as city_id,
@@ -22,7 +28,7 @@ export function selectResolvedContent(sql: Sql, postId: string, authorId: string
       end as error_code
     from (select ${content.venueId}::uuid as venue_id) input
     left join venues venue on venue.status <> 'hidden'
-      and venue.id = (select coalesce(merged_into, id) from venues where id = ${content.venueId})`;
+      and venue.id = (${content.venueId ? selectCurrentVenueId(sql, content.venueId) : sql`null`})`;
 }
 
 export function attachPostMedia(
@@ -31,5 +37,10 @@ export function attachPostMedia(
   authorId: string,
   { photoIds, videoId }: PostContent,
 ): Promise<void> {
-  return attachMedia(tx, { ownerId: authorId, holderId: postId, photoIds, videoIds: videoId ? [videoId] : [] });
+  return attachMedia(tx, {
+    ownerId: authorId,
+    holderId: postId,
+    photoIds,
+    videoIds: videoId ? [videoId] : [],
+  });
 }

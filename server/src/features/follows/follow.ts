@@ -20,11 +20,16 @@ export async function followMember(ctx: Context, followerId: string, followeeId:
       values (${followerId}, ${followeeId}, ${ctx.clock.now()}) on conflict do nothing`;
     if (inserted.count === 0) return;
 
-    const excessRows = await tx`select from follows where follower_id = ${followerId} offset ${maxFollowingCount}`;
+    const excessRows =
+      await tx`select from follows where follower_id = ${followerId} offset ${maxFollowingCount}`;
     if (excessRows.length > 0) throw new Refusal('follow_limit_reached', { max: maxFollowingCount });
 
     // One notification per follower, however often they unfollow and follow again.
-    await notifyMembers(ctx, tx, [followeeId], { kind: 'newFollower', actorId: followerId, idempotencyKey: followerId });
+    await notifyMembers(ctx, tx, [followeeId], {
+      kind: 'newFollower',
+      actorId: followerId,
+      idempotencyKey: followerId,
+    });
   });
 }
 

@@ -32,7 +32,12 @@ function isListable(sql: Sql, viewerId: string): Fragment {
 }
 
 /** Selects the value of `statement`, or no row if the viewer may not see `memberId`. */
-export function selectIfMemberVisible(sql: Sql, memberId: string, viewerId: string, statement: Fragment): Fragment {
+export function selectIfMemberVisible(
+  sql: Sql,
+  memberId: string,
+  viewerId: string,
+  statement: Fragment,
+): Fragment {
   return sql`select (${statement}) from users u where u.id = ${memberId} and ${isListable(sql, viewerId)}`;
 }
 

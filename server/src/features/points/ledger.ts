@@ -25,7 +25,11 @@ export async function awardPoints(
   tx: Transaction,
   { memberId, kind, sourceId }: PointSource,
 ): Promise<void> {
-  await buildAwardStatement(tx, kind, tx`select ${memberId}::uuid, ${sourceId}::uuid, ${clock.now()}::timestamptz`);
+  await buildAwardStatement(
+    tx,
+    kind,
+    tx`select ${memberId}::uuid, ${sourceId}::uuid, ${clock.now()}::timestamptz`,
+  );
 }
 
 async function setEntryActive(

@@ -69,9 +69,7 @@ async function decodePhoto(bytes: Buffer, isHeic: boolean): Promise<Bitmap | 'ph
   if (width * height > maxPixelCount) return 'photo_too_large';
 
   // The default failOn rejects valid camera files over harmless decoder warnings.
-  const image = isHeic
-    ? await openHeic(bytes)
-    : sharp(bytes, { autoOrient: true, failOn: 'truncated' });
+  const image = isHeic ? await openHeic(bytes) : sharp(bytes, { autoOrient: true, failOn: 'truncated' });
   const { autoOrient: uprightDimensions } = await image.metadata();
   const { data, info } = await resizeToFit(image, uprightDimensions, edgeLimits.full)
     .toColourspace('srgb')
@@ -96,7 +94,8 @@ export default async function convertPhoto({
   const header = bytes.toString('latin1', 0, 12);
   const isSupported = Object.values(signatures).some((signature) => signature.test(header));
   const isHeic = signatures.heic.test(header);
-  if (!isSupported || (isHeic && (await isContainerTruncated(inputPath)))) return { errorCode: 'photo_unreadable' };
+  if (!isSupported || (isHeic && (await isContainerTruncated(inputPath))))
+    return { errorCode: 'photo_unreadable' };
 
   const bitmap = await decodePhoto(bytes, isHeic).catch(() => 'photo_unreadable' as const);
   if (typeof bitmap === 'string') return { errorCode: bitmap };
