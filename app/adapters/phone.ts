@@ -5,6 +5,7 @@ import { version } from '../package.json';
 import type { Device } from '../src/ports/device';
 import { calendar } from './calendar';
 import { DateTimeInput } from './DateTimeInput';
+import { createErrorReporter } from './error-reporter';
 import { files } from './files';
 import { keychain } from './keychain';
 import { location } from './location';
@@ -14,7 +15,7 @@ import { createNetwork } from './network';
 import { otherApps } from './other-apps';
 import { payments } from './payments';
 import { permissions } from './permissions';
-import { push } from './push';
+import { createPush } from './push';
 import { richText } from './rich-text';
 import { scanner } from './scanner';
 import { openSqlite } from './sqlite';
@@ -22,6 +23,8 @@ import { videoPlayback } from './video-playback';
 
 const serverUrl = Config.SERVER_URL?.replace(/\/$/, '');
 if (!serverUrl) throw new Error('Set SERVER_URL in app/.env before building the app.');
+
+const errorReporter = createErrorReporter(Config.SENTRY_DSN);
 
 export const phone: Device = {
   serverUrl,
@@ -43,6 +46,6 @@ export const phone: Device = {
   maps,
   scanner,
   payments,
-  push,
-  errorReporter: { report: console.error },
+  push: createPush((error) => errorReporter.report(error)),
+  errorReporter,
 };

@@ -1,3 +1,3 @@
 <resources>
-    <string name="app_name">ExpatSocial</string>
+    <string name="app_name">Expat Social</string>
 </resources>

@@ -1,3 +1,0 @@
-import type { Push } from '../src/ports/push';
-
-export const push: Push | undefined = undefined;

@@ -1,0 +1,3 @@
+<resources>
+    <color name="background">#141210</color>
+</resources>

@@ -1,0 +1,3 @@
+<resources>
+    <string name="app_name">Expat 社交</string>
+</resources>
