@@ -1,4 +1,8 @@
-import type { AppFeature } from '../../navigation';
+import { type AppFeature, screen } from '../../navigation';
+import { MemberReviewsScreen } from './MemberReviewsScreen';
+import { reviewDraftKind } from './review-draft';
+import { ReviewEditorScreen } from './ReviewEditorScreen';
+import { errors } from './strings';
 
 declare module '../../navigation/routes' {
   interface Routes {
@@ -7,4 +11,11 @@ declare module '../../navigation/routes' {
   }
 }
 
-export const reviewsFeature: AppFeature = {};
+export const reviewsFeature: AppFeature = {
+  screens: [
+    screen('ReviewEditor', ReviewEditorScreen, 'venues/:venueId/review'),
+    screen('MemberReviews', MemberReviewsScreen, 'members/:memberId/reviews'),
+  ],
+  draftKinds: [reviewDraftKind],
+  errors,
+};
