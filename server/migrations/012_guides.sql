@@ -19,7 +19,8 @@ create table guides (
   check (kind = 'list' or not is_by_expert)
 );
 create index on guides (city_id, kind, created_at, id) where status = 'visible';
-create index on guides (editor_id, created_at, id);
+create index on guides (created_at, id);
+create index on guides (editor_id);
 
 create table guide_venues (
   guide_id uuid not null references guides on delete cascade,

@@ -1,6 +1,6 @@
 export { anonymiseMemberReviews } from './anonymise-reviews.ts';
 export { setReviewHidden } from './hide-review.ts';
-export { selectMemberReviews, selectVenueReviews } from './list-reviews.ts';
+export { selectMemberReviews, selectReviewPage } from './list-reviews.ts';
 export { moveReviewsToVenue } from './move-reviews.ts';
 export { selectReadableVenueId } from './readable-venue.ts';
 export { buildReviewJson } from './review-json.ts';

@@ -12,10 +12,14 @@ import { buildReviewJson } from './review-json.ts';
 
 const reviewColumns = { member: 'r.author_id', status: 'r.status' };
 
-export function selectVenueReviews(
-  { sql }: Context,
-  { venueId, lang, cursor, limit }: ParsedInputOf<typeof reviews.listByVenue>,
-  viewer: Viewer,
+type VenueReviewsInput = ParsedInputOf<typeof reviews.listByVenue>;
+
+/** Selects a `Page<Review>` of the venue whose id is the SQL expression `venueId`. */
+export function selectReviewPage(
+  sql: Sql,
+  viewerId: string,
+  venueId: Fragment,
+  { lang, cursor, limit }: Omit<VenueReviewsInput, 'venueId'>,
 ): Fragment {
   const keyset = byTime(sql, ['r.created_at', 'r.id'], cursor);
   return pageJson(
@@ -24,10 +28,14 @@ export function selectVenueReviews(
     sql`
       select ${buildReviewJson(sql, 'r')} as item, ${keyset.cursor} as cursor
       from reviews r
-      where r.venue_id = ${selectReadableVenueId(sql, venueId, viewer.id)} ${lang ? sql`and r.lang = ${lang}` : sql``}
-        and ${keyset.isPastCursor} and ${visibleTo(sql, viewer.id, reviewColumns)}
+      where r.venue_id = ${venueId} ${lang ? sql`and r.lang = ${lang}` : sql``}
+        and ${keyset.isPastCursor} and ${visibleTo(sql, viewerId, reviewColumns)}
       order by ${keyset.order}`,
   );
+}
+
+export function selectVenueReviews({ sql }: Context, input: VenueReviewsInput, viewer: Viewer): Fragment {
+  return selectReviewPage(sql, viewer.id, selectReadableVenueId(sql, input.venueId, viewer.id), input);
 }
 
 export function selectMemberReviews(
