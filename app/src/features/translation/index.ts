@@ -1,2 +1,3 @@
 export { translationFeature } from './feature';
+export { isForeignText } from './language-detection';
 export { TranslateButton } from './TranslateButton';

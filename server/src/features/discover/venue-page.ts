@@ -6,7 +6,7 @@ import { jsonArray } from '../../platform/db/json.ts';
 import type { Viewer } from '../../platform/http/route.ts';
 import { buildVenueAddressJson } from '../maps/index.ts';
 import { photoJson } from '../media/index.ts';
-import { selectReadableVenueId, selectReviewPage } from '../reviews/index.ts';
+import { isRequestedVenue, selectReviewPage } from '../reviews/index.ts';
 import { buildPartnerLinksJson, venueSummaryJson } from '../venues/index.ts';
 import { visibleTo } from '../visibility/index.ts';
 import { buildEventsRail, buildGuidesRail, buildStoriesRail, selectTaggedStoryIds } from './rails.ts';
@@ -46,5 +46,5 @@ export function selectVenuePage(
       'events', ${buildEventsRail(ctx, sql`e.venue_id = v.id`)},
       'guides', ${buildGuidesRail(sql, viewer.id, listsVenue)},
       'stories', ${buildStoriesRail(sql, selectTaggedStoryIds(sql, viewer.id, sql`tag.venue_id = v.id`))})
-    from venues v where v.id = ${selectReadableVenueId(sql, venueId, viewer.id)}`;
+    from venues v where ${isRequestedVenue(sql, venueId, viewer.id)}`;
 }

@@ -2,7 +2,7 @@ export { anonymiseMemberReviews } from './anonymise-reviews.ts';
 export { setReviewHidden } from './hide-review.ts';
 export { selectMemberReviews, selectReviewPage } from './list-reviews.ts';
 export { moveReviewsToVenue } from './move-reviews.ts';
-export { selectReadableVenueId } from './readable-venue.ts';
+export { isRequestedVenue } from './readable-venue.ts';
 export { buildReviewJson } from './review-json.ts';
 export { reviewsFeature } from './routes.ts';
 export { refreshReviewStats } from './venue-stats.ts';

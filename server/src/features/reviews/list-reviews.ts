@@ -1,13 +1,13 @@
 import type { ParsedInputOf } from '@expat/contract/core/endpoint';
 import type { reviews } from '@expat/contract/reviews';
 import type { Context } from '../../platform/context.ts';
-import type { Fragment } from '../../platform/db/connection.ts';
+import type { Fragment, Sql } from '../../platform/db/connection.ts';
 import { byTime, pageJson } from '../../platform/db/paging.ts';
 import type { Viewer } from '../../platform/http/route.ts';
 import { venueSummaryJson } from '../venues/index.ts';
 import { visibleTo } from '../visibility/index.ts';
 import { selectVisitMark } from './author-marks.ts';
-import { selectReadableVenueId } from './readable-venue.ts';
+import { isRequestedVenue } from './readable-venue.ts';
 import { buildReviewJson } from './review-json.ts';
 
 const reviewColumns = { member: 'r.author_id', status: 'r.status' };
@@ -35,7 +35,8 @@ export function selectReviewPage(
 }
 
 export function selectVenueReviews({ sql }: Context, input: VenueReviewsInput, viewer: Viewer): Fragment {
-  return selectReviewPage(sql, viewer.id, selectReadableVenueId(sql, input.venueId, viewer.id), input);
+  const venueId = sql`(select v.id from venues v where ${isRequestedVenue(sql, input.venueId, viewer.id)})`;
+  return selectReviewPage(sql, viewer.id, venueId, input);
 }
 
 export function selectMemberReviews(
@@ -68,5 +69,5 @@ export function selectOwnReview(
       'venue', ${venueSummaryJson(sql, 'v.id')},
       'review', (select ${buildReviewJson(sql, 'r')} from reviews r where r.venue_id = v.id and r.author_id = ${viewer.id}),
       'visitMark', ${selectVisitMark(sql, viewer.id)})
-    from venues v where v.id = ${selectReadableVenueId(sql, venueId, viewer.id)}`;
+    from venues v where ${isRequestedVenue(sql, venueId, viewer.id)}`;
 }

@@ -1,14 +1,11 @@
 import type { Fragment, Sql } from '../../platform/db/connection.ts';
+import { isVenueReadable, selectCurrentVenueId } from '../venues/index.ts';
 
 /**
- * The id of the venue whose page and reviews `venueId` refers to, following a merge. Null for a hidden venue,
- * unless the viewer added it or is an editor.
+ * Whether the venue aliased `v` is `venueId`, or its replacement after a merge, and the viewer may read its
+ * reviews. Editors may also read a hidden venue, to moderate it.
  */
-export function selectReadableVenueId(sql: Sql, venueId: string, viewerId: string): Fragment {
-  return sql`(
-    select resolved.id from venues requested
-    join venues resolved on resolved.id = coalesce(requested.merged_into, requested.id)
-    where requested.id = ${venueId} and (
-      resolved.status <> 'hidden' or resolved.added_by = ${viewerId}
-      or exists (select from users where id = ${viewerId} and role = 'editor')))`;
+export function isRequestedVenue(sql: Sql, venueId: string, viewerId: string): Fragment {
+  return sql`v.id = ${selectCurrentVenueId(sql, venueId)} and (
+    ${isVenueReadable(sql, viewerId)} or exists (select from users where id = ${viewerId} and role = 'editor'))`;
 }

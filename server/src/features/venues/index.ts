@@ -1,5 +1,5 @@
 export { buildFieldColumns, type FieldColumns, requireCityAt } from './field-columns.ts';
-export { selectCurrentVenueId } from './get-venue.ts';
+export { isVenueReadable, selectCurrentVenueId } from './get-venue.ts';
 export { buildPartnerLinksJson, setPartnerLinks } from './partner-links.ts';
 export { venuesFeature } from './routes.ts';
 export { moveSavesToVenue } from './saved-venues.ts';
