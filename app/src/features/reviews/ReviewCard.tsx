@@ -69,7 +69,7 @@ export function ReviewCard({ review, venue }: ReviewCardProps): ReactNode {
           ))}
         </Row>
       )}
-      {venue && <VenueChip venue={venue} />}
+      {venue && <Row><VenueChip venue={venue} /></Row>}
     </Card>
   );
 }

@@ -19,7 +19,7 @@ export function ReviewFields({ form }: { form: UseFormReturn<ReviewForm, unknown
   const spendRange = { min: format.money(reviewLimits.minSpendFen), max: format.money(reviewLimits.maxSpendFen) };
 
   function handleBodyChange(body: string): void {
-    if (shouldDetectLanguage) form.setValue('lang', detectLanguage(body) ?? locale);
+    if (shouldDetectLanguage) form.setValue('lang', detectLanguage(body, locale));
     form.setValue('body', body, { shouldValidate: formState.isSubmitted });
   }
 
