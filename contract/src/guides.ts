@@ -3,7 +3,7 @@ import { endpoint, type FeatureContract, noContent } from './core/endpoint.ts';
 import { type Bilingual, bilingual, id, instant, locale, type Locale } from './core/fields.ts';
 import { pageOf, paging } from './core/paging.ts';
 import { cleanText, line, text } from './core/text.ts';
-import { cityId, citySummary } from './geo.ts';
+import { city, cityId, citySummary } from './geo.ts';
 import { photo } from './media.ts';
 import { partnerLink, partnerLinks } from './partner-links.ts';
 import { memberSummary } from './profiles.ts';
@@ -35,7 +35,7 @@ export const guideSummary = z.object({
 export type GuideSummary = z.infer<typeof guideSummary>;
 
 const guide = guideSummary.extend({
-  city: citySummary,
+  city,
   body: bilingual,
   hasChosenCover: z.boolean(),
   entries: z.array(z.object({ venue: venueSummary, note: bilingual, isClosed: z.boolean() })),

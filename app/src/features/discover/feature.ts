@@ -1,5 +1,6 @@
-import type { AppFeature } from '../../navigation';
+import { type AppFeature, screen } from '../../navigation';
 import { DiscoverScreen } from './DiscoverScreen';
+import { VenueScreen } from './venue/VenueScreen';
 
 declare module '../../navigation/routes' {
   interface Routes {
@@ -7,4 +8,7 @@ declare module '../../navigation/routes' {
   }
 }
 
-export const discoverFeature: AppFeature = { tab: { name: 'Discover', Screen: DiscoverScreen } };
+export const discoverFeature: AppFeature = {
+  tab: { name: 'Discover', Screen: DiscoverScreen },
+  screens: [screen('Venue', VenueScreen, 'venues/:venueId')],
+};

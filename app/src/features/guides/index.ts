@@ -1,1 +1,2 @@
 export { guidesFeature } from './feature';
+export { GuideCard } from './GuideCard';

@@ -1,4 +1,4 @@
-import type { GuideKind } from '@expat/contract/guides';
+import type { GuideContent } from '@expat/contract/guides';
 import type { Fragment, Sql, Transaction } from '../../platform/db/connection.ts';
 import type { Actor } from '../../platform/http/route.ts';
 import { found, Refusal } from '../../platform/refusal.ts';
@@ -15,10 +15,11 @@ export function isGuideManagedBy(sql: Sql, memberId: string): Fragment {
     else exists (select from users where id = ${memberId} and role = 'editor') end`;
 }
 
-export async function requirePublisher(sql: Sql, actor: Actor, kind: GuideKind): Promise<void> {
+/** Editors publish anything. Experts publish lists, without partner links. */
+export async function requirePublisher(sql: Sql, actor: Actor, content: GuideContent): Promise<void> {
   if (actor.isEditor) return;
   const experts = await sql`select from users where id = ${actor.id} and is_expert`;
-  if (kind !== 'list' || experts.length === 0) throw new Refusal('forbidden');
+  if (experts.length === 0 || content.kind !== 'list' || content.partnerLinks.length > 0) throw new Refusal('forbidden');
 }
 
 /** Locks a guide, and throws unless `actor` manages it. */

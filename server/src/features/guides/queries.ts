@@ -5,7 +5,7 @@ import type { Fragment, Sql } from '../../platform/db/connection.ts';
 import { jsonArray } from '../../platform/db/json.ts';
 import { byTime, pageJson } from '../../platform/db/paging.ts';
 import type { Viewer } from '../../platform/http/route.ts';
-import { citySummaryJson } from '../geo/index.ts';
+import { cityJson, citySummaryJson } from '../geo/index.ts';
 import { photoJson } from '../media/index.ts';
 import { memberSummaryJson } from '../profiles/index.ts';
 import { venueSummaryJson } from '../venues/index.ts';
@@ -83,7 +83,7 @@ export function selectGuide(
     where entry.guide_id = g.id and v.status <> 'hidden' order by entry.position`;
   return sql`
     select json_build_object(
-      ${buildSummaryFields(sql)}, 'city', ${citySummaryJson(sql, 'g.city_id')},
+      ${buildSummaryFields(sql)}, 'city', ${cityJson(sql, 'g.city_id')},
       'body', json_build_object('en', g.body_en, 'zh', g.body_zh), 'hasChosenCover', g.cover_id is not null,
       'entries', ${jsonArray(sql, entries)}, 'partnerLinks', g.partner_links,
       'updatedAt', coalesce(g.edited_at, g.created_at))

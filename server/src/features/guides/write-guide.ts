@@ -36,7 +36,7 @@ export function createGuide(
   actor: Actor,
 ): Promise<void> {
   return runTransaction(ctx, async (ctx, tx) => {
-    await requirePublisher(tx, actor, content.kind);
+    await requirePublisher(tx, actor, content);
     await requireCity(tx, content.cityId);
     if (!(await isFirstSubmission(tx, id, actor.id))) return;
 
@@ -54,7 +54,7 @@ export function updateGuide(
 ): Promise<void> {
   return runTransaction(ctx, async (ctx, tx) => {
     const { isByExpert } = await lockManagedGuide(tx, guideId, actor);
-    await requirePublisher(tx, actor, content.kind);
+    await requirePublisher(tx, actor, content);
     if (isByExpert && content.kind !== 'list') throw new Refusal('forbidden');
     await requireCity(tx, content.cityId);
     if (!(await isFirstSubmission(tx, revisionId, actor.id))) return;

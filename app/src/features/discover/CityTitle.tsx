@@ -1,0 +1,34 @@
+import type { City } from '@expat/contract/geo';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { useLocale } from '../../i18n';
+import { Icon, space, Text, Touchable, touchTarget } from '../../ui';
+import { formatCityName } from '../geo';
+import { useStrings } from './strings';
+
+export function CityTitle({ city, onPress }: { city: City; onPress: () => void }): ReactNode {
+  const t = useStrings();
+  const locale = useLocale();
+  const name = formatCityName(city, locale);
+  const otherName = formatCityName(city, locale === 'en' ? 'zh' : 'en');
+  return (
+    <Touchable label={t('changeCity', { city: name })} onPress={onPress} style={styles.title}>
+      <Text variant="display" role="heading" numberOfLines={1}>
+        {name}
+      </Text>
+      {otherName !== name && (
+        <Text tone="muted" numberOfLines={1} style={styles.otherName}>
+          {otherName}
+        </Text>
+      )}
+      <Icon shape={ChevronDown} size={20} tone="muted" />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  title: { flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: 6, minHeight: touchTarget },
+  // Shrinks before the main name does.
+  otherName: { flexShrink: 1000, marginTop: space.xs },
+});

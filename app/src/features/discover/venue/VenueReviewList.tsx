@@ -1,0 +1,53 @@
+import type { Locale } from '@expat/contract/core/fields';
+import type { VenuePage } from '@expat/contract/discover';
+import Languages from 'lucide-react-native/icons/languages';
+import MessageSquareQuote from 'lucide-react-native/icons/message-square-quote';
+import { type ReactNode, useState } from 'react';
+import type { Loadable } from '../../../data';
+import { useLocale } from '../../../i18n';
+import { Column, EmptyState, PagedList, Section } from '../../../ui';
+import { LanguageFilter, ReviewCard } from '../../reviews';
+import { useStrings } from '../strings';
+import { useVenueReviews } from './use-venue-reviews';
+import { VenueOverview } from './VenueOverview';
+
+interface VenueReviewListProps {
+  page: VenuePage;
+  pageQuery: Loadable<VenuePage>;
+}
+
+/** The scrolling body of the venue page: the overview as the list's header, then the reviews. */
+export function VenueReviewList({ page, pageQuery }: VenueReviewListProps): ReactNode {
+  const t = useStrings();
+  const [filter, setFilter] = useState<Locale | 'all'>(useLocale());
+  const query = useVenueReviews(page, pageQuery, filter);
+  const counts = page.venue.reviewCount > 0 ? page.stats?.languageCounts : undefined;
+
+  const header = (
+    <Column gap="xl">
+      <VenueOverview page={page} />
+      <Section title={t('reviews')}>{counts && <LanguageFilter counts={counts} value={filter} onChange={setFilter} />}</Section>
+    </Column>
+  );
+  const empty =
+    counts && filter !== 'all' ? (
+      <EmptyState
+        icon={Languages}
+        title={t(`${filter}ReviewsMissing`)}
+        action={{ label: t('showAllReviews'), variant: 'secondary', onPress: () => setFilter('all') }}
+      />
+    ) : (
+      <EmptyState icon={MessageSquareQuote} title={t('noReviews')} detail={page.status === 'visible' ? t('noReviewsDetail') : undefined} />
+    );
+
+  return (
+    <PagedList
+      query={query}
+      header={header}
+      keyOf={({ id }) => id}
+      renderItem={(review) => <ReviewCard review={review} />}
+      estimatedHeight={240}
+      empty={empty}
+    />
+  );
+}
