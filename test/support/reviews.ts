@@ -18,8 +18,3 @@ export function createTestReview(member, venue, overrides = {}) {
 export function hideTestReview(world, review, isHidden = true) {
   return runTransaction(world.ctx, (ctx, tx) => setReviewHidden(ctx, tx, review.id, isHidden));
 }
-
-export async function getMemberPoints(world, member) {
-  const [{ points }] = await world.sql`select points from users where id = ${member.id}`;
-  return points;
-}

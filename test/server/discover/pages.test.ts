@@ -3,6 +3,7 @@ import { reviews } from '@expat/contract/reviews';
 import { describe, expect, test } from 'vitest';
 import { createTestEvent } from '../../support/events.ts';
 import { createTestGuide } from '../../support/guides.ts';
+import { insertTestBlock } from '../../support/feed.ts';
 import { uploadTestPhoto } from '../../support/media.ts';
 import { createTestReview } from '../../support/reviews.ts';
 import { createTestStory } from '../../support/stories.ts';
@@ -14,7 +15,6 @@ const world = useWorld();
 
 const getVenuePage = (viewer, { id }) => viewer.call(discover.getVenuePage, { venueId: id });
 const addHours = (hours) => new Date(world.clock.now().getTime() + hours * 3_600_000);
-const blockMember = (blocker, blocked) => world.sql`insert into blocks values (${blocker.id}, ${blocked.id}, ${world.clock.now()})`;
 
 describe('venue page', () => {
   test('the embedded reviews continue in the paged endpoint', async () => {
@@ -29,20 +29,37 @@ describe('venue page', () => {
 
   test('only upcoming events that are not cancelled are listed, soonest first', async () => {
     const venue = await createTestVenue(world);
-    const createEvent = (hours, columns) => createTestEvent(world, { venueId: venue.id, startsAt: addHours(hours), ...columns });
-    const [later, sooner] = await Promise.all([createEvent(48), createEvent(2), createEvent(-30), createEvent(5, { cancelledAt: addHours(0) })]);
-    expect((await getVenuePage(await world.member(), venue)).events).toMatchObject([{ id: sooner.id }, { id: later.id }]);
+    const createEvent = (hours, columns) =>
+      createTestEvent(world, { venueId: venue.id, startsAt: addHours(hours), ...columns });
+    const [later, sooner] = await Promise.all([
+      createEvent(48),
+      createEvent(2),
+      createEvent(-30),
+      createEvent(5, { cancelledAt: addHours(0) }),
+    ]);
+    expect((await getVenuePage(await world.member(), venue)).events).toMatchObject([
+      { id: sooner.id },
+      { id: later.id },
+    ]);
   });
 
   test("a block removes the member's photos, lists and stories", async () => {
-    const [venue, author, viewer] = await Promise.all([createTestVenue(world), world.member({ isExpert: true }), world.member()]);
+    const [venue, author, viewer] = await Promise.all([
+      createTestVenue(world),
+      world.member({ isExpert: true }),
+      world.member(),
+    ]);
     const photo = await uploadTestPhoto(author);
     await createTestReview(author, venue, { photoIds: [photo.id] });
     const list = await createTestGuide(author, [venue]);
     const story = await createTestStory(author, { venueIds: [venue.id] });
-    expect(await getVenuePage(viewer, venue)).toMatchObject({ gallery: [photo], guides: [{ id: list.id }], stories: [{ id: story.id }] });
+    expect(await getVenuePage(viewer, venue)).toMatchObject({
+      gallery: [photo],
+      guides: [{ id: list.id }],
+      stories: [{ id: story.id }],
+    });
 
-    await blockMember(author, viewer);
+    await insertTestBlock(world, author, viewer);
     expect(await getVenuePage(viewer, venue)).toMatchObject({ gallery: [], guides: [], stories: [] });
   });
 
@@ -59,17 +76,27 @@ describe('venue page', () => {
     ['verified', { source: 'member', verifiedAt: new Date(0) }],
     ['imported', { source: 'import' }],
   ])('the provenance is %s', async (provenance, columns) => {
-    expect(await getVenuePage(await world.member(), await createTestVenue(world, columns))).toMatchObject({ provenance });
+    expect(await getVenuePage(await world.member(), await createTestVenue(world, columns))).toMatchObject({
+      provenance,
+    });
   });
 });
 
 describe('city page', () => {
   test("only the city's own venues, events, lists and guides are listed", async () => {
     const inChengdu = { cityId: cities.chengdu };
-    const [venue, otherCityVenue, editor] = await Promise.all([createTestVenue(world, inChengdu), createTestVenue(world), world.editor()]);
+    const [venue, otherCityVenue, editor] = await Promise.all([
+      createTestVenue(world, inChengdu),
+      createTestVenue(world),
+      world.editor(),
+    ]);
     const event = await createTestEvent(world, { venueId: venue.id, ...inChengdu });
     const list = await createTestGuide(editor, [venue], inChengdu);
-    const guide = await createTestGuide(editor, [], { ...inChengdu, kind: 'guide', body: { en: 'Tea.', zh: '喝茶。' } });
+    const guide = await createTestGuide(editor, [], {
+      ...inChengdu,
+      kind: 'guide',
+      body: { en: 'Tea.', zh: '喝茶。' },
+    });
     await createTestEvent(world, { venueId: otherCityVenue.id });
     await createTestGuide(editor, [otherCityVenue]);
 
@@ -83,7 +110,11 @@ describe('city page', () => {
 
   test('a story that tags the city appears once, before newer stories from elsewhere', async () => {
     const inBangkok = { cityId: cities.bangkok };
-    const [author, ...taggedVenues] = await Promise.all([world.member(), createTestVenue(world, inBangkok), createTestVenue(world, inBangkok)]);
+    const [author, ...taggedVenues] = await Promise.all([
+      world.member(),
+      createTestVenue(world, inBangkok),
+      createTestVenue(world, inBangkok),
+    ]);
     const venueIds = taggedVenues.map(({ id }) => id);
     const local = await createTestStory(author, { venueIds });
     world.clock.set(addHours(1));
@@ -91,6 +122,9 @@ describe('city page', () => {
     await createTestStory(author, { venueIds, publish: false });
 
     const { stories } = await author.call(discover.getCityPage, inBangkok);
-    expect(stories.filter((story) => story.author.id === author.id)).toMatchObject([{ id: local.id }, { id: elsewhere.id }]);
+    expect(stories.filter((story) => story.author.id === author.id)).toMatchObject([
+      { id: local.id },
+      { id: elsewhere.id },
+    ]);
   });
 });

@@ -15,7 +15,6 @@ beforeEach(async () => {
 });
 
 const createVenue = (columns) => createTestVenue(world, { cityId, ...columns });
-const advanceDays = (days) => world.clock.set(new Date(world.clock.now().getTime() + days * 86_400_000));
 const getCityPage = async () => (await world.member()).call(discover.getCityPage, { cityId });
 const getTrendingIds = async () => (await getCityPage()).trendingVenues.map(({ id }) => id);
 
@@ -31,15 +30,23 @@ test('a city without activity lists its venues outside Trending', async () => {
 test('a review makes its venue trend without waiting for the job', async () => {
   const venue = await createVenue();
   await addReviews(venue, 1);
-  expect(await getCityPage()).toMatchObject({ trendingVenues: [{ id: venue.id, reviewCount: 1 }], otherVenues: [] });
+  expect(await getCityPage()).toMatchObject({
+    trendingVenues: [{ id: venue.id, reviewCount: 1 }],
+    otherVenues: [],
+  });
 });
 
 test('two members outrank one member with many actions', async () => {
-  const [twoMemberVenue, oneMemberVenue, member] = await Promise.all([createVenue(), createVenue(), world.member()]);
+  const [twoMemberVenue, oneMemberVenue, member] = await Promise.all([
+    createVenue(),
+    createVenue(),
+    world.member(),
+  ]);
   await addReviews(twoMemberVenue, 2);
   await createTestReview(member, oneMemberVenue);
   await member.call(venues.saveVenue, { venueId: oneMemberVenue.id });
-  for (let index = 0; index < 3; index++) await createTestPost(member, { venueId: oneMemberVenue.id, cityId });
+  for (let index = 0; index < 3; index++)
+    await createTestPost(member, { venueId: oneMemberVenue.id, cityId });
   await world.runJobs();
   expect(await getTrendingIds()).toEqual([twoMemberVenue.id, oneMemberVenue.id]);
 });
@@ -47,7 +54,7 @@ test('two members outrank one member with many actions', async () => {
 test('one recent member outranks three from three weeks ago', async () => {
   const [earlier, recent] = await Promise.all([createVenue(), createVenue()]);
   await addReviews(earlier, 3);
-  advanceDays(21);
+  world.clock.advance({ days: 21 });
   await addReviews(recent, 1);
   await world.runJobs();
   expect(await getTrendingIds()).toEqual([recent.id, earlier.id]);
@@ -55,16 +62,23 @@ test('one recent member outranks three from three weeks ago', async () => {
 
 test('activity stops counting after 30 days', async () => {
   await addReviews(await createVenue(), 1);
-  advanceDays(31);
+  world.clock.advance({ days: 31 });
   await world.runJobs();
   expect(await getTrendingIds()).toEqual([]);
 });
 
 test('saves, tagged posts and check-ins each count', async () => {
-  const [saved, tagged, visited, member] = await Promise.all([createVenue(), createVenue(), createVenue(), world.member()]);
+  const [saved, tagged, visited, member] = await Promise.all([
+    createVenue(),
+    createVenue(),
+    createVenue(),
+    world.member(),
+  ]);
   await member.call(venues.saveVenue, { venueId: saved.id });
   await createTestPost(member, { venueId: tagged.id, cityId });
-  await createTestTicket(world, await createTestEvent(world, { venueId: visited.id }), member, { state: 'checkedIn' });
+  await createTestTicket(world, await createTestEvent(world, { venueId: visited.id }), member, {
+    state: 'checkedIn',
+  });
   await world.runJobs();
   expect((await getTrendingIds()).sort()).toEqual([saved.id, tagged.id, visited.id].sort());
 });

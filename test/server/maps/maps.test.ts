@@ -22,7 +22,11 @@ test('the address of a hidden venue is not found', async () => {
 
 test('nearby venues are visible ones in order of distance', async () => {
   const createVenueAt = (lat, status = 'visible') => createTestVenue(world, { lat, lng: 0, status });
-  const [far, near] = await Promise.all([createVenueAt(51.52), createVenueAt(51.51), createVenueAt(51.5, 'closed')]);
+  const [far, near] = await Promise.all([
+    createVenueAt(51.52),
+    createVenueAt(51.51),
+    createVenueAt(51.5, 'closed'),
+  ]);
   const nearby = await (await world.member()).call(maps.listNearbyVenues, { lat: 51.5, lng: 0 });
   expect(nearby.slice(0, 2)).toMatchObject([{ id: near.id }, { id: far.id }]);
 });

@@ -4,8 +4,9 @@ import { reviews } from '@expat/contract/reviews';
 import * as fc from 'fast-check';
 import { beforeAll, describe, expect, test } from 'vitest';
 import { anonymiseMemberReviews } from '../../../server/src/features/reviews/index.ts';
+import { getTotalPoints, insertTestBlock } from '../../support/feed.ts';
 import { uploadTestPhoto } from '../../support/media.ts';
-import { createTestReview, getMemberPoints, hideTestReview } from '../../support/reviews.ts';
+import { createTestReview, hideTestReview } from '../../support/reviews.ts';
 import { useWorld } from '../../support/use-world.ts';
 import { createTestVenue } from '../../support/venues.ts';
 import { cities } from '../../support/world.ts';
@@ -20,11 +21,19 @@ const mergeVenues = async (source, target) =>
   (await world.editor()).call(curation.mergeVenue, { venueId: source.id, targetVenueId: target.id });
 
 function addReviews(venue, overridesList, authorColumns) {
-  return Promise.all(overridesList.map(async (overrides) => createTestReview(await world.member(authorColumns), venue, overrides)));
+  return Promise.all(
+    overridesList.map(async (overrides) =>
+      createTestReview(await world.member(authorColumns), venue, overrides),
+    ),
+  );
 }
 
 function addRatings(venue, ratings, authorColumns) {
-  return addReviews(venue, ratings.map((rating) => ({ rating })), authorColumns);
+  return addReviews(
+    venue,
+    ratings.map((rating) => ({ rating })),
+    authorColumns,
+  );
 }
 
 describe('average', () => {
@@ -46,7 +55,7 @@ describe('average', () => {
   test('the average ignores the language filter and blocks', async () => {
     const [venue, viewer] = await Promise.all([createTestVenue(world), world.member()]);
     const [blocked] = await addReviews(venue, [{ rating: 1 }, { rating: 4, lang: 'zh' }]);
-    await world.sql`insert into blocks values (${viewer.id}, ${blocked.author.id}, ${world.clock.now()})`;
+    await insertTestBlock(world, viewer, blocked.author);
 
     expect(await viewer.call(discover.getVenuePage, { venueId: venue.id, lang: 'en' })).toMatchObject({
       venue: { avgRating: 2.5 },
@@ -58,7 +67,10 @@ describe('average', () => {
   test('hiding the only review clears every aggregate', async () => {
     const [venue, author] = await Promise.all([createTestVenue(world), world.member()]);
     const photoIds = [(await uploadTestPhoto(author)).id];
-    await hideTestReview(world, await createTestReview(author, venue, { photoIds, tags: ['quiet'], spendFen: 4000 }));
+    await hideTestReview(
+      world,
+      await createTestReview(author, venue, { photoIds, tags: ['quiet'], spendFen: 4000 }),
+    );
 
     expect(await getVenuePage(venue)).toMatchObject({
       venue: { avgRating: null, reviewCount: 0, cover: null },
@@ -105,7 +117,9 @@ describe('statistics', () => {
 describe('concurrency', () => {
   test('40 simultaneous reviews leave the exact count and average', async () => {
     const [venue, members] = await Promise.all([createTestVenue(world), createMembers(40)]);
-    await Promise.all(members.map((member, index) => createTestReview(member, venue, { rating: (index % 5) + 1 })));
+    await Promise.all(
+      members.map((member, index) => createTestReview(member, venue, { rating: (index % 5) + 1 })),
+    );
     expect(await getVenuePage(venue)).toMatchObject({
       venue: { avgRating: 3, reviewCount: 40 },
       stats: { ratingCounts: [8, 8, 8, 8, 8] },
@@ -116,27 +130,42 @@ describe('concurrency', () => {
     const [venue, member] = await Promise.all([createTestVenue(world), world.member()]);
     await Promise.all(Array.from({ length: 8 }, () => createTestReview(member, venue)));
     expect((await getVenuePage(venue)).venue.reviewCount).toBe(1);
-    expect(await getMemberPoints(world, member)).toBe(10);
+    expect(await getTotalPoints(world, member)).toBe(10);
   });
 
   test('reviews written during a merge all reach the target', async () => {
-    const [source, target, members] = await Promise.all([createTestVenue(world), createTestVenue(world), createMembers(16)]);
-    await Promise.all([mergeVenues(source, target), ...members.map((member) => createTestReview(member, source))]);
+    const [source, target, members] = await Promise.all([
+      createTestVenue(world),
+      createTestVenue(world),
+      createMembers(16),
+    ]);
+    await Promise.all([
+      mergeVenues(source, target),
+      ...members.map((member) => createTestReview(member, source)),
+    ]);
     expect((await getVenuePage(target)).venue.reviewCount).toBe(16);
   });
 });
 
 describe('merging', () => {
   test('an author who reviewed both venues keeps the newest review and 10 points', async () => {
-    const [source, target, author] = await Promise.all([createTestVenue(world), createTestVenue(world), world.member()]);
+    const [source, target, author] = await Promise.all([
+      createTestVenue(world),
+      createTestVenue(world),
+      world.member(),
+    ]);
     await createTestReview(author, target, { rating: 1 });
-    world.clock.set(new Date(world.clock.now().getTime() + 1000));
+    world.clock.advance({ seconds: 1 });
     await createTestReview(author, source, { rating: 5 });
     await addRatings(target, [4]);
     await mergeVenues(source, target);
 
-    expect((await getVenuePage(source)).venue).toMatchObject({ id: target.id, avgRating: 4.5, reviewCount: 2 });
-    expect(await getMemberPoints(world, author)).toBe(10);
+    expect((await getVenuePage(source)).venue).toMatchObject({
+      id: target.id,
+      avgRating: 4.5,
+      reviewCount: 2,
+    });
+    expect(await getTotalPoints(world, author)).toBe(10);
   });
 });
 
@@ -185,5 +214,8 @@ test('any sequence of saves, deletions, hides and restores leaves matching aggre
     });
   }
 
-  await fc.assert(fc.asyncProperty(fc.array(operation, { minLength: 4, maxLength: 10 }), checkSequence), { seed: 6, numRuns: 12 });
+  await fc.assert(fc.asyncProperty(fc.array(operation, { minLength: 4, maxLength: 10 }), checkSequence), {
+    seed: 6,
+    numRuns: 12,
+  });
 });

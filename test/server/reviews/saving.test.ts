@@ -2,8 +2,9 @@ import { randomUUID } from 'node:crypto';
 import { reviews } from '@expat/contract/reviews';
 import { describe, expect, test } from 'vitest';
 import { createTestEvent, createTestTicket } from '../../support/events.ts';
+import { getTotalPoints, insertTestBlock } from '../../support/feed.ts';
 import { uploadTestPhoto } from '../../support/media.ts';
-import { createTestReview, getMemberPoints, hideTestReview } from '../../support/reviews.ts';
+import { createTestReview, hideTestReview } from '../../support/reviews.ts';
 import { expectRefusal, useWorld } from '../../support/use-world.ts';
 import { createTestVenue } from '../../support/venues.ts';
 
@@ -90,23 +91,23 @@ describe('points', () => {
     const [member, venue] = await createMemberAndVenue();
     await createTestReview(member, venue);
     const { id } = await createTestReview(member, venue, { rating: 1 });
-    expect(await getMemberPoints(world, member)).toBe(10);
+    expect(await getTotalPoints(world, member)).toBe(10);
 
     await member.call(reviews.deleteReview, { reviewId: id });
-    expect(await getMemberPoints(world, member)).toBe(0);
+    expect(await getTotalPoints(world, member)).toBe(0);
     await createTestReview(member, venue);
-    expect(await getMemberPoints(world, member)).toBe(10);
+    expect(await getTotalPoints(world, member)).toBe(10);
   });
 
   test('hiding revokes the points and restoring returns them once', async () => {
     const [member, venue] = await createMemberAndVenue();
     const review = await createTestReview(member, venue);
     await hideTestReview(world, review);
-    expect(await getMemberPoints(world, member)).toBe(0);
+    expect(await getTotalPoints(world, member)).toBe(0);
 
     await hideTestReview(world, review, false);
     await hideTestReview(world, review, false);
-    expect(await getMemberPoints(world, member)).toBe(10);
+    expect(await getTotalPoints(world, member)).toBe(10);
   });
 });
 
@@ -122,7 +123,7 @@ describe('hidden reviews', () => {
     const [member, venue] = await createMemberAndVenue();
     await hideTestReview(world, await createTestReview(member, venue));
     expect(await createTestReview(member, venue, { rating: 1 })).toMatchObject({ status: 'hidden' });
-    expect(await getMemberPoints(world, member)).toBe(0);
+    expect(await getTotalPoints(world, member)).toBe(0);
   });
 
   test('deleting and reposting does not unhide a review', async () => {
@@ -189,7 +190,7 @@ describe('listing', () => {
     const blocked = await world.member();
     const blockerReview = await createTestReview(blocker, venue);
     const blockedReview = await createTestReview(blocked, venue);
-    await world.sql`insert into blocks values (${blocker.id}, ${blocked.id}, ${world.clock.now()})`;
+    await insertTestBlock(world, blocker, blocked);
 
     expect(await listReviews(blocker, venue)).toEqual([blockerReview]);
     expect(await listReviews(blocked, venue)).toEqual([blockedReview]);

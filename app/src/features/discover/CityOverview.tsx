@@ -24,7 +24,10 @@ export function CityOverview({ cityId }: { cityId: number }): ReactNode {
       icon={MapPinPlus}
       title={t('emptyCity')}
       detail={t('emptyCityDetail')}
-      action={{ label: t('addFirstReview'), onPress: () => navigation.navigate('AddVenue', { thenReview: true }) }}
+      action={{
+        label: t('addFirstReview'),
+        onPress: () => navigation.navigate('AddVenue', { thenReview: true }),
+      }}
     />
   );
   return (
@@ -49,7 +52,12 @@ function CategoryChips(): ReactNode {
   return (
     <Rail gap="sm">
       {categories.map(({ value: category, label }) => (
-        <Chip key={category} label={label} icon={categoryIcons[category]} onPress={() => navigation.navigate('Search', { category })} />
+        <Chip
+          key={category}
+          label={label}
+          icon={categoryIcons[category]}
+          onPress={() => navigation.navigate('Search', { category })}
+        />
       ))}
     </Rail>
   );

@@ -4,9 +4,7 @@ import type { ReactNode } from 'react';
 import { useCommonStrings } from '../../i18n';
 import { useNavigation } from '../../navigation';
 import { Column, ListRow, RowGroup, Section } from '../../ui';
-import { EventCard } from '../events';
 import { GuideCard } from '../guides';
-import { StoryCard } from '../stories';
 import { SaveVenueButton, VenueCard, VenueRow } from '../venues';
 import { RailSection } from './RailSection';
 import { useStrings } from './strings';
@@ -30,13 +28,6 @@ export function CitySections({ page, cityId, hasVenues }: CitySectionsProps): Re
         renderCard={(venue, width) => <VenueCard key={venue.id} venue={venue} width={width} />}
       />
       <RailSection
-        title={t('events')}
-        items={page.events}
-        cardWidth={288}
-        renderCard={(event, width) => <EventCard key={event.id} event={event} width={width} />}
-        onSeeAll={() => navigation.navigate('Tabs', { screen: 'Events' })}
-      />
-      <RailSection
         title={t('lists')}
         items={page.lists}
         cardWidth={320}
@@ -51,21 +42,23 @@ export function CitySections({ page, cityId, hasVenues }: CitySectionsProps): Re
         onSeeAll={() => navigation.navigate('CityGuides', { cityId, kind: 'guide' })}
       />
       {page.otherVenues.length > 0 && (
-        <Section title={t('placesToTry')} action={{ label: common('seeAll'), onPress: () => navigation.navigate('Search') }}>
+        <Section
+          title={t('placesToTry')}
+          action={{ label: common('seeAll'), onPress: () => navigation.navigate('Search') }}
+        >
           {page.otherVenues.map((venue) => (
             <VenueRow key={venue.id} venue={venue} trailing={<SaveVenueButton venue={venue} />} />
           ))}
         </Section>
       )}
-      <RailSection
-        title={t('stories')}
-        items={page.stories}
-        cardWidth={156}
-        renderCard={(story, width) => <StoryCard key={story.id} story={story} width={width} />}
-      />
       {hasVenues && (
         <RowGroup>
-          <ListRow icon={MapPinPlus} title={t('missingPlace')} detail={t('missingPlaceDetail')} onPress={() => navigation.navigate('AddVenue')} />
+          <ListRow
+            icon={MapPinPlus}
+            title={t('missingPlace')}
+            detail={t('missingPlaceDetail')}
+            onPress={() => navigation.navigate('AddVenue')}
+          />
         </RowGroup>
       )}
     </Column>

@@ -15,7 +15,8 @@ export function DiscoverScreen(): ReactNode {
   const isOnline = useIsOnline();
   const [pickerState, setPickerState] = useState<'automatic' | 'open' | 'closed'>('automatic');
   const hasDetectionFailed = !city && !isDetecting;
-  const isPickerOpen = pickerState === 'automatic' ? hasDetectionFailed && isFocused && isOnline : pickerState === 'open';
+  const isPickerOpen =
+    pickerState === 'automatic' ? hasDetectionFailed && isFocused && isOnline : pickerState === 'open';
   const openPicker = (): void => setPickerState('open');
 
   return (

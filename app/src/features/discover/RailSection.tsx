@@ -16,7 +16,13 @@ interface RailSectionProps<Item> {
 }
 
 /** A titled horizontal list. Renders nothing when `items` is empty. */
-export function RailSection<Item>({ title, items, cardWidth, renderCard, onSeeAll }: RailSectionProps<Item>): ReactNode {
+export function RailSection<Item>({
+  title,
+  items,
+  cardWidth,
+  renderCard,
+  onSeeAll,
+}: RailSectionProps<Item>): ReactNode {
   const common = useCommonStrings();
   const maxWidth = useWindowDimensions().width - 2 * gutter - minPeekWidth;
   if (items.length === 0) return null;

@@ -14,7 +14,10 @@ export const useStrings = defineStrings('discover', {
   guides: { en: 'Guides', zh: '城市攻略' },
   stories: { en: 'Stories', zh: '故事' },
   emptyCity: { en: 'No venues yet in this city', zh: '这座城市还没有地点' },
-  emptyCityDetail: { en: 'Add a place you know, and tell everyone what it’s like.', zh: '添加一个你熟悉的地点，告诉大家它怎么样。' },
+  emptyCityDetail: {
+    en: 'Add a place you know, and tell everyone what it’s like.',
+    zh: '添加一个你熟悉的地点，告诉大家它怎么样。',
+  },
   addFirstReview: { en: 'Add the first review', zh: '写下第一条点评' },
   missingPlace: { en: 'Know a place we’re missing?', zh: '没找到想去的地方？' },
   missingPlaceDetail: { en: 'Put it on the map for everyone.', zh: '把它添加进来，让大家都能找到。' },
@@ -28,7 +31,10 @@ export const useStrings = defineStrings('discover', {
   verified: { en: 'Verified', zh: '已核实' },
   community: { en: 'Community added', zh: '用户添加' },
   closedNotice: { en: 'This place has permanently closed.', zh: '该地点已停业。' },
-  hiddenNotice: { en: 'This place is hidden from other members after reports.', zh: '该地点因被举报已隐藏，其他用户看不到。' },
+  hiddenNotice: {
+    en: 'This place is hidden from other members after reports.',
+    zh: '该地点因被举报已隐藏，其他用户看不到。',
+  },
   photo: { en: 'Gallery photo {{number}} of {{total}}', zh: '相册第 {{number}} 张，共 {{total}} 张' },
   gettingThere: { en: 'Getting there', zh: '怎么去' },
   eventsHere: { en: 'Events here', zh: '这里的活动' },
@@ -40,5 +46,8 @@ export const useStrings = defineStrings('discover', {
   enReviewsMissing: { en: 'No reviews in English yet', zh: '还没有英文点评' },
   zhReviewsMissing: { en: 'No reviews in Chinese yet', zh: '还没有中文点评' },
   showAllReviews: { en: 'Show all reviews', zh: '查看全部点评' },
-  offlineDetails: { en: 'Photos and reviews will load when you’re back online.', zh: '恢复网络后即可查看照片和点评。' },
+  offlineDetails: {
+    en: 'Photos and reviews will load when you’re back online.',
+    zh: '恢复网络后即可查看照片和点评。',
+  },
 });

@@ -32,7 +32,11 @@ export function EntriesField({ form }: { form: UseFormReturn<GuideForm, unknown,
   function removeEntry(index: number, name: string): void {
     const note = form.getValues(`entries.${index}.note`);
     if (!note.en && !note.zh) return remove(index);
-    confirm({ title: t('removeWithNotes'), confirmLabel: t('remove', { name }), onConfirm: () => remove(index) });
+    confirm({
+      title: t('removeWithNotes'),
+      confirmLabel: t('remove', { name }),
+      onConfirm: () => remove(index),
+    });
   }
 
   return (
@@ -45,9 +49,26 @@ export function EntriesField({ form }: { form: UseFormReturn<GuideForm, unknown,
               <Text variant="title" style={styles.name}>
                 {index + 1}. {name}
               </Text>
-              <IconButton icon={ArrowUp} label={t('moveUp', { name })} tone="muted" isDisabled={index === 0} onPress={() => move(index, index - 1)} />
-              <IconButton icon={ArrowDown} label={t('moveDown', { name })} tone="muted" isDisabled={index === fields.length - 1} onPress={() => move(index, index + 1)} />
-              <IconButton icon={X} label={t('remove', { name })} tone="muted" onPress={() => removeEntry(index, name)} />
+              <IconButton
+                icon={ArrowUp}
+                label={t('moveUp', { name })}
+                tone="muted"
+                isDisabled={index === 0}
+                onPress={() => move(index, index - 1)}
+              />
+              <IconButton
+                icon={ArrowDown}
+                label={t('moveDown', { name })}
+                tone="muted"
+                isDisabled={index === fields.length - 1}
+                onPress={() => move(index, index + 1)}
+              />
+              <IconButton
+                icon={X}
+                label={t('remove', { name })}
+                tone="muted"
+                onPress={() => removeEntry(index, name)}
+              />
             </Row>
             {localeSchema.options.map((language) => (
               <FormText
@@ -73,7 +94,11 @@ export function EntriesField({ form }: { form: UseFormReturn<GuideForm, unknown,
         onPress={() => setPickerOpen(true)}
       />
       {isPickerOpen && (
-        <VenuePickerSheet cityId={form.getValues('city')?.id} onSelect={addVenue} onClose={() => setPickerOpen(false)} />
+        <VenuePickerSheet
+          cityId={form.getValues('city')?.id}
+          onSelect={addVenue}
+          onClose={() => setPickerOpen(false)}
+        />
       )}
     </Field>
   );

@@ -42,7 +42,11 @@ export function GuideActions({ guide: { id: guideId, title, expert } }: { guide:
   const isManager = expert ? expert.id === account.id : isEditor;
   const canEdit = isManager && (isEditor || account.isExpert);
   const items: (MenuItem | false)[] = [
-    canEdit && { label: common('edit'), icon: Pencil, onPress: () => navigation.navigate('GuideEditor', { guideId }) },
+    canEdit && {
+      label: common('edit'),
+      icon: Pencil,
+      onPress: () => navigation.navigate('GuideEditor', { guideId }),
+    },
     isManager && { label: common('delete'), icon: Trash, isDestructive: true, onPress: confirmDeletion },
     !isManager && {
       label: common('report'),
@@ -55,7 +59,11 @@ export function GuideActions({ guide: { id: guideId, title, expert } }: { guide:
   return (
     <>
       <IconButton icon={Share} label={t('share')} onPress={() => void otherApps.share(shareText)} />
-      <IconButton icon={Ellipsis} label={common('more')} onPress={() => showMenu({ title: title[locale], items })} />
+      <IconButton
+        icon={Ellipsis}
+        label={common('more')}
+        onPress={() => showMenu({ title: title[locale], items })}
+      />
     </>
   );
 }

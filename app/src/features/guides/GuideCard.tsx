@@ -5,7 +5,21 @@ import ListOrdered from 'lucide-react-native/icons/list-ordered';
 import type { ReactNode } from 'react';
 import { type StyleProp, View, type ViewStyle } from 'react-native';
 import { useNavigation } from '../../navigation';
-import { BilingualName, Card, Column, ExpertMark, Icon, Picture, Pill, radius, Row, space, Text, themedStyles, Touchable } from '../../ui';
+import {
+  BilingualName,
+  Card,
+  Column,
+  ExpertMark,
+  Icon,
+  Picture,
+  Pill,
+  radius,
+  Row,
+  space,
+  Text,
+  themedStyles,
+  Touchable,
+} from '../../ui';
 import { useStrings } from './strings';
 
 interface GuideCardProps {

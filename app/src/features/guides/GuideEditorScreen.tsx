@@ -51,8 +51,14 @@ function GuideComposer({ guide, draftId }: { guide: Guide | undefined; draftId?:
   const footer = (
     <>
       <ComposerStatus composer={composer} />
-      {Object.keys(composer.form.formState.errors).length > 0 && <Notice tone="brand" text={t('hasErrors')} />}
-      <Button label={guide ? common('save') : t('publish')} isBusy={composer.isSubmitting} onPress={composer.submit} />
+      {Object.keys(composer.form.formState.errors).length > 0 && (
+        <Notice tone="brand" text={t('hasErrors')} />
+      )}
+      <Button
+        label={guide ? common('save') : t('publish')}
+        isBusy={composer.isSubmitting}
+        onPress={composer.submit}
+      />
     </>
   );
   return (

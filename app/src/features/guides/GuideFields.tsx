@@ -35,11 +35,22 @@ export function GuideFields({ form }: { form: UseFormReturn<GuideForm, unknown, 
         control={control}
         name="city"
         render={({ field, fieldState }) => (
-          <CityPickerField label={t('city')} value={field.value} onChange={field.onChange} error={fieldState.error?.message} />
+          <CityPickerField
+            label={t('city')}
+            value={field.value}
+            onChange={field.onChange}
+            error={fieldState.error?.message}
+          />
         )}
       />
       {localeSchema.options.map((language) => (
-        <FormText key={language} control={control} name={`title.${language}`} label={t(`${language}Title`)} limit={guideLimits.maxTitleLength} />
+        <FormText
+          key={language}
+          control={control}
+          name={`title.${language}`}
+          label={t(`${language}Title`)}
+          limit={guideLimits.maxTitleLength}
+        />
       ))}
       {localeSchema.options.map((language) => (
         <FormText
@@ -59,7 +70,14 @@ export function GuideFields({ form }: { form: UseFormReturn<GuideForm, unknown, 
         control={control}
         name="cover"
         render={({ field }) => (
-          <PhotosField label={t('cover')} hint={t('coverHint')} isOptional most={1} value={field.value} onChange={field.onChange} />
+          <PhotosField
+            label={t('cover')}
+            hint={t('coverHint')}
+            isOptional
+            most={1}
+            value={field.value}
+            onChange={field.onChange}
+          />
         )}
       />
       {isEditor && (

@@ -5,7 +5,19 @@ import { StyleSheet } from 'react-native';
 import { useApiQuery } from '../../data';
 import { useFormat, useLocale } from '../../i18n';
 import { type ScreenProps, useNavigation } from '../../navigation';
-import { BilingualName, CardSkeleton, Column, LoadedScroll, Notice, Picture, radius, Screen, Section, space, Text } from '../../ui';
+import {
+  BilingualName,
+  CardSkeleton,
+  Column,
+  LoadedScroll,
+  Notice,
+  Picture,
+  radius,
+  Screen,
+  Section,
+  space,
+  Text,
+} from '../../ui';
 import { formatCityName } from '../geo';
 import { NumberedVenuesMap } from '../maps';
 import { PartnerLinks } from '../partners';

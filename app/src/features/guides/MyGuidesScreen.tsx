@@ -21,7 +21,11 @@ export function MyGuidesScreen({ navigation }: ScreenProps<'MyGuides'>): ReactNo
   const canPublish = isEditor || isExpert;
 
   const newButton = (
-    <Button label={isEditor ? t('newListOrGuide') : t('newList')} icon={Plus} onPress={() => navigation.navigate('GuideEditor')} />
+    <Button
+      label={isEditor ? t('newListOrGuide') : t('newList')}
+      icon={Plus}
+      onPress={() => navigation.navigate('GuideEditor')}
+    />
   );
   return (
     <Screen title={isEditor ? t('listsAndGuides') : t('myLists')} footer={canPublish && newButton}>
@@ -30,11 +34,19 @@ export function MyGuidesScreen({ navigation }: ScreenProps<'MyGuides'>): ReactNo
         header={<WaitingNotice kind={guideDraftKind.name} />}
         keyOf={({ id }) => id}
         renderItem={(guide) => (
-          <GuideCard guide={guide} layout="compact" detail={`${t(guide.kind)} · ${formatCityName(guide.city, locale)}`} />
+          <GuideCard
+            guide={guide}
+            layout="compact"
+            detail={`${t(guide.kind)} · ${formatCityName(guide.city, locale)}`}
+          />
         )}
         estimatedHeight={126}
         empty={
-          <EmptyState icon={ListOrdered} title={t('nonePublished')} detail={canPublish ? t('nonePublishedDetail') : t('publishersOnly')} />
+          <EmptyState
+            icon={ListOrdered}
+            title={t('nonePublished')}
+            detail={canPublish ? t('nonePublishedDetail') : t('publishersOnly')}
+          />
         }
       />
     </Screen>

@@ -15,7 +15,13 @@ export const guideDraftKind: DraftKind<GuideForm> = {
     slot === newGuideSlot
       ? api.call(guides.createGuide, { id, ...buildGuideContent(content) })
       : api.call(guides.updateGuide, { guideId: slot, revisionId: id, ...buildGuideContent(content) }),
-  refreshes: [guides.getGuide, guides.listByCity, guides.listManaged, discover.getCityPage, discover.getVenuePage],
+  refreshes: [
+    guides.getGuide,
+    guides.listByCity,
+    guides.listManaged,
+    discover.getCityPage,
+    discover.getVenuePage,
+  ],
   openComposer: (navigation, { id, slot }) =>
     navigation.navigate('GuideEditor', { draftId: id, ...(slot !== newGuideSlot && { guideId: slot }) }),
 };

@@ -10,7 +10,10 @@ export const useStrings = defineStrings('guides', {
   placeCount: { en: { one: '1 place', other: '{{count}} places' }, zh: '{{count}} 个地点' },
   updated: { en: 'Updated {{date}}', zh: '更新于 {{date}}' },
   hidden: { en: 'Hidden', zh: '已隐藏' },
-  hiddenNotice: { en: 'Hidden after reports. Only you can see it.', zh: '这份清单因被举报已隐藏，仅你自己可见。' },
+  hiddenNotice: {
+    en: 'Hidden after reports. Only you can see it.',
+    zh: '这份清单因被举报已隐藏，仅你自己可见。',
+  },
   closed: { en: 'Permanently closed', zh: '已停业' },
   share: { en: 'Share', zh: '分享' },
   noneInCity: { en: 'Nothing published for this city yet', zh: '这座城市还没有相关内容' },
@@ -18,7 +21,10 @@ export const useStrings = defineStrings('guides', {
   listsAndGuides: { en: 'Lists and guides', zh: '清单与攻略' },
   myLists: { en: 'My lists', zh: '我的清单' },
   nonePublished: { en: 'Nothing published yet', zh: '还没有发布内容' },
-  nonePublishedDetail: { en: 'Gather the places you’d send a friend to.', zh: '把你会推荐给朋友的地点整理出来吧。' },
+  nonePublishedDetail: {
+    en: 'Gather the places you’d send a friend to.',
+    zh: '把你会推荐给朋友的地点整理出来吧。',
+  },
   publishersOnly: { en: 'Lists are written by Experts and editors.', zh: '清单由达人和编辑撰写。' },
   newList: { en: 'New list', zh: '新建清单' },
   newListOrGuide: { en: 'New list or guide', zh: '新建清单或攻略' },

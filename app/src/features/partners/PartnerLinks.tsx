@@ -9,7 +9,19 @@ import Ticket from 'lucide-react-native/icons/ticket';
 import TrainFront from 'lucide-react-native/icons/train-front';
 import type { ReactNode } from 'react';
 import { useLocale } from '../../i18n';
-import { Column, Icon, type IconShape, radius, Row, Section, space, Text, themedStyles, Touchable, useOpenUrl } from '../../ui';
+import {
+  Column,
+  Icon,
+  type IconShape,
+  radius,
+  Row,
+  Section,
+  space,
+  Text,
+  themedStyles,
+  Touchable,
+  useOpenUrl,
+} from '../../ui';
 import { useStrings } from './strings';
 
 const partnerIcons: Record<PartnerKind, IconShape> = {

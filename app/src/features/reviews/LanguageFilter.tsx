@@ -15,7 +15,10 @@ export function LanguageFilter({ counts, value, onChange }: LanguageFilterProps)
   const t = useStrings();
   const format = useFormat();
   const options = [
-    ...languageOptions.map((option) => ({ ...option, label: `${option.label} ${format.count(counts[option.value])}` })),
+    ...languageOptions.map((option) => ({
+      ...option,
+      label: `${option.label} ${format.count(counts[option.value])}`,
+    })),
     { value: 'all' as const, label: t('allLanguages') },
   ];
   return <Segmented label={t('language')} options={options} value={value} onChange={onChange} />;

@@ -32,7 +32,12 @@ export function RatingField({ value, onChange }: RatingFieldProps): ReactNode {
             onPress={() => onChange(rating)}
             style={styles.star}
           >
-            <Icon shape={Star} size={40} tone={rating <= value ? 'gold' : 'muted'} isFilled={rating <= value} />
+            <Icon
+              shape={Star}
+              size={40}
+              tone={rating <= value ? 'gold' : 'muted'}
+              isFilled={rating <= value}
+            />
           </Touchable>
         ))}
       </Row>

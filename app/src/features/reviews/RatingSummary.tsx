@@ -36,7 +36,9 @@ export function RatingSummary({ average, reviewCount, stats }: RatingSummaryProp
           <Divider />
           <Row wraps align="flex-start" gap="lg">
             {groupAverages && <Figure label={t('locals')} value={groupAverages.local.toFixed(1)} />}
-            {groupAverages && <Figure label={t('internationals')} value={groupAverages.international.toFixed(1)} />}
+            {groupAverages && (
+              <Figure label={t('internationals')} value={groupAverages.international.toFixed(1)} />
+            )}
             {usualSpendFen !== null && <Figure label={t('usualSpend')} value={format.money(usualSpendFen)} />}
           </Row>
         </>
@@ -52,7 +54,13 @@ export function RatingSummary({ average, reviewCount, stats }: RatingSummaryProp
   );
 }
 
-function Histogram({ ratingCounts, reviewCount }: { ratingCounts: number[]; reviewCount: number }): ReactNode {
+function Histogram({
+  ratingCounts,
+  reviewCount,
+}: {
+  ratingCounts: number[];
+  reviewCount: number;
+}): ReactNode {
   const t = useStrings();
   const format = useFormat();
   return (
@@ -65,7 +73,11 @@ function Histogram({ ratingCounts, reviewCount }: { ratingCounts: number[]; revi
               {rating}
             </Text>
             <Column isFlexible>
-              <ProgressBar label={t('histogramRow', { rating, count })} fraction={count / reviewCount} tone="gold" />
+              <ProgressBar
+                label={t('histogramRow', { rating, count })}
+                fraction={count / reviewCount}
+                tone="gold"
+              />
             </Column>
             <Text aria-hidden variant="detail" tone="muted" style={[styles.digits, styles.rowCount]}>
               {format.count(count)}

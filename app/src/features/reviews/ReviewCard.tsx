@@ -34,7 +34,8 @@ export function ReviewCard({ review, venue }: ReviewCardProps): ReactNode {
   const showMenu = useReviewMenu(review);
   const [isExpanded, setExpanded] = useState(false);
   const isLong =
-    review.body.length > collapseThresholds[review.lang] || review.body.split('\n').length > collapsedLineCount;
+    review.body.length > collapseThresholds[review.lang] ||
+    review.body.split('\n').length > collapsedLineCount;
   const isCollapsed = isLong && !isExpanded;
 
   return (
@@ -42,7 +43,15 @@ export function ReviewCard({ review, venue }: ReviewCardProps): ReactNode {
       <MemberRow
         member={review.author}
         detail={[format.ago(review.createdAt), ...(review.isEdited ? [t('edited')] : [])].join(' · ')}
-        trailing={<IconButton icon={Ellipsis} label={common('more')} tone="muted" onPress={showMenu} style={styles.menuButton} />}
+        trailing={
+          <IconButton
+            icon={Ellipsis}
+            label={common('more')}
+            tone="muted"
+            onPress={showMenu}
+            style={styles.menuButton}
+          />
+        }
       />
       {review.status === 'hidden' && <Notice icon={EyeOff} text={t('hiddenNotice')} />}
       <Row wraps>
@@ -57,7 +66,12 @@ export function ReviewCard({ review, venue }: ReviewCardProps): ReactNode {
       <Column>
         <Text numberOfLines={isCollapsed ? collapsedLineCount : undefined}>{review.body}</Text>
         {isCollapsed && (
-          <Button label={t('readMore')} variant="plain" onPress={() => setExpanded(true)} style={styles.readMore} />
+          <Button
+            label={t('readMore')}
+            variant="plain"
+            onPress={() => setExpanded(true)}
+            style={styles.readMore}
+          />
         )}
         <TranslateButton kind="review" id={review.id} text={review.body} />
       </Column>
@@ -69,7 +83,11 @@ export function ReviewCard({ review, venue }: ReviewCardProps): ReactNode {
           ))}
         </Row>
       )}
-      {venue && <Row><VenueChip venue={venue} /></Row>}
+      {venue && (
+        <Row>
+          <VenueChip venue={venue} />
+        </Row>
+      )}
     </Card>
   );
 }

@@ -57,7 +57,11 @@ function ReviewComposer({ venueId, draftId, current }: ReviewComposerProps): Rea
     <>
       <ComposerStatus composer={composer} />
       {errors.rating && <Notice tone="brand" text={t('ratingRequired')} />}
-      <Button label={review ? common('save') : t('post')} isBusy={composer.isSubmitting} onPress={composer.submit} />
+      <Button
+        label={review ? common('save') : t('post')}
+        isBusy={composer.isSubmitting}
+        onPress={composer.submit}
+      />
     </>
   );
   return (

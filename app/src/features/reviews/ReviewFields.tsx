@@ -16,7 +16,10 @@ export function ReviewFields({ form }: { form: UseFormReturn<ReviewForm, unknown
   const locale = useLocale();
   const { control, formState } = form;
   const [shouldDetectLanguage, setDetectLanguage] = useState(() => form.getValues('body') === '');
-  const spendRange = { min: format.money(reviewLimits.minSpendFen), max: format.money(reviewLimits.maxSpendFen) };
+  const spendRange = {
+    min: format.money(reviewLimits.minSpendFen),
+    max: format.money(reviewLimits.maxSpendFen),
+  };
 
   function handleBodyChange(body: string): void {
     if (shouldDetectLanguage) form.setValue('lang', detectLanguage(body, locale));
@@ -28,9 +31,7 @@ export function ReviewFields({ form }: { form: UseFormReturn<ReviewForm, unknown
       <Controller
         control={control}
         name="rating"
-        render={({ field }) => (
-          <RatingField value={field.value} onChange={field.onChange} />
-        )}
+        render={({ field }) => <RatingField value={field.value} onChange={field.onChange} />}
       />
       <FormText
         control={control}
@@ -63,7 +64,13 @@ export function ReviewFields({ form }: { form: UseFormReturn<ReviewForm, unknown
         control={control}
         name="photos"
         render={({ field }) => (
-          <PhotosField label={t('photos')} isOptional most={reviewLimits.maxPhotos} value={field.value} onChange={field.onChange} />
+          <PhotosField
+            label={t('photos')}
+            isOptional
+            most={reviewLimits.maxPhotos}
+            value={field.value}
+            onChange={field.onChange}
+          />
         )}
       />
       <Controller
@@ -71,7 +78,12 @@ export function ReviewFields({ form }: { form: UseFormReturn<ReviewForm, unknown
         name="tags"
         render={({ field }) => (
           <Field label={t('tags')} hint={t('tagsHint')} isOptional>
-            <ChooseMany label={t('tags')} options={optionsOf(reviewTagLabels, locale)} value={field.value} onChange={field.onChange} />
+            <ChooseMany
+              label={t('tags')}
+              options={optionsOf(reviewTagLabels, locale)}
+              value={field.value}
+              onChange={field.onChange}
+            />
           </Field>
         )}
       />

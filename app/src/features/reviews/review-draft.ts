@@ -27,5 +27,6 @@ export const reviewDraftKind: DraftKind<ReviewForm> = {
     discover.getVenuePage,
     discover.getCityPage,
   ],
-  openComposer: (navigation, { id, slot }) => navigation.navigate('ReviewEditor', { venueId: slot, draftId: id }),
+  openComposer: (navigation, { id, slot }) =>
+    navigation.navigate('ReviewEditor', { venueId: slot, draftId: id }),
 };

@@ -5,7 +5,10 @@ export const useStrings = defineStrings('reviews', {
   reviews: { en: 'Reviews', zh: '点评' },
   myReviews: { en: 'My reviews', zh: '我的点评' },
   noReviews: { en: 'No reviews yet', zh: '还没有点评' },
-  noOwnReviewsDetail: { en: 'Been somewhere good? Tell the next person.', zh: '去过不错的地方？写给后来的人看看吧。' },
+  noOwnReviewsDetail: {
+    en: 'Been somewhere good? Tell the next person.',
+    zh: '去过不错的地方？写给后来的人看看吧。',
+  },
   findPlace: { en: 'Find a place to review', zh: '找个地点写点评' },
 
   starsOutOfFive: { en: '{{rating}} out of 5 stars', zh: '{{rating}} 星，满分 5 星' },
@@ -15,7 +18,10 @@ export const useStrings = defineStrings('reviews', {
   treat: { en: 'Attended a treat here', zh: '参加过这里的请客活动' },
   oneYuanTreat: { en: 'Attended a ¥1 treat here', zh: '参加过这里的 ¥1 请客活动' },
   perHead: { en: '{{amount}} a head', zh: '人均 {{amount}}' },
-  hiddenNotice: { en: 'Hidden after reports. Only you can see it.', zh: '这条点评因被举报已隐藏，仅你自己可见。' },
+  hiddenNotice: {
+    en: 'Hidden after reports. Only you can see it.',
+    zh: '这条点评因被举报已隐藏，仅你自己可见。',
+  },
   readMore: { en: 'Read more', zh: '展开全文' },
   reviewOptions: { en: 'Review options', zh: '点评操作' },
   deleteTitle: { en: 'Delete this review?', zh: '删除这条点评？' },
@@ -54,7 +60,10 @@ export const useStrings = defineStrings('reviews', {
   tagsHint: { en: 'Everyone reads these in their own language.', zh: '这些标签会以每个人的语言显示。' },
   spend: { en: 'Spend per head (¥)', zh: '人均消费（元）' },
   spendHint: { en: 'In Chinese yuan. A rough figure is fine.', zh: '按人民币填写，大概金额即可。' },
-  spendInvalid: { en: 'Enter an amount from {{min}} to {{max}}.', zh: '请输入 {{min}} 到 {{max}} 之间的金额。' },
+  spendInvalid: {
+    en: 'Enter an amount from {{min}} to {{max}}.',
+    zh: '请输入 {{min}} 到 {{max}} 之间的金额。',
+  },
   marks: { en: 'Shown with your review', zh: '点评将带有以下标记' },
   marksHint: { en: 'Added automatically, without a date.', zh: '由系统自动添加，不显示日期。' },
   replacesEarlier: {
@@ -67,5 +76,8 @@ export const useStrings = defineStrings('reviews', {
 });
 
 export const errors: ErrorWording<typeof reviewsContract> = {
-  reviews_closed: { en: 'This place has closed, so it takes no more reviews.', zh: '该地点已停业，无法再点评。' },
+  reviews_closed: {
+    en: 'This place has closed, so it takes no more reviews.',
+    zh: '该地点已停业，无法再点评。',
+  },
 };

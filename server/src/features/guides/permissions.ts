@@ -19,11 +19,16 @@ export function isGuideManagedBy(sql: Sql, memberId: string): Fragment {
 export async function requirePublisher(sql: Sql, actor: Actor, content: GuideContent): Promise<void> {
   if (actor.isEditor) return;
   const experts = await sql`select from users where id = ${actor.id} and is_expert`;
-  if (experts.length === 0 || content.kind !== 'list' || content.partnerLinks.length > 0) throw new Refusal('forbidden');
+  if (experts.length === 0 || content.kind !== 'list' || content.partnerLinks.length > 0)
+    throw new Refusal('forbidden');
 }
 
 /** Locks a guide, and throws unless `actor` manages it. */
-export async function lockManagedGuide(tx: Transaction, guideId: string, actor: Actor): Promise<{ isByExpert: boolean }> {
+export async function lockManagedGuide(
+  tx: Transaction,
+  guideId: string,
+  actor: Actor,
+): Promise<{ isByExpert: boolean }> {
   const guide = found(
     await tx<{ isByExpert: boolean; isManaged: boolean }[]>`
       select is_by_expert, ${isGuideManagedBy(tx, actor.id)} as is_managed from guides g

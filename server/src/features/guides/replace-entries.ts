@@ -3,7 +3,11 @@ import type { Transaction } from '../../platform/db/connection.ts';
 import { Refusal } from '../../platform/refusal.ts';
 
 /** Stores `entries` in order. A merged venue resolves to its replacement, and a repeated venue keeps its first entry. */
-export async function replaceEntries(tx: Transaction, guideId: string, entries: GuideContent['entries']): Promise<void> {
+export async function replaceEntries(
+  tx: Transaction,
+  guideId: string,
+  entries: GuideContent['entries'],
+): Promise<void> {
   // The share locks make a concurrent merge wait, so that it moves these entries too.
   const venues = await tx<{ id: string; currentId: string }[]>`
     select id, coalesce(merged_into, id) as current_id from venues

@@ -25,9 +25,18 @@ async function requireCity(sql: Sql, cityId: number): Promise<void> {
   if (cities.length === 0) throw new Refusal('not_found');
 }
 
-async function attachContent(tx: Transaction, guideId: string, content: GuideContent, actor: Actor): Promise<void> {
+async function attachContent(
+  tx: Transaction,
+  guideId: string,
+  content: GuideContent,
+  actor: Actor,
+): Promise<void> {
   await replaceEntries(tx, guideId, content.entries);
-  await attachMedia(tx, { ownerId: actor.id, holderId: guideId, photoIds: content.coverId ? [content.coverId] : [] });
+  await attachMedia(tx, {
+    ownerId: actor.id,
+    holderId: guideId,
+    photoIds: content.coverId ? [content.coverId] : [],
+  });
 }
 
 export function createGuide(
@@ -43,7 +52,8 @@ export function createGuide(
     const origin = { id, editorId: actor.id, isByExpert: !actor.isEditor, createdAt: ctx.clock.now() };
     await tx`insert into guides ${tx({ ...origin, ...buildContentColumns(tx, content) })}`;
     await attachContent(tx, id, content, actor);
-    if (actor.isEditor) await logEditorAction(ctx, tx, { editorId: actor.id, action: 'guide.create', targetId: id });
+    if (actor.isEditor)
+      await logEditorAction(ctx, tx, { editorId: actor.id, action: 'guide.create', targetId: id });
   });
 }
 
@@ -62,7 +72,8 @@ export function updateGuide(
     const columns = { ...buildContentColumns(tx, content), editedAt: ctx.clock.now() };
     await tx`update guides set ${tx(columns)} where id = ${guideId}`;
     await attachContent(tx, guideId, content, actor);
-    if (!isByExpert) await logEditorAction(ctx, tx, { editorId: actor.id, action: 'guide.update', targetId: guideId });
+    if (!isByExpert)
+      await logEditorAction(ctx, tx, { editorId: actor.id, action: 'guide.update', targetId: guideId });
   });
 }
 
@@ -75,6 +86,7 @@ export function deleteGuide(
     const { isByExpert } = await lockManagedGuide(tx, guideId, actor);
     await tx`delete from guides where id = ${guideId}`;
     await deleteHolderMedia(ctx, tx, [guideId]);
-    if (!isByExpert) await logEditorAction(ctx, tx, { editorId: actor.id, action: 'guide.delete', targetId: guideId });
+    if (!isByExpert)
+      await logEditorAction(ctx, tx, { editorId: actor.id, action: 'guide.delete', targetId: guideId });
   });
 }

@@ -29,21 +29,27 @@ export function Gallery({ venue, photos }: { venue: VenueSummary; photos: Photo[
       <Picture photo={photo} size={photo === first ? 'card' : 'thumb'} style={styles.tile} />
     </Touchable>
   );
-  const columns = Array.from({ length: Math.ceil(others.length / 2) }, (_, index) => others.slice(2 * index, 2 * index + 2));
+  const columns = Array.from({ length: Math.ceil(others.length / 2) }, (_, index) =>
+    others.slice(2 * index, 2 * index + 2),
+  );
   // With a second column, part of it stays visible to show that the gallery scrolls.
   const visibleColumnCount = Math.min(columns.length, 1.15);
 
   return (
     <>
       <Rail gap="xs">
-        <Column style={{ height, width: contentWidth - visibleColumnCount * (thumbSize + space.xs) }}>{renderTile(first)}</Column>
+        <Column style={{ height, width: contentWidth - visibleColumnCount * (thumbSize + space.xs) }}>
+          {renderTile(first)}
+        </Column>
         {columns.map((column, index) => (
           <Column key={index} gap="xs" style={styles.column}>
             {column.map(renderTile)}
           </Column>
         ))}
       </Rail>
-      {viewedIndex !== undefined && <PhotoViewer photos={photos} startAt={viewedIndex} onClose={() => setViewedIndex(undefined)} />}
+      {viewedIndex !== undefined && (
+        <PhotoViewer photos={photos} startAt={viewedIndex} onClose={() => setViewedIndex(undefined)} />
+      )}
     </>
   );
 }

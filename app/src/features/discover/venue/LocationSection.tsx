@@ -9,7 +9,13 @@ import { DirectionsButtons, VenueMap } from '../../maps';
 import { useStrings } from '../strings';
 import { buildPhoneUrl, formatOpeningHours } from './contact-formats';
 
-export function LocationSection({ address, hours }: { address: VenueAddress; hours: string | null }): ReactNode {
+export function LocationSection({
+  address,
+  hours,
+}: {
+  address: VenueAddress;
+  hours: string | null;
+}): ReactNode {
   const t = useStrings();
   const locale = useLocale();
   const openUrl = useOpenUrl();
@@ -23,7 +29,9 @@ export function LocationSection({ address, hours }: { address: VenueAddress; hou
         <RowGroup>
           {firstLine ? <ListRow icon={MapPin} title={firstLine} detail={secondLine} /> : null}
           {hours ? <ListRow icon={Clock} title={formatOpeningHours(hours, locale)} /> : null}
-          {phone ? <ListRow icon={Phone} title={phone} onPress={() => openUrl(buildPhoneUrl(phone))} /> : null}
+          {phone ? (
+            <ListRow icon={Phone} title={phone} onPress={() => openUrl(buildPhoneUrl(phone))} />
+          ) : null}
         </RowGroup>
       ) : null}
       <VenueMap venue={address} />

@@ -31,14 +31,30 @@ export function VenueActions({ page: { venue, address, status } }: { page: Venue
   const venueId = venue.id;
 
   const items: (MenuItem | false)[] = [
-    status === 'visible' && { label: t('postAbout'), icon: SquarePen, onPress: () => navigation.navigate('PostComposer', { venueId }) },
-    role === 'editor' && { label: t('editPlace'), icon: Pencil, onPress: () => navigation.navigate('VenueEdit', { venueId }) },
-    { label: common('report'), icon: Flag, onPress: () => navigation.navigate('Report', { targetType: 'venue', targetId: venueId }) },
+    status === 'visible' && {
+      label: t('postAbout'),
+      icon: SquarePen,
+      onPress: () => navigation.navigate('PostComposer', { venueId }),
+    },
+    role === 'editor' && {
+      label: t('editPlace'),
+      icon: Pencil,
+      onPress: () => navigation.navigate('VenueEdit', { venueId }),
+    },
+    {
+      label: common('report'),
+      icon: Flag,
+      onPress: () => navigation.navigate('Report', { targetType: 'venue', targetId: venueId }),
+    },
   ];
   return (
     <>
       <SaveVenueButton venue={venue} />
-      <IconButton icon={Share} label={t('share')} onPress={() => void otherApps.share(buildShareText(address))} />
+      <IconButton
+        icon={Share}
+        label={t('share')}
+        onPress={() => void otherApps.share(buildShareText(address))}
+      />
       <IconButton icon={Ellipsis} label={common('more')} onPress={() => showMenu({ title, items })} />
     </>
   );

@@ -26,7 +26,9 @@ export function VenueReviewList({ page, pageQuery }: VenueReviewListProps): Reac
   const header = (
     <Column gap="xl">
       <VenueOverview page={page} />
-      <Section title={t('reviews')}>{counts && <LanguageFilter counts={counts} value={filter} onChange={setFilter} />}</Section>
+      <Section title={t('reviews')}>
+        {counts && <LanguageFilter counts={counts} value={filter} onChange={setFilter} />}
+      </Section>
     </Column>
   );
   const empty =
@@ -37,7 +39,11 @@ export function VenueReviewList({ page, pageQuery }: VenueReviewListProps): Reac
         action={{ label: t('showAllReviews'), variant: 'secondary', onPress: () => setFilter('all') }}
       />
     ) : (
-      <EmptyState icon={MessageSquareQuote} title={t('noReviews')} detail={page.status === 'visible' ? t('noReviewsDetail') : undefined} />
+      <EmptyState
+        icon={MessageSquareQuote}
+        title={t('noReviews')}
+        detail={page.status === 'visible' ? t('noReviewsDetail') : undefined}
+      />
     );
 
   return (

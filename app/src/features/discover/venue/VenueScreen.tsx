@@ -31,10 +31,15 @@ export function VenueScreen({ route, navigation }: ScreenProps<'Venue'>): ReactN
   }, [page, venueId, lang, cache, navigation]);
 
   return (
-    <Screen actions={page && <VenueActions page={page} />} footer={page?.status === 'visible' && <MainActions page={page} />}>
+    <Screen
+      actions={page && <VenueActions page={page} />}
+      footer={page?.status === 'visible' && <MainActions page={page} />}
+    >
       {page || isOnline ? (
         <Loaded query={query} skeleton={<CardSkeleton aspectRatio={3 / 2} />}>
-          {(loadedPage) => <VenueReviewList key={`${loadedPage.venue.id} ${lang}`} page={loadedPage} pageQuery={query} />}
+          {(loadedPage) => (
+            <VenueReviewList key={`${loadedPage.venue.id} ${lang}`} page={loadedPage} pageQuery={query} />
+          )}
         </Loaded>
       ) : (
         <OfflineVenue venueId={venueId} />

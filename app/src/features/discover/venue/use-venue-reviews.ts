@@ -6,7 +6,11 @@ import { type Loadable, type LoadablePages, usePagedQuery } from '../../../data'
 import { useLocale } from '../../../i18n';
 
 /** The reviews embedded in `page`, until scrolling past them or another `filter` requires the paged endpoint. */
-export function useVenueReviews(page: VenuePage, pageQuery: Loadable<VenuePage>, filter: Locale | 'all'): LoadablePages<Review> {
+export function useVenueReviews(
+  page: VenuePage,
+  pageQuery: Loadable<VenuePage>,
+  filter: Locale | 'all',
+): LoadablePages<Review> {
   const [hasReachedEnd, setReachedEnd] = useState(false);
   const embedded = filter === useLocale() ? page.reviews : undefined;
   const isListNeeded = !embedded || (hasReachedEnd && embedded.next !== null);
