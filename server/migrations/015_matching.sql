@@ -31,7 +31,7 @@ create table trips (
   expires_at timestamptz(3) not null
 );
 create index on trips (member_id);
-create index on trips (city_id, starts_on);
+create index on trips (city_id, starts_on) include (member_id, expires_at);
 
 create table met_tonight_guests (
   event_id uuid not null references events,

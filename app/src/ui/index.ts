@@ -10,6 +10,7 @@ export { Chip } from './controls/Chip';
 export { ChooseMany, ChooseOne, type Option, toggled } from './controls/Choices';
 export { IconButton } from './controls/IconButton';
 export { ListRow } from './controls/ListRow';
+export { RangeSlider } from './controls/RangeSlider';
 export { Segmented } from './controls/Segmented';
 export { SwitchRow } from './controls/SwitchRow';
 export { Touchable } from './controls/Touchable';

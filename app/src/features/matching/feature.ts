@@ -1,4 +1,9 @@
-import type { AppFeature } from '../../navigation';
+import { type AppFeature, screen } from '../../navigation';
+import { MatchSheet } from './MatchSheet';
+import { MetTonightScreen } from './MetTonightScreen';
+import { PeopleScreen } from './PeopleScreen';
+import { errors } from './strings';
+import { TripsScreen } from './trips/TripsScreen';
 
 declare module '../../navigation/routes' {
   interface Routes {
@@ -7,4 +12,12 @@ declare module '../../navigation/routes' {
   }
 }
 
-export const matchingFeature: AppFeature = {};
+export const matchingFeature: AppFeature = {
+  tab: { name: 'People', Screen: PeopleScreen },
+  screens: [
+    screen('Trips', TripsScreen, 'trips'),
+    screen('MetTonight', MetTonightScreen, 'events/:eventId/met'),
+  ],
+  Companion: MatchSheet,
+  errors,
+};

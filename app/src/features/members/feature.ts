@@ -1,4 +1,6 @@
-import type { AppFeature } from '../../navigation';
+import { type AppFeature, screen } from '../../navigation';
+import { MatchListener, MemberScreen } from './MemberScreen';
+import { MeScreen } from './MeScreen';
 
 declare module '../../navigation/routes' {
   interface Routes {
@@ -7,4 +9,7 @@ declare module '../../navigation/routes' {
   }
 }
 
-export const membersFeature: AppFeature = {};
+export const membersFeature: AppFeature = {
+  screens: [screen('Me', MeScreen, 'me'), screen('Member', MemberScreen, 'members/:memberId')],
+  Companion: MatchListener,
+};

@@ -1,3 +1,111 @@
-export function ProfileSetupScreen(): null {
-  return null;
+import { accounts } from '@expat/contract/accounts';
+import { useAtomValue, useSetAtom } from 'jotai';
+import CloudUpload from 'lucide-react-native/icons/cloud-upload';
+import { type ReactNode, useEffect, useState } from 'react';
+import { BackHandler, Platform, StyleSheet, View } from 'react-native';
+import { draftsAtom, sessionAtom, useApiQuery, useServices } from '../../data';
+import { useCommonStrings } from '../../i18n';
+import { Column, EmptyState, ProgressBar, Screen, Scroll, space, Text } from '../../ui';
+import { LanguageSwitch, useSignOut } from '../accounts';
+import { formSections } from './fields/sections';
+import { FormFooter } from './FormFooter';
+import { emptyForm, profileDraftKind } from './profile-form';
+import { useStrings } from './strings';
+import { type ProfileComposer, useProfileComposer } from './use-profile-composer';
+
+function SetupSteps({ composer }: { composer: ProfileComposer }): ReactNode {
+  const t = useStrings();
+  const common = useCommonStrings();
+  const signOut = useSignOut();
+  const [stepIndex, setStepIndex] = useState(0);
+  const { name, Fields, fieldNames } = formSections[stepIndex] ?? formSections[0];
+  const isLastStep = stepIndex === formSections.length - 1;
+  const progressText = t('stepCount', { number: stepIndex + 1, total: formSections.length });
+
+  useEffect(() => {
+    if (Platform.OS !== 'android' || stepIndex === 0) return;
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      setStepIndex(stepIndex - 1);
+      return true;
+    });
+    return () => subscription.remove();
+  }, [stepIndex]);
+
+  async function submitStep(): Promise<void> {
+    if (await composer.form.trigger(fieldNames, { shouldFocus: true })) setStepIndex(stepIndex + 1);
+  }
+
+  function restartSetup(): void {
+    setStepIndex(0);
+    composer.discard();
+  }
+
+  return (
+    <Screen
+      onBack={stepIndex === 0 ? signOut.here : () => setStepIndex(stepIndex - 1)}
+      actions={
+        <View style={styles.language}>
+          <LanguageSwitch />
+        </View>
+      }
+      footer={
+        <FormFooter
+          composer={{ ...composer, discard: restartSetup }}
+          label={isLastStep ? t('finish') : common('next')}
+          onPress={isLastStep ? composer.submit : () => void submitStep()}
+        />
+      }
+    >
+      <Column hasGutters style={styles.progress}>
+        <ProgressBar label={progressText} fraction={(stepIndex + 1) / formSections.length} />
+      </Column>
+      <Scroll key={name}>
+        <Column gap="xs">
+          <Text variant="detail" tone="muted">
+            {progressText}
+          </Text>
+          <Text variant="display" role="heading">
+            {t(name)}
+          </Text>
+          <Text tone="muted">{t(`${name}Detail`)}</Text>
+        </Column>
+        <Fields control={composer.form.control} />
+      </Scroll>
+    </Screen>
+  );
 }
+
+export function ProfileSetupScreen(): ReactNode {
+  const t = useStrings();
+  const common = useCommonStrings();
+  const { cache, outbox } = useServices();
+  const setSession = useSetAtom(sessionAtom);
+  const { data: account } = useApiQuery(accounts.current, {});
+  const isAwaitingRetry = useAtomValue(draftsAtom).some(
+    ({ kind, state, failure }) => kind === profileDraftKind.name && state === 'waiting' && failure,
+  );
+  const composer = useProfileComposer(emptyForm, (outcome) => {
+    if (outcome === 'sent') cache.update(accounts.current, (cached) => ({ ...cached, hasProfile: true }));
+  });
+
+  // The navigator replaces this screen with Discover once the session's account has a profile.
+  useEffect(() => {
+    if (account?.hasProfile) setSession((session) => session && { ...session, account });
+  }, [account, setSession]);
+
+  if (!isAwaitingRetry) return <SetupSteps composer={composer} />;
+  return (
+    <Screen onBack={null}>
+      <Scroll>
+        <EmptyState
+          icon={CloudUpload}
+          title={t('waiting')}
+          detail={t('waitingDetail')}
+          action={{ label: common('retry'), onPress: () => outbox.sendWaiting() }}
+        />
+      </Scroll>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ language: { width: 176 }, progress: { paddingVertical: space.sm } });

@@ -1,4 +1,7 @@
-import type { AppFeature } from '../../navigation';
+import { type AppFeature, screen } from '../../navigation';
+import { profileDraftKind } from './profile-form';
+import { ProfileEditScreen } from './ProfileEditScreen';
+import { errors } from './strings';
 
 declare module '../../navigation/routes' {
   interface Routes {
@@ -6,4 +9,8 @@ declare module '../../navigation/routes' {
   }
 }
 
-export const profilesFeature: AppFeature = {};
+export const profilesFeature: AppFeature = {
+  screens: [screen('ProfileEdit', ProfileEditScreen, 'me/edit')],
+  draftKinds: [profileDraftKind],
+  errors,
+};

@@ -31,7 +31,7 @@ const maxReasons = 3;
 const shortlistSize = 40;
 
 function selectSharedIds({ columns: [candidate, viewer], maxCount }: ProfileFactor): string {
-  return `select item from unnest(${candidate}) item where item = any(${viewer}) limit ${maxCount}`;
+  return `select item from (select unnest(${candidate})) items (item) where item = any(${viewer}) limit ${maxCount}`;
 }
 
 function buildFactorScore(factor: ProfileFactor): string {

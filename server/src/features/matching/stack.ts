@@ -10,32 +10,37 @@ import { buildRankedCardsJson } from './ranking.ts';
 
 type StackFilters = ParsedInputOf<typeof matching.getStack>;
 
-// Only this many candidates are scored, so the cost does not grow with the city. The rest follow as these are decided.
-const maxCandidates = { residents: 150, likers: 100, visitors: 30 };
+// Only this many are scored, so the cost does not grow with the city. The rest follow as these are decided.
+const maxCandidates = { residents: 100, likers: 20, visitors: 20 };
+const maxLikesScanned = 200;
 
 /** The most recently active residents, those who last liked the viewer, and the next visitors. */
 function selectCandidateIds(ctx: Context, viewerId: string, filters: StackFilters): Fragment {
   const { sql } = ctx;
   const { cityId } = filters;
-  const isResident = cityId ? sql`u.home_city_id = ${cityId}` : sql`true`;
-  const visitors = cityId
-    ? sql`union all (
-        select t.member_id from trips t
-        where t.city_id = ${cityId} and t.expires_at > ${ctx.clock.now()}
-          and (select ${isEligible(ctx, viewerId, filters)} from users u where u.id = t.member_id)
-        order by t.starts_on limit ${literal(sql, maxCandidates.visitors)})`
-    : sql``;
+  const isCandidate = isEligible(ctx, viewerId, filters);
+  const isResidentCandidate = cityId ? sql`u.home_city_id = ${cityId} and ${isCandidate}` : isCandidate;
 
-  return sql`
-    (select u.id from users u
-      where ${isResident} and ${isEligible(ctx, viewerId, filters)}
+  const residentsAndLikers = sql`
+    (select u.id from users u where ${isResidentCandidate}
       order by u.last_active_at desc limit ${literal(sql, maxCandidates.residents)})
     union all
-    select from_id from (
-      select from_id from likes where to_id = ${viewerId} and value = 'like'
-      order by created_at desc limit ${literal(sql, maxCandidates.likers)}) liker
-    where (select ${isResident} and ${isEligible(ctx, viewerId, filters)} from users u where u.id = liker.from_id)
-    ${visitors}`;
+    (select from_id from (
+        select from_id from likes where to_id = ${viewerId} and value = 'like'
+        order by created_at desc limit ${literal(sql, maxLikesScanned)}) liker
+      where (select ${isResidentCandidate} from users u where u.id = liker.from_id)
+      limit ${literal(sql, maxCandidates.likers)})`;
+  if (!cityId) return residentsAndLikers;
+
+  // OFFSET 0 keeps the eligibility test above the ordering, where it stops at the limit.
+  return sql`
+    ${residentsAndLikers}
+    union all
+    (select member_id from (
+        select member_id from trips where city_id = ${cityId} and expires_at > ${ctx.clock.now()}
+        order by starts_on offset 0) visitor
+      where (select ${isCandidate} from users u where u.id = visitor.member_id)
+      limit ${literal(sql, maxCandidates.visitors)})`;
 }
 
 function buildTripJson({ sql, clock }: Context, cityId: number): Fragment {

@@ -1,0 +1,92 @@
+import { useAtomValue } from 'jotai';
+import Bell from 'lucide-react-native/icons/bell';
+import BookOpen from 'lucide-react-native/icons/book-open';
+import Bookmark from 'lucide-react-native/icons/bookmark';
+import FileClock from 'lucide-react-native/icons/file-clock';
+import Images from 'lucide-react-native/icons/images';
+import MapPinned from 'lucide-react-native/icons/map-pinned';
+import Plane from 'lucide-react-native/icons/plane';
+import Settings from 'lucide-react-native/icons/settings';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import Star from 'lucide-react-native/icons/star';
+import Ticket from 'lucide-react-native/icons/ticket';
+import Trophy from 'lucide-react-native/icons/trophy';
+import Wallet from 'lucide-react-native/icons/wallet';
+import type { ReactNode } from 'react';
+import { draftsAtom, useAccount } from '../../data';
+import { useNavigation } from '../../navigation';
+import { CountBadge, ListRow, RowGroup } from '../../ui';
+import { useUnreadNotificationCount } from '../notifications';
+import { useStrings } from './strings';
+import { UnreadBadge } from './UnreadBadge';
+
+export function MeMenu(): ReactNode {
+  const t = useStrings();
+  const navigation = useNavigation();
+  const { id: memberId, role, isExpert } = useAccount();
+  const hasUnread = useUnreadNotificationCount() > 0;
+  const draftCount = useAtomValue(draftsAtom).length;
+  const isEditor = role === 'editor';
+
+  return (
+    <>
+      <RowGroup>
+        <ListRow
+          title={t('inbox')}
+          icon={Bell}
+          trailing={hasUnread ? <UnreadBadge /> : undefined}
+          onPress={() => navigation.navigate('Inbox')}
+        />
+        {isEditor && (
+          <ListRow
+            title={t('moderation')}
+            icon={ShieldCheck}
+            onPress={() => navigation.navigate('Moderation')}
+          />
+        )}
+        <ListRow title={t('plans')} icon={Ticket} onPress={() => navigation.navigate('Plans')} />
+        <ListRow
+          title={t('savedVenues')}
+          icon={Bookmark}
+          onPress={() => navigation.navigate('SavedVenues')}
+        />
+        <ListRow title={t('trips')} icon={Plane} onPress={() => navigation.navigate('Trips')} />
+      </RowGroup>
+      <RowGroup>
+        <ListRow
+          title={t('myReviews')}
+          icon={Star}
+          onPress={() => navigation.navigate('MemberReviews', { memberId })}
+        />
+        <ListRow
+          title={t('myPosts')}
+          icon={Images}
+          onPress={() => navigation.navigate('MemberPosts', { memberId })}
+        />
+        <ListRow
+          title={t('myStories')}
+          icon={BookOpen}
+          onPress={() => navigation.navigate('MemberStories', { memberId })}
+        />
+        {(isExpert || isEditor) && (
+          <ListRow title={t('myGuides')} icon={MapPinned} onPress={() => navigation.navigate('MyGuides')} />
+        )}
+        <ListRow
+          title={t('drafts')}
+          icon={FileClock}
+          trailing={
+            draftCount > 0 ? (
+              <CountBadge count={draftCount} label={t('draftCount', { count: draftCount })} />
+            ) : undefined
+          }
+          onPress={() => navigation.navigate('Drafts')}
+        />
+      </RowGroup>
+      <RowGroup>
+        <ListRow title={t('wallet')} icon={Wallet} onPress={() => navigation.navigate('Wallet')} />
+        <ListRow title={t('leaderboard')} icon={Trophy} onPress={() => navigation.navigate('Leaderboard')} />
+        <ListRow title={t('settings')} icon={Settings} onPress={() => navigation.navigate('Settings')} />
+      </RowGroup>
+    </>
+  );
+}

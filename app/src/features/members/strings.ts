@@ -1,0 +1,33 @@
+import { defineStrings } from '../../i18n';
+
+export const useStrings = defineStrings('members', {
+  me: { en: 'Me', zh: '我' },
+  profile: { en: 'Profile', zh: '个人主页' },
+  viewProfile: { en: 'View my profile', zh: '查看我的主页' },
+  editProfile: { en: 'Edit profile', zh: '编辑资料' },
+  message: { en: 'Message', zh: '发消息' },
+  block: { en: 'Block', zh: '拉黑' },
+  followers: { en: 'Followers', zh: '粉丝' },
+  following: { en: 'Following', zh: '关注' },
+  points: { en: 'Points', zh: '积分' },
+  reviews: { en: 'Reviews', zh: '点评' },
+  posts: { en: 'Posts', zh: '动态' },
+  stories: { en: 'Stories', zh: '故事' },
+  noContent: { en: 'No reviews, posts or stories yet.', zh: '还没有点评、动态或故事。' },
+
+  plans: { en: 'Tickets and plans', zh: '门票与安排' },
+  savedVenues: { en: 'Saved places', zh: '收藏的地点' },
+  trips: { en: 'Trips', zh: '行程' },
+  wallet: { en: 'Wallet', zh: '钱包' },
+  myReviews: { en: 'My reviews', zh: '我的点评' },
+  myPosts: { en: 'My posts', zh: '我的动态' },
+  myStories: { en: 'My stories', zh: '我的故事' },
+  myGuides: { en: 'My lists and guides', zh: '我的清单和攻略' },
+  drafts: { en: 'Drafts', zh: '草稿箱' },
+  draftCount: { en: { one: '1 draft', other: '{{count}} drafts' }, zh: '{{count}} 条草稿' },
+  leaderboard: { en: 'Leaderboard', zh: '排行榜' },
+  inbox: { en: 'Notifications', zh: '通知' },
+  unreadCount: { en: '{{count}} unread', zh: '{{count}} 条未读' },
+  settings: { en: 'Settings', zh: '设置' },
+  moderation: { en: 'Moderation', zh: '内容管理' },
+});
