@@ -1,1 +1,10 @@
+export { eventQueries } from './event-queries';
+export { useEventStatus, usePriceText } from './event-status';
+export { EventCard } from './EventCard';
+export { EventChip } from './EventChip';
+export { EventDescription, EventOverview } from './EventOverview';
+export { EventPickerField, EventPickerSheet } from './EventPicker';
+export { EventRow } from './EventRow';
 export { eventsFeature } from './feature';
+export { useLiveEvent } from './use-live-event';
+export { useUpcomingTickets } from './use-upcoming-tickets';

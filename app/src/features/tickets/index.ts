@@ -1,1 +1,3 @@
 export { ticketsFeature } from './feature';
+export { useMyTickets } from './ticket-queries';
+export { TicketRow } from './TicketRow';

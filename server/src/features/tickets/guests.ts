@@ -35,22 +35,13 @@ export function selectGuestPage(
     ? sql`(t.short_code = ${parseShortCode(search) ?? null}
         or (select ${hasNameMatch(sql, search)} from users u where u.id = t.user_id))`
     : sql`true`;
-  const page = pageJson(
-    sql,
-    limit,
-    sql`
-      select ${buildGuestJson(sql)} as item, ${keyset.cursor} as cursor
-      from tickets t where ${isGuest} and ${matchesSearch} and ${keyset.isPastCursor}
-      order by ${keyset.order}`,
-  );
-
-  return sql`
-    select (${page})::jsonb || jsonb_build_object(
-      'event', ${buildEventSummaryJson(sql, 'e.id', clock.now())},
-      'guestCount', counts.guest_count, 'checkedInCount', counts.checked_in_count)
-    from events e, (
-      select count(*) as guest_count, count(*) filter (where t.state = 'checkedIn') as checked_in_count
-      from tickets t where ${isGuest}
-    ) counts
-    where e.id = ${eventId}`;
+  const rows = sql`
+    select ${buildGuestJson(sql)} as item, ${keyset.cursor} as cursor
+    from tickets t where ${isGuest} and ${matchesSearch} and ${keyset.isPastCursor}
+    order by ${keyset.order}`;
+  const extraFields = sql`
+    'event', ${buildEventSummaryJson(sql, 'e.id', clock.now())},
+    'guestCount', (select count(*) from tickets t where ${isGuest}),
+    'checkedInCount', (select count(*) from tickets t where ${isGuest} and t.state = 'checkedIn')`;
+  return sql`select (${pageJson(sql, limit, rows, extraFields)}) from events e where e.id = ${eventId}`;
 }

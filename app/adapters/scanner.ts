@@ -1,3 +1,0 @@
-import type { Scanner } from '../src/ports/scanner';
-
-export const scanner: Scanner = {};

@@ -1,0 +1,80 @@
+import { getEventTopic } from '@expat/contract/events';
+import { parseShortCode, tickets } from '@expat/contract/tickets';
+import Gift from 'lucide-react-native/icons/gift';
+import Users from 'lucide-react-native/icons/users';
+import { type ReactNode, useState } from 'react';
+import { Keyboard } from 'react-native';
+import { usePagedQuery, useServices, useSocketEvent, useTopic } from '../../../data';
+import { useLocale } from '../../../i18n';
+import type { ScreenProps } from '../../../navigation';
+import { Button, Column, EmptyState, PagedList, ProgressBar, Row, Screen, SearchField, Text, useDebouncedValue } from '../../../ui';
+import { CheckInBanner } from './CheckInBanner';
+import { GrantTicketSheet } from './GrantTicketSheet';
+import { GuestRow } from './GuestRow';
+import { useStrings } from './strings';
+import { TicketCamera } from './TicketCamera';
+import { useCheckIn } from './use-check-in';
+
+/** Refetches the guest list on every ticket change, so that several editors at one door see the same count. */
+function useGuestListSync(eventId: string): void {
+  const { cache } = useServices();
+  useTopic(getEventTopic(eventId), () => cache.refresh(tickets.listGuests));
+  useSocketEvent('eventSeatsChanged', (change) => {
+    if (change.eventId === eventId) cache.refresh(tickets.listGuests);
+  });
+}
+
+export function DoorScreen({ route }: ScreenProps<'Door'>): ReactNode {
+  const t = useStrings();
+  const locale = useLocale();
+  const { eventId } = route.params;
+  const [search, setSearch] = useState('');
+  const [isGranting, setGranting] = useState(false);
+  const { status, checkCode, undoCheckIn } = useCheckIn(eventId);
+  const query = usePagedQuery(tickets.listGuests, { eventId, search: useDebouncedValue(search) }, { keepPrevious: true });
+  useGuestListSync(eventId);
+
+  const { event, checkedInCount = 0, guestCount = 0 } = query.firstPage ?? {};
+  const timeZone = event?.timeZone;
+  const countText = t('checkedInCount', { checkedIn: checkedInCount, total: guestCount });
+  const typedCode = parseShortCode(search);
+
+  function submitCode(code: string): void {
+    Keyboard.dismiss();
+    setSearch('');
+    checkCode(code);
+  }
+
+  // The camera gives way to the search results, which would otherwise be under the keyboard.
+  const scanner = event && !search && (
+    <>
+      <TicketCamera onScan={checkCode} />
+      <CheckInBanner status={status} timeZone={timeZone} onUndo={undoCheckIn} />
+    </>
+  );
+  const checkCodeAction = typedCode
+    ? { label: t('checkCode', { code: typedCode }), onPress: () => submitCode(typedCode) }
+    : undefined;
+
+  return (
+    <Screen title={event?.title[locale] ?? t('title')}>
+      <Column hasGutters gap="sm">
+        <Row wraps justify="space-between">
+          <Text variant="title">{event ? countText : null}</Text>
+          <Button label={t('grantTicket')} icon={Gift} variant="plain" onPress={() => setGranting(true)} />
+        </Row>
+        <ProgressBar label={countText} fraction={checkedInCount / Math.max(guestCount, 1)} tone="jade" />
+        <SearchField label={t('search')} value={search} onChange={setSearch} />
+      </Column>
+      <PagedList
+        query={query}
+        keyOf={(guest) => guest.ticketId}
+        renderItem={(guest) => <GuestRow guest={guest} timeZone={timeZone} onCheckIn={submitCode} onUndo={undoCheckIn} />}
+        estimatedHeight={56}
+        header={scanner}
+        empty={<EmptyState icon={Users} title={t(search ? 'noMatches' : 'noGuests')} action={checkCodeAction} />}
+      />
+      {isGranting && <GrantTicketSheet eventId={eventId} onClose={() => setGranting(false)} />}
+    </Screen>
+  );
+}

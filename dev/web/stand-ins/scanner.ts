@@ -1,3 +1,0 @@
-import type { Scanner } from '../../../app/src/ports/scanner';
-
-export const scanner: Scanner = {};
