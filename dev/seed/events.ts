@@ -22,10 +22,9 @@ interface DemoEvent extends Omit<EventFields, 'venueId' | 'startsAt' | 'coverId'
 }
 
 /** The id of each demo event. */
-export const demoEvents = Object.fromEntries(Object.entries(eventData).map(([key, { id }]) => [key, id])) as Record<
-  keyof typeof eventData,
-  string
->;
+export const demoEvents = Object.fromEntries(
+  Object.entries(eventData).map(([key, { id }]) => [key, id]),
+) as Record<keyof typeof eventData, string>;
 
 function getStartTime({ day, time }: DemoEvent, zone: string): string {
   const now = DateTime.local({ zone });
@@ -35,7 +34,11 @@ function getStartTime({ day, time }: DemoEvent, zone: string): string {
   return today.plus({ days }).toJSDate().toISOString();
 }
 
-async function createDemoEvent({ members, environment }: Demo, event: DemoEvent, index: number): Promise<void> {
+async function createDemoEvent(
+  { members, environment }: Demo,
+  event: DemoEvent,
+  index: number,
+): Promise<void> {
   const { id: eventId, title, description, kind, priceFen, capacity } = event;
   const editor = members.jun;
   const venue = await editor.call(venues.get, { venueId: demoVenues[event.venue].id });

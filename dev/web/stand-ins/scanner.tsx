@@ -25,7 +25,9 @@ function ScannerView({ onScan }: ScannerViewProps): ReactNode {
     if (content) onScan(content);
   }
 
-  const handlePaste = useEffectEvent((event: ClipboardEvent) => void scanImage(event.clipboardData?.files[0]));
+  const handlePaste = useEffectEvent(
+    (event: ClipboardEvent) => void scanImage(event.clipboardData?.files[0]),
+  );
   useEffect(() => {
     const controller = new AbortController();
     document.addEventListener('paste', (event) => handlePaste(event), { signal: controller.signal });
@@ -33,7 +35,9 @@ function ScannerView({ onScan }: ScannerViewProps): ReactNode {
   }, []);
 
   return (
-    <div style={{ margin: 'auto', padding: space.xl, color: white, font: '14px system-ui', textAlign: 'center' }}>
+    <div
+      style={{ margin: 'auto', padding: space.xl, color: white, font: '14px system-ui', textAlign: 'center' }}
+    >
       {hasFailed ? 'No QR code in that image. Try another.' : instructions}
       <input
         type="file"
@@ -44,7 +48,14 @@ function ScannerView({ onScan }: ScannerViewProps): ReactNode {
           // Lets the same file be chosen again.
           target.value = '';
         }}
-        style={{ position: 'absolute', inset: 0, width: '100%', height: '100%', opacity: 0, cursor: 'pointer' }}
+        style={{
+          position: 'absolute',
+          inset: 0,
+          width: '100%',
+          height: '100%',
+          opacity: 0,
+          cursor: 'pointer',
+        }}
       />
     </div>
   );

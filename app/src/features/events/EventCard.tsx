@@ -21,7 +21,11 @@ export function EventCard({ event, width, isGoing }: EventCardProps): ReactNode 
   const locale = useLocale();
   const navigation = useNavigation();
   return (
-    <Touchable label={null} onPress={() => navigation.navigate('Event', { eventId: event.id })} style={{ width }}>
+    <Touchable
+      label={null}
+      onPress={() => navigation.navigate('Event', { eventId: event.id })}
+      style={{ width }}
+    >
       <Card isBare style={styles.card}>
         <EventCover event={event} />
         <View style={styles.date}>

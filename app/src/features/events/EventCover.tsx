@@ -9,7 +9,13 @@ import { type Accent, Icon, type IconShape, Picture, radius, space, tintOf, useP
 export const kindIcons: Record<EventKind, IconShape> = { treat: Gift, connect: Users, other: CalendarDays };
 const kindTones: Record<EventKind, Accent> = { treat: 'brand', connect: 'jade', other: 'gold' };
 
-export function EventCover({ event, style }: { event: EventSummary; style?: StyleProp<ViewStyle> }): ReactNode {
+export function EventCover({
+  event,
+  style,
+}: {
+  event: EventSummary;
+  style?: StyleProp<ViewStyle>;
+}): ReactNode {
   const palette = usePalette();
   const tone = kindTones[event.kind];
   if (event.cover) return <Picture photo={event.cover} size="card" style={[styles.cover, style]} />;

@@ -63,10 +63,15 @@ export function EventOverview({ event }: { event: EventDetail }): ReactNode {
       <BilingualName name={event.title} variant="display" />
       <Row wraps gap="xs">
         <EventPills event={event} />
-        {event.kind !== 'other' && <Pill label={eventKindLabels[event.kind][locale]} icon={kindIcons[event.kind]} />}
+        {event.kind !== 'other' && (
+          <Pill label={eventKindLabels[event.kind][locale]} icon={kindIcons[event.kind]} />
+        )}
       </Row>
       <Column>
-        <ListRow leading={<DateBlock event={event} />} title={format.dateTime(event.startsAt, event.timeZone)} />
+        <ListRow
+          leading={<DateBlock event={event} />}
+          title={format.dateTime(event.startsAt, event.timeZone)}
+        />
         <Row>
           <Column isFlexible>
             <ListRow

@@ -62,7 +62,9 @@ export function EventPickerField({ cityId, value, onChange, ...field }: EventPic
           cityId={cityId}
           onPick={selectEvent}
           onClose={() => setOpen(false)}
-          footer={value && <Button label={t('removeEvent')} variant="secondary" onPress={() => selectEvent(null)} />}
+          footer={
+            value && <Button label={t('removeEvent')} variant="secondary" onPress={() => selectEvent(null)} />
+          }
         />
       )}
     </>

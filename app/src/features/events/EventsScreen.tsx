@@ -21,7 +21,10 @@ export function EventsScreen(): ReactNode {
   const { city, isDetecting, setCity } = useCity();
   const [kind, setKind] = useState<EventKind>();
   const [isPickingCity, setPickingCity] = useState(false);
-  const query = usePagedQuery(events.listUpcoming, city && { cityId: city.id, kind }, { offline: true, live: true });
+  const query = usePagedQuery(events.listUpcoming, city && { cityId: city.id, kind }, {
+    offline: true,
+    live: true,
+  });
   const myTickets = useUpcomingTickets().data?.tickets ?? [];
 
   const openCityPicker = (): void => setPickingCity(true);
@@ -31,7 +34,11 @@ export function EventsScreen(): ReactNode {
   const header = (
     <>
       <Row wraps justify="space-between">
-        <Chip icon={MapPin} label={city ? formatCityName(city, locale) : t('chooseCity')} onPress={openCityPicker} />
+        <Chip
+          icon={MapPin}
+          label={city ? formatCityName(city, locale) : t('chooseCity')}
+          onPress={openCityPicker}
+        />
         <Chip icon={Ticket} label={t('myTickets')} onPress={() => navigation.navigate('MyTickets')} />
       </Row>
       <Segmented
@@ -59,7 +66,11 @@ export function EventsScreen(): ReactNode {
       title={t('events')}
       actions={
         role === 'editor' && (
-          <IconButton icon={CalendarCog} label={t('manageEvents')} onPress={() => navigation.navigate('ManageEvents')} />
+          <IconButton
+            icon={CalendarCog}
+            label={t('manageEvents')}
+            onPress={() => navigation.navigate('ManageEvents')}
+          />
         )
       }
     >

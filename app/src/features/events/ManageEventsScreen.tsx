@@ -17,7 +17,11 @@ export function ManageEventsScreen({ navigation }: ScreenProps<'ManageEvents'>):
 
   const renderStatus = ({ isCancelled, seatsTaken: taken, capacity }: EventSummary): ReactNode => (
     <Row>
-      {isCancelled ? <Pill label={t('cancelled')} /> : <Pill label={t('seatsTaken', { taken, capacity })} tone="jade" />}
+      {isCancelled ? (
+        <Pill label={t('cancelled')} />
+      ) : (
+        <Pill label={t('seatsTaken', { taken, capacity })} tone="jade" />
+      )}
     </Row>
   );
 
@@ -40,7 +44,12 @@ export function ManageEventsScreen({ navigation }: ScreenProps<'ManageEvents'>):
             onChange={setPeriod}
           />
         }
-        empty={<EmptyState icon={CalendarDays} title={t(period === 'past' ? 'noPastEvents' : 'noUpcomingEvents')} />}
+        empty={
+          <EmptyState
+            icon={CalendarDays}
+            title={t(period === 'past' ? 'noPastEvents' : 'noUpcomingEvents')}
+          />
+        }
       />
     </Screen>
   );

@@ -15,7 +15,9 @@ export function useLiveEvent(eventId: string): Loadable<EventDetail> {
   });
   useSocketEvent('eventSeatsChanged', (counts) => {
     if (counts.eventId !== eventId) return;
-    setLatestCounts((previous) => (previous && previous.seatsVersion > counts.seatsVersion ? previous : counts));
+    setLatestCounts((previous) =>
+      previous && previous.seatsVersion > counts.seatsVersion ? previous : counts,
+    );
 
     const { capacity, seatsTaken, seatsLeft } = counts;
     cache.updatePages(events.listUpcoming, (items) =>

@@ -33,5 +33,7 @@ export function CancelTicketButton({ ticket }: { ticket: TicketStatus }): ReactN
     });
   }
 
-  return <Button label={label} variant="plain" isBusy={cancelTicket.isRunning} onPress={confirmCancellation} />;
+  return (
+    <Button label={label} variant="plain" isBusy={cancelTicket.isRunning} onPress={confirmCancellation} />
+  );
 }

@@ -34,9 +34,17 @@ export function EventLinks({ event, ticket, children }: EventLinksProps): ReactN
         />
       )}
       {hoursSinceStart < 0 && !event.isCancelled && (
-        <ListRow icon={UserPlus} title={t('inviteMatch')} onPress={() => navigation.navigate('InviteToEvent', params)} />
+        <ListRow
+          icon={UserPlus}
+          title={t('inviteMatch')}
+          onPress={() => navigation.navigate('InviteToEvent', params)}
+        />
       )}
-      <ListRow icon={PenLine} title={t('postAbout')} onPress={() => navigation.navigate('PostComposer', params)} />
+      <ListRow
+        icon={PenLine}
+        title={t('postAbout')}
+        onPress={() => navigation.navigate('PostComposer', params)}
+      />
       {children}
     </RowGroup>
   );

@@ -20,7 +20,11 @@ function EditorActions({ eventId }: { eventId: string }): ReactNode {
         variant="plain"
         onPress={() => navigation.navigate('Door', { eventId })}
       />
-      <IconButton icon={Pencil} label={t('editEvent')} onPress={() => navigation.navigate('EventEditor', { eventId })} />
+      <IconButton
+        icon={Pencil}
+        label={t('editEvent')}
+        onPress={() => navigation.navigate('EventEditor', { eventId })}
+      />
     </>
   );
 }

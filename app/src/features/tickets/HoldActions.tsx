@@ -38,7 +38,8 @@ export function HoldActions({ ticket, join }: { ticket: TicketStatus; join: Join
   const t = useStrings();
   const format = useFormat();
   const isOffer = ticket.source === 'waitlist';
-  const offerLabel = ticket.priceFen > 0 ? t('takeSeatFor', { price: format.money(ticket.priceFen) }) : t('takeSeat');
+  const offerLabel =
+    ticket.priceFen > 0 ? t('takeSeatFor', { price: format.money(ticket.priceFen) }) : t('takeSeat');
 
   return (
     <>

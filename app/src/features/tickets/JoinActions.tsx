@@ -29,7 +29,13 @@ export function JoinActions({ event }: { event: EventDetail }): ReactNode {
   }
   if (status === 'full') return <WaitlistActions event={event} join={join} />;
   if (status !== 'open') {
-    return <Button label={t(status === 'cancelled' ? 'eventCancelled' : status)} isDisabled onPress={join.joinEvent} />;
+    return (
+      <Button
+        label={t(status === 'cancelled' ? 'eventCancelled' : status)}
+        isDisabled
+        onPress={join.joinEvent}
+      />
+    );
   }
 
   return (

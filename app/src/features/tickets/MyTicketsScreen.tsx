@@ -33,7 +33,10 @@ function UpcomingTickets(): ReactNode {
             <EmptyState
               icon={TicketIcon}
               title={t('noTickets')}
-              action={{ label: t('browseEvents'), onPress: () => navigation.popTo('Tabs', { screen: 'Events' }) }}
+              action={{
+                label: t('browseEvents'),
+                onPress: () => navigation.popTo('Tabs', { screen: 'Events' }),
+              }}
             />
           )}
         </>

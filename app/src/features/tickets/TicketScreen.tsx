@@ -47,7 +47,10 @@ export function TicketScreen({ route, navigation }: ScreenProps<'Ticket'>): Reac
   const t = useStrings();
   const query = useTicket(route.params.ticketId);
   return (
-    <Screen title={t('ticket')} footer={query.data?.state === 'pending' && <PendingTicketFooter ticket={query.data} />}>
+    <Screen
+      title={t('ticket')}
+      footer={query.data?.state === 'pending' && <PendingTicketFooter ticket={query.data} />}
+    >
       <LoadedScroll query={query} gap="lg" skeleton={<Skeleton height={480} />}>
         {(ticket) => (
           <>

@@ -37,7 +37,13 @@ function AdmissionCode({ qrContent, shortCode }: NonNullable<Ticket['admission']
   const { black, white } = usePalette();
   return (
     <>
-      <View accessible role="img" aria-label={t('qrCode')} accessibilityIgnoresInvertColors style={styles.qrFrame}>
+      <View
+        accessible
+        role="img"
+        aria-label={t('qrCode')}
+        accessibilityIgnoresInvertColors
+        style={styles.qrFrame}
+      >
         <QRCode value={qrContent} size={qrSize} color={black} backgroundColor={white} />
       </View>
       <Text variant="display" selectable maxFontSizeMultiplier={1.4} style={styles.shortCode}>
@@ -53,7 +59,8 @@ function useExplanation({ state, priceFen, checkedInAt, event }: Ticket): string
   if (checkedInAt) return t('checkedInAt', { time: format.time(checkedInAt, event.timeZone) });
   if (state === 'paid') return t('showAtDoor');
   if (state === 'pending') return t('pendingExplanation');
-  if (state === 'refunding' || state === 'refunded') return t(`${state}Explanation`, { price: format.money(priceFen) });
+  if (state === 'refunding' || state === 'refunded')
+    return t(`${state}Explanation`, { price: format.money(priceFen) });
   return t('invalidExplanation');
 }
 

@@ -16,7 +16,10 @@ export function WaitlistActions({ event, join }: { event: EventDetail; join: Joi
   const { confirm } = useDialogs();
   const { id: eventId, waitlistPosition: position } = event;
   const { requestPermission } = usePushPermission();
-  const joinWaitlist = useAction(tickets.joinWaitlist, { refreshes: ticketQueries, onSuccess: requestPermission });
+  const joinWaitlist = useAction(tickets.joinWaitlist, {
+    refreshes: ticketQueries,
+    onSuccess: requestPermission,
+  });
   const leaveWaitlist = useAction(tickets.leaveWaitlist, { refreshes: ticketQueries });
 
   function confirmLeaving(): void {
@@ -31,7 +34,11 @@ export function WaitlistActions({ event, join }: { event: EventDetail; join: Joi
   return (
     <>
       <Caption
-        text={position ? t('waitlistPosition', { position }) : (join.unavailableReason ?? t('waitlistExplanation'))}
+        text={
+          position
+            ? t('waitlistPosition', { position })
+            : (join.unavailableReason ?? t('waitlistExplanation'))
+        }
       />
       <Row align="stretch">
         <Button label={t('full')} isDisabled onPress={join.joinEvent} style={styles.joinButton} />

@@ -17,10 +17,16 @@ export const useStrings = defineStrings('tickets', {
   needsConnection: { en: 'You’re offline. Reconnect to do this.', zh: '当前离线，联网后才能操作。' },
   viewTicket: { en: 'View ticket', zh: '查看门票' },
   refundableUntil: { en: 'Refundable until {{deadline}}', zh: '{{deadline}} 前可退款' },
-  refundsClosed: { en: 'Not refundable: refunds closed on {{deadline}}', zh: '不可退款，退款已于 {{deadline}} 截止' },
+  refundsClosed: {
+    en: 'Not refundable: refunds closed on {{deadline}}',
+    zh: '不可退款，退款已于 {{deadline}} 截止',
+  },
 
   seatHeld: { en: 'Your seat is held for {{countdown}}', zh: '座位已为你保留，剩余 {{countdown}}' },
-  seatOffered: { en: 'A seat opened up. It’s yours for {{countdown}}', zh: '有空位了，为你保留 {{countdown}}' },
+  seatOffered: {
+    en: 'A seat opened up. It’s yours for {{countdown}}',
+    zh: '有空位了，为你保留 {{countdown}}',
+  },
   resumePayment: { en: 'Resume payment', zh: '继续支付' },
   takeSeat: { en: 'Take the seat', zh: '确认参加' },
   takeSeatFor: { en: 'Take the seat for {{price}}', zh: '支付 {{price}} 参加' },
@@ -64,7 +70,10 @@ export const useStrings = defineStrings('tickets', {
   qrCode: { en: 'Ticket QR code', zh: '门票二维码' },
   showAtDoor: { en: 'Show this at the door. It works offline.', zh: '入场时出示，离线也能使用。' },
   checkedInAt: { en: 'Checked in at {{time}}', zh: '已于 {{time}} 签到' },
-  pendingExplanation: { en: 'The QR code appears once the seat is confirmed.', zh: '确认座位后即可查看二维码。' },
+  pendingExplanation: {
+    en: 'The QR code appears once the seat is confirmed.',
+    zh: '确认座位后即可查看二维码。',
+  },
   refundingExplanation: {
     en: '{{price}} is going back the way you paid. A bank card can take up to 3 working days.',
     zh: '{{price}} 正在原路退回，银行卡最多需要 3 个工作日。',

@@ -11,7 +11,13 @@ import { EventFormFields } from './EventFormFields';
 import { useEventForm } from './use-event-form';
 import { useSaveEvent } from './use-save-event';
 
-function CancelEventButton({ eventId, onCancelled }: { eventId: string; onCancelled: () => void }): ReactNode {
+function CancelEventButton({
+  eventId,
+  onCancelled,
+}: {
+  eventId: string;
+  onCancelled: () => void;
+}): ReactNode {
   const t = useStrings();
   const { confirm } = useDialogs();
   const cancelEvent = useAction(events.cancelEvent, { refreshes: eventQueries, onSuccess: onCancelled });
@@ -63,14 +69,23 @@ function EventEditor({ event }: { event?: EventDetail }): ReactNode {
   const footer = (
     <>
       {uploadProgress !== undefined && <ProgressBar label={common('uploading')} fraction={uploadProgress} />}
-      <Button label={event ? common('save') : t('publish')} isBusy={isSaving} onPress={() => void submitForm()} />
+      <Button
+        label={event ? common('save') : t('publish')}
+        isBusy={isSaving}
+        onPress={() => void submitForm()}
+      />
     </>
   );
   return (
     <Screen title={t(event ? 'editEvent' : 'newEvent')} footer={footer}>
       <Scroll>
         <EventFormFields form={form} hasGuests={Boolean(event?.seatsTaken)} />
-        {event && <CancelEventButton eventId={event.id} onCancelled={() => closeEditor(t('eventCancelled'), event.id)} />}
+        {event && (
+          <CancelEventButton
+            eventId={event.id}
+            onCancelled={() => closeEditor(t('eventCancelled'), event.id)}
+          />
+        )}
       </Scroll>
     </Screen>
   );

@@ -101,14 +101,31 @@ export function EventFormFields({ form, hasGuests }: FieldsProps & { hasGuests: 
         name="kind"
         render={({ field: { value, onChange } }) => (
           <Field label={t('kind')}>
-            <ChooseOne label={t('kind')} options={optionsOf(eventKindLabels, locale)} value={value} onChange={onChange} />
+            <ChooseOne
+              label={t('kind')}
+              options={optionsOf(eventKindLabels, locale)}
+              value={value}
+              onChange={onChange}
+            />
           </Field>
         )}
       />
       <VenueAndTimeFields form={form} hasGuests={hasGuests} />
       <PriceAndCapacityFields form={form} />
-      <FormText control={control} name="description.en" label={t('descriptionEn')} limit={descriptionLength} multiline />
-      <FormText control={control} name="description.zh" label={t('descriptionZh')} limit={descriptionLength} multiline />
+      <FormText
+        control={control}
+        name="description.en"
+        label={t('descriptionEn')}
+        limit={descriptionLength}
+        multiline
+      />
+      <FormText
+        control={control}
+        name="description.zh"
+        label={t('descriptionZh')}
+        limit={descriptionLength}
+        multiline
+      />
       <Controller
         control={control}
         name="covers"

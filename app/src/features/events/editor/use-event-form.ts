@@ -61,5 +61,8 @@ function getEventValues(event: EventDetail): EventFormInput {
 export function useEventForm(event: EventDetail | undefined): EventForm {
   const { connection } = useServices();
   const timeZone = useCity().city?.timeZone ?? DateTime.local().zoneName;
-  return useSchemaForm(formSchema, event ? getEventValues(event) : getNewEventValues(connection.now(), timeZone));
+  return useSchemaForm(
+    formSchema,
+    event ? getEventValues(event) : getNewEventValues(connection.now(), timeZone),
+  );
 }

@@ -34,7 +34,16 @@ export function useSaveEvent(
   const [uploadProgress, setUploadProgress] = useState<number>();
 
   const { mutate, isPending } = useMutation({
-    async mutationFn({ title, description, kind, startsAt, priceFen, capacity, venue, covers }: EventFormOutput) {
+    async mutationFn({
+      title,
+      description,
+      kind,
+      startsAt,
+      priceFen,
+      capacity,
+      venue,
+      covers,
+    }: EventFormOutput) {
       await uploadAll(api, covers.filter(isLocal), setUploadProgress);
       const coverId = covers[0]?.id ?? null;
       const fields = { title, description, kind, startsAt, priceFen, capacity, venueId: venue.id, coverId };

@@ -30,7 +30,11 @@ function useBannerContent(status: CheckInStatus, timeZone: string | undefined): 
     if (status.outcome !== 'alreadyUsed') {
       return { tone: status.outcome === 'valid' ? 'jade' : 'brand', title: t(status.outcome), detail };
     }
-    return { tone: 'gold', title: t('alreadyUsed', { time: format.time(checkedInAt ?? '', timeZone) }), detail };
+    return {
+      tone: 'gold',
+      title: t('alreadyUsed', { time: format.time(checkedInAt ?? '', timeZone) }),
+      detail,
+    };
   }
 
   switch (status.outcome) {
@@ -81,4 +85,6 @@ export function CheckInBanner({ status, timeZone, onUndo }: CheckInBannerProps):
   );
 }
 
-const styles = StyleSheet.create({ banner: { minHeight: 100, padding: space.lg, borderRadius: radius.card } });
+const styles = StyleSheet.create({
+  banner: { minHeight: 100, padding: space.lg, borderRadius: radius.card },
+});

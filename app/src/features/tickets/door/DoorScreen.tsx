@@ -7,7 +7,18 @@ import { Keyboard } from 'react-native';
 import { usePagedQuery, useServices, useSocketEvent, useTopic } from '../../../data';
 import { useLocale } from '../../../i18n';
 import type { ScreenProps } from '../../../navigation';
-import { Button, Column, EmptyState, PagedList, ProgressBar, Row, Screen, SearchField, Text, useDebouncedValue } from '../../../ui';
+import {
+  Button,
+  Column,
+  EmptyState,
+  PagedList,
+  ProgressBar,
+  Row,
+  Screen,
+  SearchField,
+  Text,
+  useDebouncedValue,
+} from '../../../ui';
 import { CheckInBanner } from './CheckInBanner';
 import { GrantTicketSheet } from './GrantTicketSheet';
 import { GuestRow } from './GuestRow';
@@ -31,7 +42,11 @@ export function DoorScreen({ route }: ScreenProps<'Door'>): ReactNode {
   const [search, setSearch] = useState('');
   const [isGranting, setGranting] = useState(false);
   const { status, checkCode, undoCheckIn } = useCheckIn(eventId);
-  const query = usePagedQuery(tickets.listGuests, { eventId, search: useDebouncedValue(search) }, { keepPrevious: true });
+  const query = usePagedQuery(
+    tickets.listGuests,
+    { eventId, search: useDebouncedValue(search) },
+    { keepPrevious: true },
+  );
   useGuestListSync(eventId);
 
   const { event, checkedInCount = 0, guestCount = 0 } = query.firstPage ?? {};
@@ -69,10 +84,14 @@ export function DoorScreen({ route }: ScreenProps<'Door'>): ReactNode {
       <PagedList
         query={query}
         keyOf={(guest) => guest.ticketId}
-        renderItem={(guest) => <GuestRow guest={guest} timeZone={timeZone} onCheckIn={submitCode} onUndo={undoCheckIn} />}
+        renderItem={(guest) => (
+          <GuestRow guest={guest} timeZone={timeZone} onCheckIn={submitCode} onUndo={undoCheckIn} />
+        )}
         estimatedHeight={56}
         header={scanner}
-        empty={<EmptyState icon={Users} title={t(search ? 'noMatches' : 'noGuests')} action={checkCodeAction} />}
+        empty={
+          <EmptyState icon={Users} title={t(search ? 'noMatches' : 'noGuests')} action={checkCodeAction} />
+        }
       />
       {isGranting && <GrantTicketSheet eventId={eventId} onClose={() => setGranting(false)} />}
     </Screen>

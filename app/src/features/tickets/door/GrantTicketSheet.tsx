@@ -5,7 +5,16 @@ import SearchX from 'lucide-react-native/icons/search-x';
 import { type ReactNode, useState } from 'react';
 import { newId, toFailure, useAction, useApiQuery } from '../../../data';
 import { useErrorText } from '../../../i18n';
-import { Column, EmptyState, PagedList, SearchField, Sheet, toast, useDebouncedValue, useDialogs } from '../../../ui';
+import {
+  Column,
+  EmptyState,
+  PagedList,
+  SearchField,
+  Sheet,
+  toast,
+  useDebouncedValue,
+  useDialogs,
+} from '../../../ui';
 import { MemberRow } from '../../profiles';
 import { useStrings } from './strings';
 
@@ -18,11 +27,16 @@ function RecipientList({ eventId, search, onClose }: GrantTicketSheetProps & { s
   const t = useStrings();
   const errorText = useErrorText();
   const { confirm } = useDialogs();
-  const query = useApiQuery(tickets.searchRecipients, { search: useDebouncedValue(search) }, { keepPrevious: true });
+  const query = useApiQuery(
+    tickets.searchRecipients,
+    { search: useDebouncedValue(search) },
+    { keepPrevious: true },
+  );
   const grantTicket = useAction(tickets.grantTicket, {
     refreshes: [tickets.listGuests],
     onSuccess: onClose,
-    onError: (error) => toast.error(toFailure(error).code === 'event_full' ? t('grantNeedsSeat') : errorText(error)),
+    onError: (error) =>
+      toast.error(toFailure(error).code === 'event_full' ? t('grantNeedsSeat') : errorText(error)),
   });
 
   function confirmGrant(member: MemberSummary): void {

@@ -17,7 +17,10 @@ export const useStrings = defineStrings('door', {
     en: 'Allow the camera in Settings to scan tickets. You can still type a code or a name.',
     zh: '请在系统设置中允许使用相机来扫码，也可以直接输入票码或昵称。',
   },
-  cameraFailed: { en: 'The camera didn’t start. Type a code or a name.', zh: '相机无法启动，请输入票码或昵称。' },
+  cameraFailed: {
+    en: 'The camera didn’t start. Type a code or a name.',
+    zh: '相机无法启动，请输入票码或昵称。',
+  },
   openSettings: { en: 'Settings', zh: '去设置' },
 
   ready: { en: 'Ready to scan', zh: '等待扫码' },
@@ -31,7 +34,10 @@ export const useStrings = defineStrings('door', {
   unpaid: { en: 'Not paid', zh: '尚未支付' },
   wrongEvent: { en: 'Wrong event', zh: '不是本场活动' },
   unknown: { en: 'Not a ticket', zh: '无效票码' },
-  unknownDetail: { en: 'Try the code under the QR, or the guest’s name.', zh: '可以输入二维码下方的票码或来宾昵称。' },
+  unknownDetail: {
+    en: 'Try the code under the QR, or the guest’s name.',
+    zh: '可以输入二维码下方的票码或来宾昵称。',
+  },
 
   grantTicket: { en: 'Give a free ticket', zh: '赠送门票' },
   searchMembers: { en: 'Name, e-mail or phone number', zh: '昵称、邮箱或手机号' },
@@ -43,5 +49,8 @@ export const useStrings = defineStrings('door', {
   noMembers: { en: 'No member matches', zh: '没有找到该用户' },
   grantQuestion: { en: 'Give {{name}} a free ticket?', zh: '确定赠送门票给 {{name}}？' },
   grant: { en: 'Give ticket', zh: '确认赠送' },
-  grantNeedsSeat: { en: 'Every seat is taken. Add seats in Edit event first.', zh: '名额已满，请先在“编辑活动”中增加名额。' },
+  grantNeedsSeat: {
+    en: 'Every seat is taken. Add seats in Edit event first.',
+    zh: '名额已满，请先在“编辑活动”中增加名额。',
+  },
 });

@@ -5,10 +5,7 @@ import { toast } from '../../../ui';
 import { useStrings } from './strings';
 
 export type CheckInStatus =
-  | CheckInResult
-  | { outcome: 'ready' }
-  | { outcome: 'checking' }
-  | { outcome: 'requestFailed'; error: Error };
+  CheckInResult | { outcome: 'ready' } | { outcome: 'checking' } | { outcome: 'requestFailed'; error: Error };
 
 interface CheckIn {
   /** The status of the most recent code, even if an earlier request finishes after it. */
