@@ -8,16 +8,20 @@ import { Refusal } from '../../platform/refusal.ts';
 import { runTransaction } from '../../platform/transaction.ts';
 import { addDuration, selectSeatCounts } from '../events/index.ts';
 import { createPayment } from '../payments/index.ts';
+import { createKeyedQueue } from './keyed-queue.ts';
 import { fetchTicket } from './read-tickets.ts';
 import { type SeatLock, withSeatLock } from './seat-lock.ts';
 import { findLiveTicket, hasFreeSeat, insertTicket, setTicketState, type TicketRow } from './ticket-rows.ts';
+
+// Joins wait here instead of on the row lock, so a rush for one event occupies one pooled connection.
+const enqueueJoin = createKeyedQueue();
 
 export function assertOpenToJoin({ event, now }: SeatLock): void {
   if (event.cancelledAt) throw new Refusal('event_cancelled');
   if (event.startsAt <= now) throw new Refusal('event_started');
 }
 
-/** Checked without the lock, so that in a rush the refused requests do not queue for it and exhaust the pool. */
+/** Refuses most of a rush in one statement, without the lock. */
 async function isFullForMember({ sql, clock }: Context, eventId: string, memberId: string): Promise<boolean> {
   const now = clock.now();
   const fullEvents = await sql`
@@ -86,9 +90,11 @@ export async function joinEvent(
   { eventId, id }: ParsedInputOf<typeof tickets.joinEvent>,
   viewer: Viewer,
 ): Promise<Ticket> {
-  if (await isFullForMember(ctx, eventId, viewer.id)) throw new Refusal('event_full');
-  const ticketId = await runTransaction(ctx, (ctx, tx) =>
-    withSeatLock(ctx, tx, eventId, (lock) => takeSeat(lock, id, viewer.id)),
-  );
+  const ticketId = await enqueueJoin(eventId, async () => {
+    if (await isFullForMember(ctx, eventId, viewer.id)) throw new Refusal('event_full');
+    return runTransaction(ctx, (ctx, tx) =>
+      withSeatLock(ctx, tx, eventId, (lock) => takeSeat(lock, id, viewer.id)),
+    );
+  });
   return fetchTicket(ctx, ticketId, viewer);
 }

@@ -61,15 +61,17 @@ export function DoorScreen({ route }: ScreenProps<'Door'>): ReactNode {
   }
 
   // The camera gives way to the search results, which would otherwise be under the keyboard.
-  const scanner = event && !search && (
+  const scanner = event && (
     <>
       <TicketCamera onScan={checkCode} />
       <CheckInBanner status={status} timeZone={timeZone} onUndo={undoCheckIn} />
     </>
   );
-  const checkCodeAction = typedCode
-    ? { label: t('checkCode', { code: typedCode }), onPress: () => submitCode(typedCode) }
-    : undefined;
+  // A six-letter name also parses as a code, so the button is left out while only names match.
+  const isNameMatch = query.data?.length && query.data.every(({ shortCode }) => shortCode !== typedCode);
+  const checkCodeButton = typedCode && !isNameMatch && (
+    <Button label={t('checkCode', { code: typedCode })} onPress={() => submitCode(typedCode)} />
+  );
 
   return (
     <Screen title={event?.title[locale] ?? t('title')}>
@@ -88,10 +90,8 @@ export function DoorScreen({ route }: ScreenProps<'Door'>): ReactNode {
           <GuestRow guest={guest} timeZone={timeZone} onCheckIn={submitCode} onUndo={undoCheckIn} />
         )}
         estimatedHeight={56}
-        header={scanner}
-        empty={
-          <EmptyState icon={Users} title={t(search ? 'noMatches' : 'noGuests')} action={checkCodeAction} />
-        }
+        header={search ? checkCodeButton : scanner}
+        empty={<EmptyState icon={Users} title={t(search ? 'noMatches' : 'noGuests')} />}
       />
       {isGranting && <GrantTicketSheet eventId={eventId} onClose={() => setGranting(false)} />}
     </Screen>
