@@ -24,6 +24,7 @@ await runCommand(async () => {
     },
   });
   if (!flags.empty) await seedDemoOnce(environment);
+  await environment.server.ctx.jobs.startSchedules(environment.server.jobs);
   const preview = await startPreview(environment.url, Number(process.env.PREVIEW_PORT || 5173));
 
   closeWithGrace({ delay: 5000, logger: false }, async ({ err }) => {

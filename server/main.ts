@@ -28,6 +28,7 @@ await runCommand(async () => {
     await ports.errorReporter?.flush?.();
   });
 
+  await server.ctx.jobs.startSchedules(server.jobs);
   if (settings.METRICS_PORT !== undefined) {
     const metricsServer = createMetricsServer(server.http);
     const metricsUrl = await metricsServer.listen({

@@ -1,3 +1,4 @@
+import { existsSync } from 'node:fs';
 import { platform } from '@expat/contract/core/fields';
 import { z } from 'zod';
 import { commaList } from './platform/environment.ts';
@@ -30,7 +31,7 @@ export const serverSettings = z.object({
   SMS_DAILY_CEILING: z.coerce.number().int().min(0).default(1000),
   TIPS_OFF_ON: commaList(platform).default([]),
   MAP_STYLE_URL: z.httpUrl().optional(),
-  MAP_TILES_FILE: z.string().optional(),
+  MAP_TILES_FILE: z.string().refine(existsSync, 'must be the path of an existing file').optional(),
   TERMS_URL: z.httpUrl().optional(),
   TERMS_VERSION: z.string().default('1'),
   PRIVACY_URL: z.httpUrl().optional(),

@@ -23,6 +23,8 @@ export interface JobQueue {
    */
   enqueueBuffered<Item>(job: Job<{ items: Item[] }>, item: Item): void;
   work(ctx: Context, jobs: Job<never>[]): Promise<void>;
+  /** Registers the `cron` schedules of `jobs`. Without this call they run only on demand. */
+  startSchedules(jobs: Job<never>[]): Promise<void>;
   /** Resolves once no job is ready to run. */
   drain(): Promise<void>;
   stop(): Promise<void>;
@@ -48,7 +50,6 @@ export function createJobQueue(pool: Pool, onError: (error: unknown) => void): J
 
   async function startWorker(ctx: Context, job: Job<never>): Promise<void> {
     await boss.createQueue(job.name, { retryLimit: 0, deleteAfterSeconds: 3600, ...job.retries });
-    if (job.cron) await boss.schedule(job.name, job.cron, null, { tz: 'Asia/Shanghai' });
 
     const workerId = await boss.work<never>(job.name, async (batch) => {
       try {
@@ -77,6 +78,11 @@ export function createJobQueue(pool: Pool, onError: (error: unknown) => void): J
       boss.on('error', onError);
       await boss.start();
       for (const job of jobs) await startWorker(ctx, job);
+    },
+    async startSchedules(jobs) {
+      for (const { name, cron } of jobs) {
+        if (cron) await boss.schedule(name, cron, null, { tz: 'Asia/Shanghai' });
+      }
     },
     async drain() {
       await flushBuffers();

@@ -6,8 +6,8 @@ import { recordFault } from '../faults.ts';
 import { Refusal } from '../refusal.ts';
 import type { Exchange } from './route.ts';
 
-// Lost or refused connections, from the driver, the socket and PostgreSQL (classes 08, 53 and 57P).
-const databaseAway = /^(CONNECT|QUEUE_TIMEOUT|ECONN|EPIPE|08...$|53...$|57P)/;
+// Lost or refused connections (driver, socket, SQLSTATE classes 08, 53 and 57P) and deadlocks (40P01).
+const transientErrorCodes = /^(CONNECT|QUEUE_TIMEOUT|ECONN|EPIPE|08...$|53...$|57P|40P01$)/;
 const foreignKeyViolation = '23503';
 
 function toRefusal(error: FastifyError | Refusal): Refusal {
@@ -18,7 +18,7 @@ function toRefusal(error: FastifyError | Refusal): Refusal {
   }
   // The input named a row that is not there, or that went while the request ran.
   if (error.code === foreignKeyViolation) return new Refusal('not_found');
-  return new Refusal(databaseAway.test(error.code) ? 'unavailable' : 'internal');
+  return new Refusal(transientErrorCodes.test(error.code) ? 'unavailable' : 'internal');
 }
 
 export function sendError(ctx: Context, error: FastifyError | Refusal, { request, reply }: Exchange): void {
