@@ -9,7 +9,7 @@ const floors = [
   ['chat', 'discover', 'wallet'],
   ['meetups', 'members', 'translation'],
   ['safety', 'curation'],
-  ['moderation', 'privacy'],
+  ['moderation', 'privacy', 'venue-files'],
 ];
 
 const forbid = (name, from, to) => ({ name, severity: 'error', from, to });

@@ -19,7 +19,7 @@ create table venues (
   -- [{ "kind": "hotel" | "train" | "tours" | "shopping" | "culture", "url": "https://…" }]
   partner_links jsonb not null default '[]',
   source text not null check (source in ('member', 'editor', 'import')),
-  -- The OpenStreetMap object, such as node/123.
+  -- The OpenStreetMap object, such as node/123, or 123 when its type is unknown.
   osm_id text,
   added_by uuid references users on delete set null,
   -- Set when an editor adds, edits or verifies the venue. Imports then leave it unchanged.
@@ -46,7 +46,7 @@ create table venues (
 );
 create index on venues (added_by) where added_by is not null;
 create index on venues (merged_into) where merged_into is not null;
-create unique index on venues (osm_id) where osm_id is not null;
+create index on venues (split_part(osm_id, '/', -1)) where osm_id is not null;
 create index on venues (created_at, id) where source = 'member' and verified_at is null and status = 'visible';
 create index on venues using gist (point(lng, lat));
 create index on venues (city_id, popularity_order, id) where status = 'visible';

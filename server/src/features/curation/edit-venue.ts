@@ -6,8 +6,8 @@ import type { Transaction } from '../../platform/db/connection.ts';
 import type { Actor } from '../../platform/http/route.ts';
 import { found, Refusal } from '../../platform/refusal.ts';
 import { logEditorAction } from '../audit/index.ts';
-import { moveEventsToVenue } from '../events/index.ts';
-import { buildFieldColumns, buildVenueRow, requireCityAt, setPartnerLinks } from '../venues/index.ts';
+import { buildFieldColumns, buildPartnerColumns, buildVenueRow, requireCityAt } from '../venues/index.ts';
+import { updateCityReferences } from './city-references.ts';
 
 interface CurationEntry {
   venueId: string;
@@ -49,15 +49,14 @@ export async function updateVenue(
     nameZh: fields.nameZh || null,
     nameLocal: fields.nameLocal || null,
     ...buildFieldColumns(fields),
+    ...buildPartnerColumns(ctx.sql, fields.partnerLinks),
     cityId: city.id,
   });
 
   await ctx.sql.begin(async (tx) => {
     await recordCuration(ctx, tx, { venueId, editorId: editor.id, action: 'venue.update' });
     await tx`update venues set ${tx(row)} where id = ${venueId}`;
-    await setPartnerLinks(tx, venueId, fields.partnerLinks);
-    // Events store a copy of their venue's city, which a new position may have changed.
-    await moveEventsToVenue(tx, venueId, venueId);
+    await updateCityReferences(tx, venueId);
   });
 }
 

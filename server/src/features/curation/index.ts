@@ -1,1 +1,2 @@
+export { updateCityReferences } from './city-references.ts';
 export { curationFeature } from './routes.ts';

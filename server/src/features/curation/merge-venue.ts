@@ -8,13 +8,16 @@ import { found, Refusal } from '../../platform/refusal.ts';
 import { runTransaction } from '../../platform/transaction.ts';
 import { logEditorAction } from '../audit/index.ts';
 import { moveEventsToVenue } from '../events/index.ts';
+import { movePostsToVenue } from '../feed/index.ts';
+import { moveGuideEntriesToVenue } from '../guides/index.ts';
+import { moveProposalsToVenue } from '../meetups/index.ts';
 import { moveReviewsToVenue } from '../reviews/index.ts';
 import {
+  buildPartnerColumns,
   buildPartnerLinksJson,
   buildVenueRow,
   type FieldColumns,
   moveSavesToVenue,
-  setPartnerLinks,
   type VenueNames,
 } from '../venues/index.ts';
 
@@ -25,8 +28,11 @@ interface LockedVenue extends VenueNames, FieldColumns {
   links: PartnerLink[];
 }
 
+const referenceMovers = [moveSavesToVenue, moveGuideEntriesToVenue, moveEventsToVenue, moveProposalsToVenue, movePostsToVenue];
+
 /** Copies to `target` whatever only `source` has. */
 async function fillMissingFields(tx: Transaction, source: LockedVenue, target: LockedVenue): Promise<void> {
+  const missingLinks = source.links.filter(({ kind }) => !target.links.some((link) => link.kind === kind));
   const row = buildVenueRow({
     nameEn: target.nameEn ?? source.nameEn,
     nameZh: target.nameZh ?? source.nameZh,
@@ -38,10 +44,9 @@ async function fillMissingFields(tx: Transaction, source: LockedVenue, target: L
     addressLocal: target.addressLocal ?? source.addressLocal,
     phone: target.phone ?? source.phone,
     hours: target.hours ?? source.hours,
+    ...buildPartnerColumns(tx, [...target.links, ...missingLinks]),
   });
   await tx`update venues set ${tx(row)} where id = ${target.id}`;
-  const missingLinks = source.links.filter(({ kind }) => !target.links.some((link) => link.kind === kind));
-  await setPartnerLinks(tx, target.id, [...target.links, ...missingLinks]);
 }
 
 export async function mergeVenue(
@@ -69,7 +74,7 @@ export async function mergeVenue(
       update venues set status = 'merged', merged_into = ${targetId} where id = ${sourceId} or merged_into = ${sourceId}`;
 
     await moveReviewsToVenue(ctx, tx, sourceId, targetId);
-    for (const moveRows of [moveSavesToVenue, moveEventsToVenue]) await moveRows(tx, sourceId, targetId);
+    for (const moveRows of referenceMovers) await moveRows(tx, sourceId, targetId);
     await logEditorAction(ctx, tx, { editorId: editor.id, action: 'venue.merge', targetId: sourceId });
   });
 }

@@ -2,6 +2,12 @@ import type { PartnerKind } from '@expat/contract/labels/partners';
 import type { PartnerLink } from '@expat/contract/partner-links';
 import type { Fragment, Sql } from '../../platform/db/connection.ts';
 
+interface PartnerColumns {
+  reservationUrl: string | null;
+  deliveryUrl: string | null;
+  partnerLinks: ReturnType<Sql['json']>;
+}
+
 /** The `PartnerLink[]` of the venue with the table alias `alias`, including reservation and delivery. */
 export function buildPartnerLinksJson(sql: Sql, alias: string): Fragment {
   const venue = sql(alias);
@@ -11,12 +17,11 @@ export function buildPartnerLinksJson(sql: Sql, alias: string): Fragment {
     where url is not null)) || ${venue}.partner_links)`;
 }
 
-export async function setPartnerLinks(sql: Sql, venueId: string, links: PartnerLink[]): Promise<void> {
+export function buildPartnerColumns(sql: Sql, links: PartnerLink[]): PartnerColumns {
   const findUrl = (kind: PartnerKind): string | null => links.find((link) => link.kind === kind)?.url ?? null;
-  const otherLinks = links.filter(({ kind }) => kind !== 'reservation' && kind !== 'delivery');
-  await sql`
-    update venues
-    set reservation_url = ${findUrl('reservation')}, delivery_url = ${findUrl('delivery')},
-      partner_links = ${sql.json(otherLinks)}
-    where id = ${venueId}`;
+  return {
+    reservationUrl: findUrl('reservation'),
+    deliveryUrl: findUrl('delivery'),
+    partnerLinks: sql.json(links.filter(({ kind }) => kind !== 'reservation' && kind !== 'delivery')),
+  };
 }

@@ -18,11 +18,12 @@ const genericEnglish = /^(cafe|caffe|coffee|tea|house|live|bar|club|restaurant|b
 /** Han characters are the local script here, and not Chinese. */
 const regionsWithOwnHan = new Set(['JP', 'KR', 'KP']);
 
+export const hasNonLatinLetter = (text: string): boolean => nonLatinLetter.test(text);
 const countLatinLetters = (text: string): number => text.match(latinLetters)?.length ?? 0;
 
 function isNamePair(latin: string, other: string, minLatinLetterCount: number): boolean {
   return (
-    !nonLatinLetter.test(latin) &&
+    !hasNonLatinLetter(latin) &&
     countLatinLetters(latin) >= minLatinLetterCount &&
     countLatinLetters(other) === 0 &&
     !/^[^(（]*[)）]|[(（][^)）]*$/.test(latin) &&
@@ -43,7 +44,7 @@ const boundaries = [
 
 /** Splits "McDonald's 麦当劳" into its two names. Any other text is returned as the only element. */
 export function splitBilingualText(text: string): string[] {
-  if (!nonLatinLetter.test(text) || countLatinLetters(text) === 0) return [text];
+  if (!hasNonLatinLetter(text) || countLatinLetters(text) === 0) return [text];
   for (const { pattern, minLatinLetterCount } of boundaries) {
     for (const match of text.matchAll(pattern)) {
       const [before, after] = [text.slice(0, match.index), text.slice(match.index + match[0].length)];

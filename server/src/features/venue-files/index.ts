@@ -1,0 +1,3 @@
+export { exportVenues } from './export-venues.ts';
+export { formatSummary } from './import-summary.ts';
+export { importVenues } from './import-venues.ts';
