@@ -1,4 +1,8 @@
-import type { AppFeature } from '../../navigation';
+import { type AppFeature, screen } from '../../navigation';
+import { AddVenueScreen } from './AddVenueScreen';
+import { errors } from './strings';
+import { VenueEditScreen } from './VenueEditScreen';
+import { VenueQueueScreen } from './VenueQueueScreen';
 
 declare module '../../navigation/routes' {
   interface Routes {
@@ -8,4 +12,11 @@ declare module '../../navigation/routes' {
   }
 }
 
-export const curationFeature: AppFeature = {};
+export const curationFeature: AppFeature = {
+  screens: [
+    screen('AddVenue', AddVenueScreen, 'add-venue'),
+    screen('VenueEdit', VenueEditScreen, 'venues/:venueId/edit'),
+    screen('VenueQueue', VenueQueueScreen, 'moderation/venues'),
+  ],
+  errors,
+};

@@ -1,9 +1,10 @@
-import type { AppFeature } from '../../navigation';
+import { type AppFeature, screen } from '../../navigation';
+import { SearchScreen } from './SearchScreen';
 
 declare module '../../navigation/routes' {
   interface Routes {
-    Search: { category?: string } | undefined;
+    Search: { query?: string; category?: string; view?: 'list' | 'map' } | undefined;
   }
 }
 
-export const searchFeature: AppFeature = {};
+export const searchFeature: AppFeature = { screens: [screen('Search', SearchScreen, 'search')] };

@@ -19,6 +19,7 @@ export interface VenuePickerSheetProps {
   cityId?: number;
   /** Listed first while nothing is typed. */
   suggestions?: VenueSummary[];
+  excludedVenueId?: string;
   /** The sheet also calls `onClose` after each selection. */
   onSelect: (venue: VenueWithCity) => void;
   onClose: () => void;
@@ -44,7 +45,7 @@ export function VenuePickerSheet({
     keepPrevious: true,
   });
   const savedVenues = (useSavedVenues().data ?? [])
-    .filter(({ venue, isClosed }) => !isClosed && (!cityId || venue.cityId === cityId))
+    .filter(({ venue, isClosed }) => !isClosed && venue.id !== props.excludedVenueId && (!cityId || venue.cityId === cityId))
     .slice(0, maxSavedShortcutCount)
     .map(({ venue }) => venue);
   const loadVenue = useAction(venues.get, { onSuccess: selectVenue });
@@ -63,7 +64,7 @@ export function VenuePickerSheet({
     },
   ].filter(({ items }) => query === '' && items.length > 0);
   const shortcutIds = new Set(sections.flatMap(({ items }) => items.map(({ id }) => id)));
-  const otherVenues = results.data?.filter(({ id }) => !shortcutIds.has(id));
+  const otherVenues = results.data?.filter(({ id }) => !shortcutIds.has(id) && id !== props.excludedVenueId);
   const header = sections.length > 0 && (
     <>
       {sections.map(({ heading, items }) => (
