@@ -15,16 +15,28 @@ function createProgressPrinter(): (rowCount: number) => void {
   };
 }
 
-async function runImport(file: string, { dryRun, encoding }: { dryRun: boolean; encoding: string }): Promise<void> {
+async function runImport(
+  file: string,
+  { dryRun, encoding }: { dryRun: boolean; encoding: string },
+): Promise<void> {
   // npm runs a script in the project's root, and sets INIT_CWD to the directory in which it was typed.
   const path = resolve(process.env.INIT_CWD ?? '', file);
   await onDatabase(async (sql) => {
-    const options = { path, encoding, isDryRun: dryRun, now: new Date(), onProgress: createProgressPrinter() };
+    const options = {
+      path,
+      encoding,
+      isDryRun: dryRun,
+      now: new Date(),
+      onProgress: createProgressPrinter(),
+    };
     const summary = await importVenues(sql, options).catch((error: unknown) => {
-      throw error instanceof OperatorError ? new OperatorError(`${error.message}\nNothing was changed.`) : error;
+      throw error instanceof OperatorError
+        ? new OperatorError(`${error.message}\nNothing was changed.`)
+        : error;
     });
     console.log(formatSummary(summary));
-    if (summary.rowCount > 0 && summary.cities.length === 0) throw new OperatorError('No row could be imported.');
+    if (summary.rowCount > 0 && summary.cities.length === 0)
+      throw new OperatorError('No row could be imported.');
     if (dryRun) console.log('Dry run: nothing was changed.');
   });
 }

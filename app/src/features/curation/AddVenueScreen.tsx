@@ -7,7 +7,18 @@ import { FormProvider } from 'react-hook-form';
 import { newId, useAccount, useAction, useIsOnline } from '../../data';
 import { useCommonStrings } from '../../i18n';
 import type { ScreenProps } from '../../navigation';
-import { Button, FormText, Notice, Screen, Scroll, Section, Text, toast, useConfirmLeave, useSchemaForm } from '../../ui';
+import {
+  Button,
+  FormText,
+  Notice,
+  Screen,
+  Scroll,
+  Section,
+  Text,
+  toast,
+  useConfirmLeave,
+  useSchemaForm,
+} from '../../ui';
 import { CityPickerField, useCity } from '../geo';
 import { VenueRow } from '../venues';
 import { useStrings } from './strings';
@@ -26,7 +37,12 @@ export function AddVenueScreen({ navigation, route: { params } }: ScreenProps<'A
   const [id] = useState(newId);
   const [step, setStep] = useState<Step>('location');
   const [duplicates, setDuplicates] = useState<VenueWithCity[]>([]);
-  const form = useSchemaForm(venues.createVenue.input, { id, name: params?.name ?? '', otherName: '', priceLevel: null });
+  const form = useSchemaForm(venues.createVenue.input, {
+    id,
+    name: params?.name ?? '',
+    otherName: '',
+    priceLevel: null,
+  });
   const allowLeave = useConfirmLeave(Object.keys(form.formState.dirtyFields).length > 0);
   const city = selectedCity ?? currentCity;
 
@@ -62,7 +78,11 @@ export function AddVenueScreen({ navigation, route: { params } }: ScreenProps<'A
   }
 
   const buttons = {
-    location: { label: common('next'), isBusy: findDuplicates.isRunning, onPress: () => void submitLocation() },
+    location: {
+      label: common('next'),
+      isBusy: findDuplicates.isRunning,
+      onPress: () => void submitLocation(),
+    },
     duplicates: { label: t('notDuplicate'), onPress: () => setStep('details') },
     details: {
       label: params?.thenReview ? t('submitAndReview') : t('submitVenue'),
@@ -75,14 +95,27 @@ export function AddVenueScreen({ navigation, route: { params } }: ScreenProps<'A
     <Screen
       title={t('addVenue')}
       onBack={step === 'location' ? undefined : () => setStep('location')}
-      footer={<Button {...buttons[step]} {...(!isOnline && { label: t('needsConnection'), isDisabled: true })} />}
+      footer={
+        <Button {...buttons[step]} {...(!isOnline && { label: t('needsConnection'), isDisabled: true })} />
+      }
     >
       <FormProvider {...form}>
         {step === 'location' && (
           <Scroll>
-            <FormText control={form.control} name="name" label={t('name')} hint={t('nameHint')} onChange={() => form.clearErrors('name')} />
+            <FormText
+              control={form.control}
+              name="name"
+              label={t('name')}
+              hint={t('nameHint')}
+              onChange={() => form.clearErrors('name')}
+            />
             <FormText control={form.control} name="otherName" label={t('otherName')} isOptional />
-            <CityPickerField label={t('city')} error={city ? undefined : form.formState.errors.position?.message} value={city} onChange={selectCity} />
+            <CityPickerField
+              label={t('city')}
+              error={city ? undefined : form.formState.errors.position?.message}
+              value={city}
+              onChange={selectCity}
+            />
             {city && <PositionField key={city.id} defaultCenter={city} />}
           </Scroll>
         )}

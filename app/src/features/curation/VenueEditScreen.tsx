@@ -4,7 +4,17 @@ import { Controller, FormProvider } from 'react-hook-form';
 import { useAction, useApiQuery } from '../../data';
 import { useCommonStrings } from '../../i18n';
 import { type ScreenProps, useNavigation } from '../../navigation';
-import { Button, FormText, Loaded, Notice, Screen, Scroll, toast, useConfirmLeave, useSchemaForm } from '../../ui';
+import {
+  Button,
+  FormText,
+  Loaded,
+  Notice,
+  Screen,
+  Scroll,
+  toast,
+  useConfirmLeave,
+  useSchemaForm,
+} from '../../ui';
 import { PartnerLinksField } from '../venues';
 import { useStrings } from './strings';
 import { venueReads } from './venue-reads';
@@ -42,19 +52,38 @@ function VenueEditForm({ venue, status, isVerified, fields }: EditableVenue): Re
         <Button
           label={isVerified ? common('save') : t('saveAndVerify')}
           isBusy={updateVenue.isRunning}
-          onPress={() => void form.handleSubmit((values) => updateVenue.run({ venueId: venue.id, ...values }))()}
+          onPress={() =>
+            void form.handleSubmit((values) => updateVenue.run({ venueId: venue.id, ...values }))()
+          }
         />
       }
     >
       <FormProvider {...form}>
         <Scroll>
-          {status !== 'visible' && <Notice text={status === 'closed' ? t('closedNotice') : t('hiddenNotice')} />}
-          <FormText control={control} name="nameEn" label={t('nameEn')} error={formState.errors.nameEn?.type === 'too_small' ? t('oneNameNeeded') : undefined} />
+          {status !== 'visible' && (
+            <Notice text={status === 'closed' ? t('closedNotice') : t('hiddenNotice')} />
+          )}
+          <FormText
+            control={control}
+            name="nameEn"
+            label={t('nameEn')}
+            error={formState.errors.nameEn?.type === 'too_small' ? t('oneNameNeeded') : undefined}
+          />
           <FormText control={control} name="nameZh" label={t('nameZh')} />
-          <FormText control={control} name="nameLocal" label={t('nameLocal')} hint={t('nameLocalHint')} isOptional />
+          <FormText
+            control={control}
+            name="nameLocal"
+            label={t('nameLocal')}
+            hint={t('nameLocalHint')}
+            isOptional
+          />
           <PositionField defaultCenter={venue} />
           <DetailFields />
-          <Controller control={control} name="partnerLinks" render={({ field }) => <PartnerLinksField value={field.value} onChange={field.onChange} />} />
+          <Controller
+            control={control}
+            name="partnerLinks"
+            render={({ field }) => <PartnerLinksField value={field.value} onChange={field.onChange} />}
+          />
         </Scroll>
       </FormProvider>
     </Screen>

@@ -18,7 +18,13 @@ export function PositionField({ defaultCenter }: { defaultCenter: Position }): R
   const t = useStrings();
   const { field, fieldState } = useController<SharedValues, 'position'>({ name: 'position' });
   return (
-    <PositionPicker label={t('position')} error={fieldState.error?.message} value={field.value ?? null} defaultCenter={defaultCenter} onChange={field.onChange} />
+    <PositionPicker
+      label={t('position')}
+      error={fieldState.error?.message}
+      value={field.value ?? null}
+      defaultCenter={defaultCenter}
+      onChange={field.onChange}
+    />
   );
 }
 
@@ -42,8 +48,17 @@ function CuisinesField(): ReactNode {
         onPress={() => setOpen(true)}
       />
       {isOpen && (
-        <Sheet title={prompt} onClose={closeSheet} footer={<Button label={common('done')} onPress={closeSheet} />}>
-          <ChooseMany label={t('cuisines')} options={optionsOf(cuisineLabels, locale)} value={field.value} onChange={field.onChange} />
+        <Sheet
+          title={prompt}
+          onClose={closeSheet}
+          footer={<Button label={common('done')} onPress={closeSheet} />}
+        >
+          <ChooseMany
+            label={t('cuisines')}
+            options={optionsOf(cuisineLabels, locale)}
+            value={field.value}
+            onChange={field.onChange}
+          />
         </Sheet>
       )}
     </>
@@ -61,7 +76,10 @@ export function DetailFields(): ReactNode {
       <Field label={t('category')} error={category.fieldState.error?.message}>
         <ChooseOne
           label={t('category')}
-          options={optionsOf(categoryLabels, locale).map((option) => ({ ...option, icon: categoryIcons[option.value] }))}
+          options={optionsOf(categoryLabels, locale).map((option) => ({
+            ...option,
+            icon: categoryIcons[option.value],
+          }))}
           value={category.field.value}
           onChange={category.field.onChange}
         />
@@ -69,13 +87,22 @@ export function DetailFields(): ReactNode {
       <Field label={t('priceLevel')}>
         <ChooseOne
           label={t('priceLevel')}
-          options={[null, 1, 2, 3, 4].map((value) => ({ value, label: value ? formatPriceLevel(value) : t('priceUnknown') }))}
+          options={[null, 1, 2, 3, 4].map((value) => ({
+            value,
+            label: value ? formatPriceLevel(value) : t('priceUnknown'),
+          }))}
           value={priceLevel.field.value}
           onChange={priceLevel.field.onChange}
         />
       </Field>
       <CuisinesField />
-      <FormText control={control} name="addressLocal" label={t('addressLocal')} hint={t('addressLocalHint')} isOptional />
+      <FormText
+        control={control}
+        name="addressLocal"
+        label={t('addressLocal')}
+        hint={t('addressLocalHint')}
+        isOptional
+      />
       <FormText control={control} name="addressEn" label={t('addressEn')} isOptional />
       <FormText control={control} name="phone" label={t('phone')} inputMode="tel" isOptional />
       <FormText control={control} name="hours" label={t('hours')} placeholder="10:00–22:00" isOptional />

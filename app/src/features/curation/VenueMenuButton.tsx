@@ -27,7 +27,10 @@ export function VenueMenuButton({ venue, status, onMerged }: VenueMenuButtonProp
   const { id: venueId, lat, lng } = venue;
   const name = getVenueName(venue, locale);
   const allNames = [venue.nameEn, venue.nameZh, venue.nameLocal].join(' ');
-  const duplicates = useApiQuery(search.findDuplicates, isPickerOpen ? { lat, lng, name: allNames, excludedVenueId: venueId } : null);
+  const duplicates = useApiQuery(
+    search.findDuplicates,
+    isPickerOpen ? { lat, lng, name: allNames, excludedVenueId: venueId } : null,
+  );
 
   const setClosed = useAction(curation.setVenueClosed, {
     refreshes: venueReads,
@@ -61,8 +64,17 @@ export function VenueMenuButton({ venue, status, onMerged }: VenueMenuButtonProp
 
   const items = [
     { label: t('merge'), icon: Merge, onPress: () => setPickerOpen(true) },
-    status === 'visible' && { label: t('close'), icon: DoorClosed, isDestructive: true, onPress: confirmClose },
-    status === 'closed' && { label: t('reopen'), icon: DoorOpen, onPress: () => setClosed.run({ venueId, isClosed: false }) },
+    status === 'visible' && {
+      label: t('close'),
+      icon: DoorClosed,
+      isDestructive: true,
+      onPress: confirmClose,
+    },
+    status === 'closed' && {
+      label: t('reopen'),
+      icon: DoorOpen,
+      onPress: () => setClosed.run({ venueId, isClosed: false }),
+    },
   ];
 
   return (

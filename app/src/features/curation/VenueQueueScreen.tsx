@@ -18,7 +18,10 @@ function QueuedVenueCard({ venue, address, addedBy, createdAt }: QueuedVenue): R
   const format = useFormat();
   const navigation = useNavigation();
   const location = [formatCityName(venue.city, useLocale()), address].filter(Boolean).join(' · ');
-  const verifyVenue = useAction(curation.verifyVenue, { refreshes: venueReads, onSuccess: () => toast.success(t('verified')) });
+  const verifyVenue = useAction(curation.verifyVenue, {
+    refreshes: venueReads,
+    onSuccess: () => toast.success(t('verified')),
+  });
   const input = { venueId: venue.id };
 
   return (
@@ -28,8 +31,20 @@ function QueuedVenueCard({ venue, address, addedBy, createdAt }: QueuedVenue): R
         {t('addedBy', { name: addedBy?.displayName ?? common('formerMember'), time: format.ago(createdAt) })}
       </Text>
       <Row justify="flex-end" wraps>
-        <Button variant="secondary" isCompact label={common('edit')} onPress={() => navigation.navigate('VenueEdit', input)} />
-        <Button tone="jade" isCompact icon={BadgeCheck} label={t('verify')} isBusy={verifyVenue.isRunning} onPress={() => verifyVenue.run(input)} />
+        <Button
+          variant="secondary"
+          isCompact
+          label={common('edit')}
+          onPress={() => navigation.navigate('VenueEdit', input)}
+        />
+        <Button
+          tone="jade"
+          isCompact
+          icon={BadgeCheck}
+          label={t('verify')}
+          isBusy={verifyVenue.isRunning}
+          onPress={() => verifyVenue.run(input)}
+        />
       </Row>
     </Card>
   );

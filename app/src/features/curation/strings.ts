@@ -28,7 +28,10 @@ export const useStrings = defineStrings('curation', {
   phone: { en: 'Phone', zh: '电话' },
   hours: { en: 'Opening hours', zh: '营业时间' },
   duplicatesTitle: { en: 'Is it one of these?', zh: '是不是下面这些地点？' },
-  duplicatesHint: { en: 'These are already listed nearby. Tap one to use it.', zh: '附近已收录这些地点，点一下即可使用。' },
+  duplicatesHint: {
+    en: 'These are already listed nearby. Tap one to use it.',
+    zh: '附近已收录这些地点，点一下即可使用。',
+  },
   notDuplicate: { en: 'No, it’s a new place', zh: '都不是，继续添加' },
   communityNotice: {
     en: 'It shows as “Community added” until an editor has checked it.',
@@ -45,7 +48,10 @@ export const useStrings = defineStrings('curation', {
   saveAndVerify: { en: 'Save and verify', zh: '保存并核实' },
   saved: { en: 'Place saved', zh: '已保存' },
   closedNotice: { en: 'Marked as permanently closed.', zh: '已标记为停业。' },
-  hiddenNotice: { en: 'Hidden after reports. Restore it in Moderation.', zh: '因被举报已隐藏，可在审核中恢复。' },
+  hiddenNotice: {
+    en: 'Hidden after reports. Restore it in Moderation.',
+    zh: '因被举报已隐藏，可在审核中恢复。',
+  },
   close: { en: 'Mark as permanently closed', zh: '标记为已停业' },
   closeQuestion: { en: 'Mark {{name}} as closed?', zh: '将“{{name}}”标记为已停业？' },
   closeWarning: {
@@ -68,7 +74,10 @@ export const useStrings = defineStrings('curation', {
 });
 
 export const errors: ErrorWording<typeof curationContract> = {
-  invalid_merge_target: { en: 'Choose a different place that is still listed.', zh: '请选择另一个仍在收录中的地点。' },
+  invalid_merge_target: {
+    en: 'Choose a different place that is still listed.',
+    zh: '请选择另一个仍在收录中的地点。',
+  },
   venue_has_upcoming_events: {
     en: 'Events are still planned here. Move or cancel them first.',
     zh: '该地点还有未开始的活动，请先更换地点或取消活动。',

@@ -13,7 +13,10 @@ interface FilterSheetProps {
   onClose: () => void;
 }
 
-const priceOptions = (['1', '2', '3', '4'] as const).map((value) => ({ value, label: formatPriceLevel(Number(value)) }));
+const priceOptions = (['1', '2', '3', '4'] as const).map((value) => ({
+  value,
+  label: formatPriceLevel(Number(value)),
+}));
 const minRatings = [0, 3.5, 4, 4.5];
 
 export function FilterSheet({ initialFilters, onApply, onClose }: FilterSheetProps): ReactNode {
@@ -34,18 +37,31 @@ export function FilterSheet({ initialFilters, onApply, onClose }: FilterSheetPro
   return (
     <Sheet title={t('filters')} footer={footer} onClose={onClose}>
       <Field label={t('price')}>
-        <ChooseMany label={t('price')} options={priceOptions} value={filters.priceLevels} onChange={(priceLevels) => updateFilters({ priceLevels })} />
+        <ChooseMany
+          label={t('price')}
+          options={priceOptions}
+          value={filters.priceLevels}
+          onChange={(priceLevels) => updateFilters({ priceLevels })}
+        />
       </Field>
       <Field label={t('minRating')}>
         <ChooseOne
           label={t('minRating')}
-          options={minRatings.map((value) => ({ value, label: value ? t('ratingAndUp', { rating: value }) : t('anyRating') }))}
+          options={minRatings.map((value) => ({
+            value,
+            label: value ? t('ratingAndUp', { rating: value }) : t('anyRating'),
+          }))}
           value={filters.minRating}
           onChange={(minRating) => updateFilters({ minRating })}
         />
       </Field>
       <Field label={t('tags')}>
-        <ChooseMany label={t('tags')} options={optionsOf(reviewTagLabels, locale)} value={filters.tags} onChange={(tags) => updateFilters({ tags })} />
+        <ChooseMany
+          label={t('tags')}
+          options={optionsOf(reviewTagLabels, locale)}
+          value={filters.tags}
+          onChange={(tags) => updateFilters({ tags })}
+        />
       </Field>
       <Field label={t('category')}>
         <ChooseMany

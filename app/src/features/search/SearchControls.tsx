@@ -23,9 +23,20 @@ interface SearchControlsProps {
   onFiltersChange: (filters: SearchFilters) => void;
 }
 
-const sortIcons: Record<SearchSort, IconShape> = { relevance: ArrowDownUp, rating: Star, distance: Navigation };
+const sortIcons: Record<SearchSort, IconShape> = {
+  relevance: ArrowDownUp,
+  rating: Star,
+  distance: Navigation,
+};
 
-export function SearchControls({ city, sort, filters, onCityChange, onSortChange, onFiltersChange }: SearchControlsProps): ReactNode {
+export function SearchControls({
+  city,
+  sort,
+  filters,
+  onCityChange,
+  onSortChange,
+  onFiltersChange,
+}: SearchControlsProps): ReactNode {
   const t = useStrings();
   const locale = useLocale();
   const { showMenu } = useDialogs();
@@ -45,7 +56,11 @@ export function SearchControls({ city, sort, filters, onCityChange, onSortChange
   function showSortMenu(): void {
     showMenu({
       title: t('sortBy'),
-      items: searchSort.options.map((option) => ({ label: t(option), icon: sortIcons[option], onPress: () => void selectSort(option) })),
+      items: searchSort.options.map((option) => ({
+        label: t(option),
+        icon: sortIcons[option],
+        onPress: () => void selectSort(option),
+      })),
     });
   }
 
@@ -78,7 +93,13 @@ export function SearchControls({ city, sort, filters, onCityChange, onSortChange
           />
         ))}
       </Rail>
-      {isFilterSheetOpen && <FilterSheet initialFilters={filters} onApply={applyFilters} onClose={() => setFilterSheetOpen(false)} />}
+      {isFilterSheetOpen && (
+        <FilterSheet
+          initialFilters={filters}
+          onApply={applyFilters}
+          onClose={() => setFilterSheetOpen(false)}
+        />
+      )}
     </Column>
   );
 }

@@ -10,7 +10,16 @@ import { type ReactNode, useState } from 'react';
 import { usePagedQuery } from '../../data';
 import { useLocale } from '../../i18n';
 import type { ScreenProps } from '../../navigation';
-import { Button, Column, EmptyState, IconButton, PagedList, Screen, SearchField, useDebouncedValue } from '../../ui';
+import {
+  Button,
+  Column,
+  EmptyState,
+  IconButton,
+  PagedList,
+  Screen,
+  SearchField,
+  useDebouncedValue,
+} from '../../ui';
 import { formatCityName, useCity, useDevicePosition } from '../geo';
 import { VenueResultsMap } from '../maps';
 import { SaveVenueButton, VenueRow, venueRowHeight } from '../venues';
@@ -27,7 +36,10 @@ export function SearchScreen({ navigation, route: { params } }: ScreenProps<'Sea
   const [selectedCity, setSelectedCity] = useState<City | null>();
   const [selectedSort, setSort] = useState<SearchSort>('relevance');
   const [isMapShown, setMapShown] = useState(params?.view === 'map');
-  const [filters, setFilters] = useState({ ...noFilters, categories: category.options.filter((id) => id === params?.category) });
+  const [filters, setFilters] = useState({
+    ...noFilters,
+    categories: category.options.filter((id) => id === params?.category),
+  });
 
   const query = useDebouncedValue(text.trim());
   const city = selectedCity === undefined ? currentCity : selectedCity;
@@ -35,7 +47,13 @@ export function SearchScreen({ navigation, route: { params } }: ScreenProps<'Sea
   const criteria = { query, cityId: city?.id, sort, ...filters };
   const results = usePagedQuery(
     search.findVenues,
-    isDetecting ? null : { ...criteria, ...(sort === 'distance' && position), ...(isMapShown && { limit: transportLimits.pageRows }) },
+    isDetecting
+      ? null
+      : {
+          ...criteria,
+          ...(sort === 'distance' && position),
+          ...(isMapShown && { limit: transportLimits.pageRows }),
+        },
     { keepPrevious: true },
   );
 
@@ -52,7 +70,11 @@ export function SearchScreen({ navigation, route: { params } }: ScreenProps<'Sea
       keyOf={(venue) => venue.id}
       estimatedHeight={venueRowHeight}
       renderItem={(venue) => (
-        <VenueRow venue={venue} note={city ? null : formatCityName(venue.city, locale)} trailing={<SaveVenueButton venue={venue} />} />
+        <VenueRow
+          venue={venue}
+          note={city ? null : formatCityName(venue.city, locale)}
+          trailing={<SaveVenueButton venue={venue} />}
+        />
       )}
       empty={
         <EmptyState
@@ -67,11 +89,17 @@ export function SearchScreen({ navigation, route: { params } }: ScreenProps<'Sea
   const firstVenue = results.data?.[0];
 
   function renderFooter(): ReactNode {
-    if (results.hasMore) return isMapShown && <Button variant="plain" label={t('showMore')} onPress={results.loadMore} />;
+    if (results.hasMore)
+      return isMapShown && <Button variant="plain" label={t('showMore')} onPress={results.loadMore} />;
     const mayBeMissing = results.data && (!firstVenue || (query !== '' && !isMapShown));
     return (
       mayBeMissing && (
-        <Button variant="plain" icon={Plus} label={t('addVenue')} onPress={() => navigation.navigate('AddVenue', { name: query })} />
+        <Button
+          variant="plain"
+          icon={Plus}
+          label={t('addVenue')}
+          onPress={() => navigation.navigate('AddVenue', { name: query })}
+        />
       )
     );
   }
@@ -84,12 +112,27 @@ export function SearchScreen({ navigation, route: { params } }: ScreenProps<'Sea
         </Column>
       }
       actions={
-        <IconButton icon={isMapShown ? List : MapIcon} label={isMapShown ? t('showList') : t('showMap')} onPress={() => setMapShown(!isMapShown)} />
+        <IconButton
+          icon={isMapShown ? List : MapIcon}
+          label={isMapShown ? t('showList') : t('showMap')}
+          onPress={() => setMapShown(!isMapShown)}
+        />
       }
       footer={renderFooter()}
     >
-      <SearchControls city={city} sort={sort} filters={filters} onCityChange={setSelectedCity} onSortChange={setSort} onFiltersChange={setFilters} />
-      {isMapShown && results.data && firstVenue ? <VenueResultsMap venues={results.data} center={city ?? firstVenue} fallback={list} /> : list}
+      <SearchControls
+        city={city}
+        sort={sort}
+        filters={filters}
+        onCityChange={setSelectedCity}
+        onSortChange={setSort}
+        onFiltersChange={setFilters}
+      />
+      {isMapShown && results.data && firstVenue ? (
+        <VenueResultsMap venues={results.data} center={city ?? firstVenue} fallback={list} />
+      ) : (
+        list
+      )}
     </Screen>
   );
 }

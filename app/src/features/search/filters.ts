@@ -1,7 +1,10 @@
 import type { ParsedInputOf } from '@expat/contract/core/endpoint';
 import type { search } from '@expat/contract/search';
 
-export type SearchFilters = Pick<ParsedInputOf<typeof search.findVenues>, 'categories' | 'priceLevels' | 'minRating' | 'tags'>;
+export type SearchFilters = Pick<
+  ParsedInputOf<typeof search.findVenues>,
+  'categories' | 'priceLevels' | 'minRating' | 'tags'
+>;
 
 export const noFilters: SearchFilters = { categories: [], priceLevels: [], minRating: 0, tags: [] };
 

@@ -20,7 +20,10 @@ export const useStrings = defineStrings('search', {
   ratingAndUp: { en: '{{rating}} and up', zh: '{{rating}} 分以上' },
   tags: { en: 'Reviewers mention', zh: '点评提到' },
   noResults: { en: 'No places found', zh: '没有找到相关地点' },
-  noResultsHint: { en: 'Check the spelling, or try the name in the other language.', zh: '换个关键词试试，中英文和拼音都可以。' },
+  noResultsHint: {
+    en: 'Check the spelling, or try the name in the other language.',
+    zh: '换个关键词试试，中英文和拼音都可以。',
+  },
   searchWorldwide: { en: 'Search worldwide', zh: '搜索全球' },
   addVenue: { en: 'Add a missing place', zh: '添加新地点' },
 });

@@ -45,7 +45,10 @@ export function VenuePickerSheet({
     keepPrevious: true,
   });
   const savedVenues = (useSavedVenues().data ?? [])
-    .filter(({ venue, isClosed }) => !isClosed && venue.id !== props.excludedVenueId && (!cityId || venue.cityId === cityId))
+    .filter(
+      ({ venue, isClosed }) =>
+        !isClosed && venue.id !== props.excludedVenueId && (!cityId || venue.cityId === cityId),
+    )
     .slice(0, maxSavedShortcutCount)
     .map(({ venue }) => venue);
   const loadVenue = useAction(venues.get, { onSuccess: selectVenue });

@@ -12,6 +12,7 @@ import { movePostsToVenue } from '../feed/index.ts';
 import { moveGuideEntriesToVenue } from '../guides/index.ts';
 import { moveProposalsToVenue } from '../meetups/index.ts';
 import { moveReviewsToVenue } from '../reviews/index.ts';
+import { moveStoriesToVenue } from '../stories/index.ts';
 import {
   buildPartnerColumns,
   buildPartnerLinksJson,
@@ -28,7 +29,14 @@ interface LockedVenue extends VenueNames, FieldColumns {
   links: PartnerLink[];
 }
 
-const referenceMovers = [moveSavesToVenue, moveGuideEntriesToVenue, moveEventsToVenue, moveProposalsToVenue, movePostsToVenue];
+const referenceMovers = [
+  moveSavesToVenue,
+  moveGuideEntriesToVenue,
+  moveEventsToVenue,
+  moveProposalsToVenue,
+  movePostsToVenue,
+  moveStoriesToVenue,
+];
 
 /** Copies to `target` whatever only `source` has. */
 async function fillMissingFields(tx: Transaction, source: LockedVenue, target: LockedVenue): Promise<void> {

@@ -56,10 +56,13 @@ function createListParser<Id extends string>(
 ): (list: string | undefined) => Id[] {
   const idsByKey = new Map(
     (Object.keys(labels) as Id[]).flatMap((id) =>
-      [id, labels[id].en, labels[id].zh, ...(aliases[id]?.split(' ') ?? [])].map((name) => [normaliseKey(name), id] as const),
+      [id, labels[id].en, labels[id].zh, ...(aliases[id]?.split(' ') ?? [])].map(
+        (name) => [normaliseKey(name), id] as const,
+      ),
     ),
   );
-  return (list) => list?.split(/[;,|/、，；]/).flatMap((name) => idsByKey.get(normaliseKey(name)) ?? []) ?? [];
+  return (list) =>
+    list?.split(/[;,|/、，；]/).flatMap((name) => idsByKey.get(normaliseKey(name)) ?? []) ?? [];
 }
 
 const parseCategoryList = createListParser(categoryLabels, categoryAliases);

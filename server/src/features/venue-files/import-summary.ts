@@ -22,7 +22,11 @@ export function createSummary(): ImportSummary {
   return { rowCount: 0, addedCount: 0, updatedCount: 0, unchangedCount: 0, skips: new Map(), cities: [] };
 }
 
-export function recordSkip({ skips }: ImportSummary, location: string, { message, detail }: { message: string; detail?: string }): void {
+export function recordSkip(
+  { skips }: ImportSummary,
+  location: string,
+  { message, detail }: { message: string; detail?: string },
+): void {
   const group = skips.get(message) ?? { count: 0, examples: [] };
   skips.set(message, group);
   if (++group.count > maxExampleCount) return;
@@ -33,12 +37,21 @@ function formatList(items: string[], totalCount: number): string {
   return items.join(', ') + (totalCount > items.length ? ` and ${totalCount - items.length} more` : '');
 }
 
-export function formatSummary({ rowCount, addedCount, updatedCount, unchangedCount, skips, cities }: ImportSummary): string {
+export function formatSummary({
+  rowCount,
+  addedCount,
+  updatedCount,
+  unchangedCount,
+  skips,
+  cities,
+}: ImportSummary): string {
   const skippedCount = rowCount - addedCount - updatedCount - unchangedCount;
   const largestCities = cities.slice(0, maxCityCount).map(({ name, venueCount }) => `${name} ${venueCount}`);
   return [
     `${rowCount} rows: ${addedCount} added, ${updatedCount} updated, ${unchangedCount} unchanged, ${skippedCount} skipped.`,
     ...(cities.length > 0 ? [`Cities: ${formatList(largestCities, cities.length)}`] : []),
-    ...[...skips].map(([reason, { count, examples }]) => `Skipped ${count}, ${reason}: ${formatList(examples, count)}`),
+    ...[...skips].map(
+      ([reason, { count, examples }]) => `Skipped ${count}, ${reason}: ${formatList(examples, count)}`,
+    ),
   ].join('\n');
 }

@@ -10,7 +10,9 @@ const sameVenueDegrees = 0.00025;
 /** A name-based UUID (version 8), which still finds the venue after an editor has renamed or moved it. */
 function deriveVenueId({ osmId, fields }: ImportedVenue): string {
   const name = fields.nameZh ?? fields.nameLocal ?? fields.nameEn;
-  const identity = osmId?.includes('/') ? osmId : [osmId ?? name?.toLowerCase(), fields.lat.toFixed(5), fields.lng.toFixed(5)].join();
+  const identity = osmId?.includes('/')
+    ? osmId
+    : [osmId ?? name?.toLowerCase(), fields.lat.toFixed(5), fields.lng.toFixed(5)].join();
   return hash('sha256', identity).replace(/^(.{8})(.{4}).(.{3}).(.{3})(.{12}).*/, '$1-$2-8$3-8$4-$5');
 }
 
@@ -18,7 +20,10 @@ function deriveVenueId({ osmId, fields }: ImportedVenue): string {
  * The venue ID of each element of `venues`: an existing venue with the same ID, else the same OpenStreetMap
  * object, else the same name at the same position. Without a match it is the ID for a new venue.
  */
-export async function resolveVenueIds(tx: Transaction, venues: ImportedVenue[]): Promise<(ImportedVenue & { id: string })[]> {
+export async function resolveVenueIds(
+  tx: Transaction,
+  venues: ImportedVenue[],
+): Promise<(ImportedVenue & { id: string })[]> {
   const keys = venues.map((venue) => ({
     id: venue.id ?? deriveVenueId(venue),
     has_own_id: venue.id !== null,

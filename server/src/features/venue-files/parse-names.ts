@@ -1,5 +1,11 @@
 import { hasHan } from '../../platform/search-text.ts';
-import { assignNames, classifyName, hasNonLatinLetter, splitBilingualText, type VenueNames } from '../venues/index.ts';
+import {
+  assignNames,
+  classifyName,
+  hasNonLatinLetter,
+  splitBilingualText,
+  type VenueNames,
+} from '../venues/index.ts';
 import { isPlaceholder } from './parse-values.ts';
 import { type Field, getField, type SourceRecord } from './source-record.ts';
 
@@ -20,8 +26,15 @@ export function parseNames(record: SourceRecord, regionCode: string): VenueNames
     nameZh: chineseParts.find(hasHan),
     nameLocal: getOptionalText(record, 'nameLocal'),
   };
-  const otherParts = [...splitBilingualText(getOptionalText(record, 'name') ?? ''), ...englishParts, ...chineseParts].filter(
-    (part) => part !== stated.nameEn && part !== stated.nameLocal && (part !== stated.nameZh || part === getField(record, 'name')),
+  const otherParts = [
+    ...splitBilingualText(getOptionalText(record, 'name') ?? ''),
+    ...englishParts,
+    ...chineseParts,
+  ].filter(
+    (part) =>
+      part !== stated.nameEn &&
+      part !== stated.nameLocal &&
+      (part !== stated.nameZh || part === getField(record, 'name')),
   );
   const inferred = assignNames(otherParts, regionCode);
   return {
@@ -35,19 +48,27 @@ export function parseNames(record: SourceRecord, regionCode: string): VenueNames
 function composeAddresses({ values }: SourceRecord): string[] {
   const houseNumber = values.get('addrhousenumber') ?? '';
   const districts = splitBilingualText(values.get('addrdistrict') ?? '');
-  const streets = ['addrstreeten', 'addrstreetzh', 'addrstreet'].flatMap((key) => splitBilingualText(values.get(key) ?? ''));
-  return streets.filter(Boolean).map((street) =>
-    hasHan(street)
-      ? `${districts.find(hasHan) ?? ''}${street}${houseNumber.replace(/\d[a-z]?$/i, '$&号')}`
-      : [`${houseNumber} ${street}`.trim(), values.get('addrpostcode')].filter(Boolean).join(', '),
+  const streets = ['addrstreeten', 'addrstreetzh', 'addrstreet'].flatMap((key) =>
+    splitBilingualText(values.get(key) ?? ''),
   );
+  return streets
+    .filter(Boolean)
+    .map((street) =>
+      hasHan(street)
+        ? `${districts.find(hasHan) ?? ''}${street}${houseNumber.replace(/\d[a-z]?$/i, '$&号')}`
+        : [`${houseNumber} ${street}`.trim(), values.get('addrpostcode')].filter(Boolean).join(', '),
+    );
 }
 
 export function parseAddresses(record: SourceRecord, regionCode: string): VenueAddresses {
-  const addresses = [...splitBilingualText(getOptionalText(record, 'address') ?? ''), ...composeAddresses(record)].filter(Boolean);
+  const addresses = [
+    ...splitBilingualText(getOptionalText(record, 'address') ?? ''),
+    ...composeAddresses(record),
+  ].filter(Boolean);
   const isEnglish = (address: string): boolean => classifyName(address, regionCode) === 'nameEn';
   return {
     addressEn: getOptionalText(record, 'addressEn') ?? addresses.find(isEnglish) ?? null,
-    addressLocal: getOptionalText(record, 'addressLocal') ?? addresses.find((address) => !isEnglish(address)) ?? null,
+    addressLocal:
+      getOptionalText(record, 'addressLocal') ?? addresses.find((address) => !isEnglish(address)) ?? null,
   };
 }

@@ -53,7 +53,9 @@ function parsePosition(record: SourceRecord): Position {
   if (positionSchema.safeParse(position).success) return roundPosition(position);
 
   const isSwapped = positionSchema.safeParse({ lat: position.lng, lng: position.lat }).success;
-  const message = isSwapped ? 'lat is out of range; lat and lng may be swapped' : 'position is not in WGS-84 degrees';
+  const message = isSwapped
+    ? 'lat is out of range; lat and lng may be swapped'
+    : 'position is not in WGS-84 degrees';
   throw new RecordError(message, `lat ${lat}, lng ${lng}`);
 }
 

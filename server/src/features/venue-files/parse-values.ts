@@ -19,10 +19,26 @@ export function isPlaceholder(value: string): boolean {
 
 /** Parses degrees written as 31.23, 31,23, 31.23°N or 31°13′48″N. */
 export function parseCoordinate(text: string, axis: 'lat' | 'lng'): number {
-  const normalised = text.normalize('NFKC').toUpperCase().replace(/(?<!\d)\s|\s(?!\d)/g, '').replace(/[−–]/, '-').replace(/[,。]/, '.');
-  const { prefix = '', degrees, minutes = 0, seconds = 0, suffix = '' } = coordinatePattern.exec(normalised)?.groups ?? {};
+  const normalised = text
+    .normalize('NFKC')
+    .toUpperCase()
+    .replace(/(?<!\d)\s|\s(?!\d)/g, '')
+    .replace(/[−–]/, '-')
+    .replace(/[,。]/, '.');
+  const {
+    prefix = '',
+    degrees,
+    minutes = 0,
+    seconds = 0,
+    suffix = '',
+  } = coordinatePattern.exec(normalised)?.groups ?? {};
   const sign = prefix + suffix;
-  if (degrees === undefined || !['', '+', '-', ...hemispheres[axis]].includes(sign) || +minutes >= 60 || +seconds >= 60) {
+  if (
+    degrees === undefined ||
+    !['', '+', '-', ...hemispheres[axis]].includes(sign) ||
+    +minutes >= 60 ||
+    +seconds >= 60
+  ) {
     throw new RecordError(`${axis} is not a number of degrees`, text);
   }
   return (+degrees + +minutes / 60 + +seconds / 3600) * (['-', 'S', 'W'].includes(sign) ? -1 : 1);

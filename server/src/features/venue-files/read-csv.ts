@@ -30,9 +30,12 @@ function findHeader(head: string): Header {
   for (const line of head.matchAll(/[^\r\n]+/g)) {
     const delimiter = delimiters.find((candidate) => {
       const keys = line[0].split(candidate).map(normaliseKey);
-      return requiredFields.every((fields) => fields.some((field) => fieldKeys[field].some((key) => keys.includes(key))));
+      return requiredFields.every((fields) =>
+        fields.some((field) => fieldKeys[field].some((key) => keys.includes(key))),
+      );
     });
-    if (delimiter) return { offset: line.index, lineNumber: countLineBreaks(head.slice(0, line.index)) + 1, delimiter };
+    if (delimiter)
+      return { offset: line.index, lineNumber: countLineBreaks(head.slice(0, line.index)) + 1, delimiter };
   }
   throw new OperatorError(
     head.includes('\0')
@@ -43,8 +46,11 @@ function findHeader(head: string): Header {
 
 function parseHeaderKeys(cells: string[], lineNumber: number): string[] {
   const titles = cells.map((cell) => cell.trim().toLowerCase());
-  const repeated = titles.find((title, index) => knownKeys.has(normaliseKey(title)) && titles.indexOf(title) < index);
-  if (repeated) throw new OperatorError(`The header on line ${lineNumber} has the column "${repeated}" twice.`);
+  const repeated = titles.find(
+    (title, index) => knownKeys.has(normaliseKey(title)) && titles.indexOf(title) < index,
+  );
+  if (repeated)
+    throw new OperatorError(`The header on line ${lineNumber} has the column "${repeated}" twice.`);
   return cells.map(normaliseKey);
 }
 
@@ -53,7 +59,10 @@ function buildRecord(keys: string[], cells: string[], lineNumber: number): Sourc
   for (const [index, cell] of cells.entries()) {
     const [key, value] = [keys[index], unescapeFormula(cleanValue(cell))];
     if (!value) continue;
-    if (key === undefined) record.error = new RecordError('more cells than the header has; quote values that contain the delimiter');
+    if (key === undefined)
+      record.error = new RecordError(
+        'more cells than the header has; quote values that contain the delimiter',
+      );
     else if (!record.values.has(key)) record.values.set(key, value);
   }
   return record;
@@ -65,7 +74,9 @@ export async function* readCsvRecords(
   readText: (offset: number) => AsyncIterable<string>,
 ): AsyncGenerator<SourceRecord> {
   const header = findHeader(head);
-  const rows = Readable.from(readText(header.offset)).compose(parse({ ...parserOptions, delimiter: header.delimiter }));
+  const rows = Readable.from(readText(header.offset)).compose(
+    parse({ ...parserOptions, delimiter: header.delimiter }),
+  );
   let { lineNumber } = header;
   let keys: string[] | undefined;
 
@@ -77,6 +88,8 @@ export async function* readCsvRecords(
     }
   } catch (error) {
     if (!(error instanceof CsvError)) throw error;
-    throw new OperatorError(`The file is not valid CSV at or after line ${lineNumber}. Look for an unclosed quote (${error.code}).`);
+    throw new OperatorError(
+      `The file is not valid CSV at or after line ${lineNumber}. Look for an unclosed quote (${error.code}).`,
+    );
   }
 }

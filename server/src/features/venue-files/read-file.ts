@@ -11,7 +11,9 @@ function createDecoder(encoding: string): (bytes?: Buffer) => string {
   try {
     decoder = new TextDecoder(encoding, { fatal: true });
   } catch {
-    throw new OperatorError(`--encoding "${encoding}" is unknown. Use, for example, utf-8, gb18030, big5 or utf-16le.`);
+    throw new OperatorError(
+      `--encoding "${encoding}" is unknown. Use, for example, utf-8, gb18030, big5 or utf-16le.`,
+    );
   }
   return (bytes) => {
     try {
@@ -34,7 +36,9 @@ export async function* readRecords(path: string, encoding: string): AsyncGenerat
   const stats = await file.stat();
   if (!stats.isFile()) throw new OperatorError(`${path} is not a regular file.`);
   if (stats.size > maxFileMegabytes * 2 ** 20) {
-    throw new OperatorError(`The file is larger than the limit of ${maxFileMegabytes} MB. Split it into several.`);
+    throw new OperatorError(
+      `The file is larger than the limit of ${maxFileMegabytes} MB. Split it into several.`,
+    );
   }
 
   const { buffer, bytesRead } = await file.read(Buffer.alloc(2 ** 16));
@@ -51,5 +55,7 @@ export async function* readRecords(path: string, encoding: string): AsyncGenerat
     yield decodeBytes();
   }
 
-  yield* /^\s*(\{\s*["}]|\[\s*[{\]])/.test(head) ? readGeoJsonRecords(readText(0)) : readCsvRecords(head, readText);
+  yield* /^\s*(\{\s*["}]|\[\s*[{\]])/.test(head)
+    ? readGeoJsonRecords(readText(0))
+    : readCsvRecords(head, readText);
 }

@@ -45,12 +45,14 @@ export async function* readGeoJsonRecords(text: AsyncIterable<string>): AsyncGen
   let featureCount = 0;
 
   try {
-    for await (const { value } of features as AsyncIterable<{ value: unknown }>) yield buildRecord(value, featureCount++);
+    for await (const { value } of features as AsyncIterable<{ value: unknown }>)
+      yield buildRecord(value, featureCount++);
   } catch (error) {
     if (error instanceof OperatorError) throw error;
     throw new OperatorError(
       `The file is not valid GeoJSON, or is truncated, after feature ${featureCount}. ${(error as Error).message}`,
     );
   }
-  if (featureCount === 0) throw new OperatorError('The JSON has no "features". A GeoJSON FeatureCollection is expected.');
+  if (featureCount === 0)
+    throw new OperatorError('The JSON has no "features". A GeoJSON FeatureCollection is expected.');
 }

@@ -15,7 +15,11 @@ interface StoredVenue extends ImportedFields {
 }
 
 /** Records the IDs of this import in `imported_venues`, and returns the venues whose ID was not there yet. */
-async function removeRepeats(tx: Transaction, venues: ResolvedVenue[], summary: ImportSummary): Promise<ResolvedVenue[]> {
+async function removeRepeats(
+  tx: Transaction,
+  venues: ResolvedVenue[],
+  summary: ImportSummary,
+): Promise<ResolvedVenue[]> {
   const rows = await tx<{ id: string }[]>`
     insert into imported_venues select unnest(${venues.map(({ id }) => id)}::uuid[]) on conflict do nothing returning id`;
   const newIds = new Set(rows.map(({ id }) => id));
@@ -37,31 +41,35 @@ async function loadStoredVenues(tx: Transaction, ids: string[]): Promise<Map<str
 }
 
 function isSameValue(imported: unknown, stored: unknown): boolean {
-  if (Array.isArray(imported) && Array.isArray(stored)) return isDeepStrictEqual(new Set(imported), new Set(stored));
+  if (Array.isArray(imported) && Array.isArray(stored))
+    return isDeepStrictEqual(new Set(imported), new Set(stored));
   return imported === (typeof stored === 'string' ? stored.normalize('NFC') : stored);
 }
 
 /** The fields that the file states and that differ. A sparse file therefore erases nothing. */
 function findChanges({ fields }: ImportedVenue, stored: StoredVenue): Partial<ImportedFields> {
   return Object.fromEntries(
-    Object.entries(fields).filter(([name, value]) => value !== null && !isSameValue(value, stored[name as keyof ImportedFields])),
+    Object.entries(fields).filter(
+      ([name, value]) => value !== null && !isSameValue(value, stored[name as keyof ImportedFields]),
+    ),
   );
 }
 
 async function upsertVenues(tx: Transaction, venues: ResolvedVenue[], now: Date): Promise<void> {
-  const rows = venues.map(({ id, osmId, isClosed, isVerified, fields: { links, category, cuisines, ...fields } }) =>
-    buildVenueRow({
-      id,
-      osmId,
-      ...fields,
-      category: category ?? 'other',
-      cuisines: cuisines ?? [],
-      ...buildPartnerColumns(tx, links ?? []),
-      source: 'import',
-      status: isClosed ? 'closed' : 'visible',
-      verifiedAt: isVerified ? now : null,
-      createdAt: now,
-    }),
+  const rows = venues.map(
+    ({ id, osmId, isClosed, isVerified, fields: { links, category, cuisines, ...fields } }) =>
+      buildVenueRow({
+        id,
+        osmId,
+        ...fields,
+        category: category ?? 'other',
+        cuisines: cuisines ?? [],
+        ...buildPartnerColumns(tx, links ?? []),
+        source: 'import',
+        status: isClosed ? 'closed' : 'visible',
+        verifiedAt: isVerified ? now : null,
+        createdAt: now,
+      }),
   );
   // The WHERE clause protects a venue that an editor changed after `loadStoredVenues` read it.
   await tx`
@@ -77,9 +85,17 @@ async function upsertVenues(tx: Transaction, venues: ResolvedVenue[], now: Date)
     where venues.verified_at is null and venues.status = 'visible'`;
 }
 
-export async function writeBatch(tx: Transaction, batch: ImportedVenue[], summary: ImportSummary, now: Date): Promise<void> {
+export async function writeBatch(
+  tx: Transaction,
+  batch: ImportedVenue[],
+  summary: ImportSummary,
+  now: Date,
+): Promise<void> {
   const venues = await removeRepeats(tx, await resolveVenueIds(tx, batch), summary);
-  const storedVenues = await loadStoredVenues(tx, venues.map(({ id }) => id));
+  const storedVenues = await loadStoredVenues(
+    tx,
+    venues.map(({ id }) => id),
+  );
   const changedVenues: ResolvedVenue[] = [];
   const movedIds: string[] = [];
 
@@ -95,7 +111,9 @@ export async function writeBatch(tx: Transaction, batch: ImportedVenue[], summar
     if (Object.keys(changes).length === 0) {
       summary.unchangedCount++;
     } else if (isProtected) {
-      recordSkip(summary, venue.location, { message: 'differs from a venue that an editor or member maintains' });
+      recordSkip(summary, venue.location, {
+        message: 'differs from a venue that an editor or member maintains',
+      });
     } else {
       summary.updatedCount++;
       changedVenues.push({ ...venue, osmId: osmId ?? venue.osmId, fields: { ...storedFields, ...changes } });

@@ -5,6 +5,12 @@ export { venuesFeature } from './routes.ts';
 export { moveSavesToVenue } from './saved-venues.ts';
 export { formatFacet, listIndexKeys, truncateSearchWord } from './search-columns.ts';
 export { setVenueHidden } from './set-venue-hidden.ts';
-export { assignNames, classifyName, hasNonLatinLetter, splitBilingualText, type VenueNames } from './split-names.ts';
+export {
+  assignNames,
+  classifyName,
+  hasNonLatinLetter,
+  splitBilingualText,
+  type VenueNames,
+} from './split-names.ts';
 export { buildVenueWithCityJson, venueSummaryJson } from './venue-json.ts';
 export { buildVenueRow } from './venue-row.ts';
