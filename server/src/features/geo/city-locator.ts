@@ -6,6 +6,10 @@ interface CityArea extends Position {
   population: number;
 }
 
+interface RegionCity extends CityArea {
+  city: City;
+}
+
 /** Resolves to undefined on the open sea and in a region without cities. */
 export type CityLocator = (position: Position, regionCode?: string) => Promise<City | undefined>;
 
@@ -31,12 +35,19 @@ function findMinimum<Item>(items: Item[], getValue: (item: Item) => number): Ite
   return items[values.indexOf(Math.min(...values))];
 }
 
+async function loadRegionCities(sql: Sql, regionCode: string): Promise<RegionCity[]> {
+  const rows = await sql<(City & CityArea)[]>`
+    select id, name_en, name_zh, region_code, time_zone, lat, lng, population
+    from cities where region_code = ${regionCode}`;
+  return Array.from(rows, ({ population, ...city }) => ({ lat: city.lat, lng: city.lng, population, city }));
+}
+
 /**
  * Finds a position's region, then the city there whose radius covers the position best, else the nearest one.
  * The locator caches each region's cities for as long as it is referenced.
  */
 export function createCityLocator(sql: Sql): CityLocator {
-  const regionCache = new Map<string, (City & CityArea)[]>();
+  const regionCache = new Map<string, RegionCity[]>();
 
   return async (position, knownRegionCode) => {
     const regionCode =
@@ -44,19 +55,13 @@ export function createCityLocator(sql: Sql): CityLocator {
       (await getCountryCoder()).iso1A2Code([position.lng, position.lat], { level: 'territory' });
     if (!regionCode) return undefined;
 
-    const cities =
-      regionCache.get(regionCode) ??
-      (await sql<(City & CityArea)[]>`
-        select id, name_en, name_zh, region_code, time_zone, lat, lng, population
-        from cities where region_code = ${regionCode}`);
+    const cities = regionCache.get(regionCode) ?? (await loadRegionCities(sql, regionCode));
     regionCache.set(regionCode, cities);
 
     const covering = cities.filter((city) => isWithinCity(position, city));
     const match =
       findMinimum(covering, (city) => measureRelativeDistance(position, city)) ??
       findMinimum(cities, (city) => measureDistance(position, city));
-    if (!match) return undefined;
-    const { id, nameEn, nameZh, timeZone, lat, lng } = match;
-    return { id, nameEn, nameZh, regionCode, timeZone, lat, lng };
+    return match?.city;
   };
 }

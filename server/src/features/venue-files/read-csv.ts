@@ -1,4 +1,4 @@
-import { Readable } from 'node:stream';
+import { pipeline } from 'node:stream';
 import { CsvError, type Options, parse } from 'csv-parse';
 import { OperatorError } from '../../platform/operator-error.ts';
 import { cleanValue } from './parse-values.ts';
@@ -74,8 +74,11 @@ export async function* readCsvRecords(
   readText: (offset: number) => AsyncIterable<string>,
 ): AsyncGenerator<SourceRecord> {
   const header = findHeader(head);
-  const rows = Readable.from(readText(header.offset)).compose(
+  // A stream error also ends the iteration below, so the callback has nothing to do.
+  const rows = pipeline(
+    readText(header.offset),
     parse({ ...parserOptions, delimiter: header.delimiter }),
+    () => undefined,
   );
   let { lineNumber } = header;
   let keys: string[] | undefined;

@@ -1,4 +1,4 @@
-import { Readable } from 'node:stream';
+import { pipeline } from 'node:stream';
 import { pick } from 'stream-json/filters/pick.js';
 import { streamArray } from 'stream-json/streamers/stream-array.js';
 import { z } from 'zod';
@@ -39,9 +39,13 @@ function buildRecord(feature: unknown, index: number): SourceRecord {
 }
 
 export async function* readGeoJsonRecords(text: AsyncIterable<string>): AsyncGenerator<SourceRecord> {
-  const features = Readable.from(text)
-    .compose(pick.withParserAsStream({ filter: 'features', streamValues: false }))
-    .compose(streamArray.asStream());
+  // A stream error also ends the iteration below, so the callback has nothing to do.
+  const features = pipeline(
+    text,
+    pick.withParserAsStream({ filter: 'features', streamValues: false }),
+    streamArray.asStream(),
+    () => undefined,
+  );
   let featureCount = 0;
 
   try {
