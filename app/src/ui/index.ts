@@ -37,6 +37,7 @@ export { Scroll } from './layout/Scroll';
 export { Rail, Section } from './layout/Section';
 export { Column, Row } from './layout/stacks';
 export { type MenuItem, useDialogs } from './overlays/DialogHost';
+export { PromptSheet } from './overlays/PromptSheet';
 export { Sheet } from './overlays/Sheet';
 export { useEntrance, useMotionMs } from './theme/motion';
 export { themedStyles, usePalette, useScheme } from './theme/styles';

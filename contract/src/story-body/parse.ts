@@ -62,6 +62,7 @@ export function parseBody(html: string): Block[] {
   const blocks: Block[] = [];
   const scopes: Scope[] = [];
   let fragments: Span[] = [];
+  let isLineBlank = true;
   let totalLinkLength = 0;
 
   const getScope = (): Scope => scopes.at(-1) ?? rootScope;
@@ -76,9 +77,9 @@ export function parseBody(html: string): Block[] {
   }
 
   function addLineBreak(): void {
-    const isBlankLine = fragments.findLast(({ text }) => text === '\n' || text.trim())?.text === '\n';
-    if (isBlankLine) flushBlock();
+    if (isLineBlank) flushBlock();
     else fragments.push(buildSpan(getScope(), '\n'));
+    isLineBlank = true;
   }
 
   new Parser({
@@ -100,7 +101,9 @@ export function parseBody(html: string): Block[] {
       if (scope.isIgnored) return;
       for (const [index, line] of (scope.isPreformatted ? text.split('\n') : [text]).entries()) {
         if (index > 0) addLineBreak();
-        fragments.push(buildSpan(scope, normaliseText(line)));
+        const fragment = buildSpan(scope, normaliseText(line));
+        fragments.push(fragment);
+        if (fragment.text.trim()) isLineBlank = false;
       }
     },
     onclosetag(tag) {

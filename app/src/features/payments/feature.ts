@@ -1,4 +1,5 @@
-import type { AppFeature } from '../../navigation';
+import { type AppFeature, screen } from '../../navigation';
+import { OwedRefundsScreen } from './OwedRefundsScreen';
 import { errors } from './strings';
 
 declare module '../../navigation/routes' {
@@ -7,4 +8,7 @@ declare module '../../navigation/routes' {
   }
 }
 
-export const paymentsFeature: AppFeature = { errors };
+export const paymentsFeature: AppFeature = {
+  screens: [screen('OwedRefunds', OwedRefundsScreen, 'refunds')],
+  errors,
+};

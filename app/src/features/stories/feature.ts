@@ -1,4 +1,9 @@
-import type { AppFeature } from '../../navigation';
+import { type AppFeature, screen } from '../../navigation';
+import { StoryEditorScreen } from './editor/StoryEditorScreen';
+import { MemberStoriesScreen } from './MemberStoriesScreen';
+import { StoryScreen } from './reader/StoryScreen';
+import { storyDraftKind } from './story-draft';
+import { errors } from './strings';
 
 declare module '../../navigation/routes' {
   interface Routes {
@@ -8,4 +13,12 @@ declare module '../../navigation/routes' {
   }
 }
 
-export const storiesFeature: AppFeature = {};
+export const storiesFeature: AppFeature = {
+  screens: [
+    screen('Story', StoryScreen, 'stories/:storyId'),
+    screen('StoryEditor', StoryEditorScreen, 'write-story'),
+    screen('MemberStories', MemberStoriesScreen, 'members/:memberId/stories'),
+  ],
+  draftKinds: [storyDraftKind],
+  errors,
+};

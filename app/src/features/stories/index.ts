@@ -1,1 +1,4 @@
 export { storiesFeature } from './feature';
+export { LatestStories } from './LatestStories';
+export { StoryCard } from './StoryCard';
+export { StoryGrid } from './StoryGrid';

@@ -1,3 +1,0 @@
-import type { RichText } from '../src/ports/rich-text';
-
-export const richText: RichText = {};

@@ -1,0 +1,102 @@
+import { countCharacters } from '@expat/contract/core/text';
+import { storyLimits } from '@expat/contract/stories';
+import { type ReactNode, type RefObject, useState } from 'react';
+import { useController, useFormState } from 'react-hook-form';
+import { Platform, TextInput, useWindowDimensions } from 'react-native';
+import { useDevice } from '../../../ports/device';
+import type { RichTextHandle, TextFormat } from '../../../ports/rich-text';
+import { Column, Divider, ErrorLine, Row, Text, themedStyles, usePalette } from '../../../ui';
+import { sanitiseHtml } from '../story-draft';
+import { useStrings } from '../strings';
+import { buildEditorCss } from './editor-css';
+import { EditorToolbar } from './EditorToolbar';
+import { emptyParagraphHtml, type StoryForm, useInlineMedia } from './use-inline-media';
+
+const titleCounterThreshold = 60;
+
+function TitleInput({ form }: { form: StoryForm }): ReactNode {
+  const t = useStrings();
+  const styles = useStyles();
+  const { muted } = usePalette();
+  const { field, fieldState } = useController({ control: form.control, name: 'title' });
+  const length = countCharacters(field.value);
+
+  return (
+    <>
+      <Row>
+        <TextInput
+          ref={field.ref}
+          aria-label={t('title')}
+          placeholder={t('title')}
+          placeholderTextColor={muted}
+          value={field.value}
+          onChangeText={field.onChange}
+          style={styles.title}
+        />
+        {length > titleCounterThreshold && (
+          <Text variant="detail" tone={length > storyLimits.titleCharacters ? 'brand' : 'muted'}>
+            {length}/{storyLimits.titleCharacters}
+          </Text>
+        )}
+      </Row>
+      {fieldState.error?.message ? <ErrorLine text={fieldState.error.message} /> : null}
+    </>
+  );
+}
+
+interface WritingPaneProps {
+  form: StoryForm;
+  editor: RefObject<RichTextHandle | null>;
+  status: ReactNode;
+}
+
+export function WritingPane({ form, editor, status }: WritingPaneProps): ReactNode {
+  const t = useStrings();
+  const palette = usePalette();
+  const { richText } = useDevice();
+  const { fontScale } = useWindowDimensions();
+  const { loadPhotos, insertMedia } = useInlineMedia(form, editor);
+  const [activeFormats, setActiveFormats] = useState<TextFormat[]>([]);
+  // Without a paragraph to type in, the editor would wrap the first keystroke and interrupt pinyin input.
+  const [initialHtml] = useState(() => sanitiseHtml(form.getValues('bodyHtml')) + emptyParagraphHtml);
+  const bodyError = useFormState({ control: form.control, name: 'bodyHtml' }).errors.bodyHtml?.message;
+  // Android's WebView applies the system font scale by itself.
+  const css = buildEditorCss(palette, t('bodyPlaceholder'), Platform.OS === 'android' ? 1 : fontScale);
+
+  return (
+    <>
+      <Column hasGutters gap="xs">
+        {status}
+        <TitleInput form={form} />
+        <Divider />
+        {bodyError ? <ErrorLine text={bodyError} /> : null}
+      </Column>
+      <Column isFlexible>
+        <richText.Editor
+          ref={editor}
+          initialHtml={initialHtml}
+          label={t('body')}
+          css={css}
+          onReady={loadPhotos}
+          onChange={(html) => form.setValue('bodyHtml', html, { shouldValidate: bodyError !== undefined })}
+          onFormatsChange={setActiveFormats}
+        />
+      </Column>
+      <EditorToolbar editor={editor} activeFormats={activeFormats} onInsertMedia={insertMedia} />
+    </>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  title: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: 52,
+    padding: 0,
+    fontSize: 22,
+    fontWeight: '600',
+    color: palette.ink,
+    outlineWidth: 0,
+    outlineStyle: 'solid',
+  },
+}));

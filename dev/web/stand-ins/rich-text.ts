@@ -1,3 +1,0 @@
-import type { RichText } from '../../../app/src/ports/rich-text';
-
-export const richText: RichText = {};
