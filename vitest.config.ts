@@ -1,4 +1,7 @@
+import { existsSync } from 'node:fs';
 import { defineConfig } from 'vitest/config';
+
+if (existsSync('.env')) process.loadEnvFile();
 
 export default defineConfig({
   test: {
@@ -15,6 +18,25 @@ export default defineConfig({
           testTimeout: 90_000,
           hookTimeout: 90_000,
           expect: { poll: { timeout: 20_000 } },
+        },
+      },
+      {
+        test: {
+          name: 'phone',
+          include: ['test/phone/*.test.ts'],
+          testTimeout: 300_000,
+          hookTimeout: 300_000,
+          expect: { poll: { timeout: 60_000 } },
+        },
+      },
+      {
+        test: {
+          name: 'faults',
+          include: ['test/faults/*.test.ts'],
+          testTimeout: 600_000,
+          hookTimeout: 900_000,
+          // A payment whose notification was lost settles at the next scheduled poll.
+          expect: { poll: { timeout: 300_000, interval: 1000 } },
         },
       },
       { test: { name: 'app', include: ['test/app/**/*.test.ts'], testTimeout: 90_000 } },

@@ -32,6 +32,8 @@ for (const platform of ['ios', 'android']) {
       'index.js',
       '--bundle-output',
       script,
+      '--sourcemap-output',
+      `${script}.map`,
     ],
     { cwd: join(root, 'app') },
   );

@@ -6,6 +6,6 @@ export function createErrorReporter(sentryDsn: string | undefined): ErrorReporte
   if (!sentryDsn) return { report: console.error };
 
   // Breadcrumbs record request URLs, console output and the labels of tapped controls.
-  init({ dsn: sentryDsn, sendDefaultPii: false, maxBreadcrumbs: 0, beforeSend: redactEvent });
+  init({ dsn: sentryDsn, maxBreadcrumbs: 0, beforeSend: redactEvent });
   return { report: (error) => void captureException(error) };
 }

@@ -17,7 +17,7 @@ export async function createSentryReporter(settings: z.infer<typeof sentrySettin
   // The default integrations attach request bodies, headers, local variables and console output.
   sentry.initWithoutDefaultIntegrations({
     dsn: settings.SENTRY_DSN,
-    sendDefaultPii: false, includeServerName: false,
+    includeServerName: false,
   });
 
   return {

@@ -9,11 +9,16 @@ export function createFabricStub(schedule) {
   let rootChildren = [];
   let dispatchEvent;
 
-  const cloneNode = (node, children, props) => ({ ...node, children: [...children], props: { ...node.props, ...props } });
+  const cloneNode = (node, children, props) => ({
+    ...node,
+    children: [...children],
+    props: { ...node.props, ...props },
+  });
   const implementedMethods = {
     createNode(tag, viewName, _rootTag, props, instanceHandle) {
       if (props?.onLayout) schedule(() => dispatchEvent(instanceHandle, 'topLayout', { layout }));
-      if (viewName === 'RNCSafeAreaProvider') schedule(() => dispatchEvent(instanceHandle, 'topInsetsChange', { insets, frame: layout }));
+      if (viewName === 'RNCSafeAreaProvider')
+        schedule(() => dispatchEvent(instanceHandle, 'topInsetsChange', { insets, frame: layout }));
       return { tag, viewName, props: props ?? {}, instanceHandle, children: [] };
     },
     cloneNodeWithNewChildren: (node) => cloneNode(node, []),
@@ -33,7 +38,10 @@ export function createFabricStub(schedule) {
 
   return {
     uiManager: new Proxy(implementedMethods, { get: (methods, name) => methods[name] ?? (() => undefined) }),
-    getText: () => listTextNodes().map(({ props }) => props.text).join('\n'),
+    getText: () =>
+      listTextNodes()
+        .map(({ props }) => props.text)
+        .join('\n'),
     /** Strings rendered outside <Text>, which a browser displays and a phone does not. */
     findUnwrappedText: () =>
       listTextNodes()

@@ -1,10 +1,13 @@
 import { readFileSync } from 'node:fs';
+import { setTimeout as sleep } from 'node:timers/promises';
 import { createContext, runInContext } from 'node:vm';
+import { vi } from 'vitest';
 import { createFabricStub } from './fabric.ts';
 import { createNativeModuleProxy, createSqliteProxy } from './native-modules.ts';
 import { createNetworkingStub } from './networking.ts';
 
 const errorLogLevel = 3;
+const renderDelayMs = 50;
 
 const removeApisMissingInHermes = `
   Intl = { Collator: Intl.Collator, DateTimeFormat: Intl.DateTimeFormat, NumberFormat: Intl.NumberFormat, getCanonicalLocales: Intl.getCanonicalLocales };
@@ -30,7 +33,8 @@ export function launchBundle({ platform, language, serverUrl, session }) {
     }
   }
   const schedule = (task, delayMs, ...args) => Number(setTimeout(runTask, delayMs, task, ...args).unref());
-  const emitEvent = (name, payload) => runTask(() => callableModules.RCTDeviceEventEmitter().emit(name, payload));
+  const emitEvent = (name, payload) =>
+    runTask(() => callableModules.RCTDeviceEventEmitter().emit(name, payload));
   const fabric = createFabricStub(schedule);
   const networking = createNetworkingStub(platform, emitEvent);
 
@@ -44,7 +48,10 @@ export function launchBundle({ platform, language, serverUrl, session }) {
     __OPSQLiteProxy: createSqliteProxy(),
     HermesInternal: { hasPromise: () => true },
     nativeFabricUIManager: fabric.uiManager,
-    nativeModuleProxy: createNativeModuleProxy({ platform, language, serverUrl, session, errors }, networking.modules),
+    nativeModuleProxy: createNativeModuleProxy(
+      { platform, language, serverUrl, session, errors },
+      networking.modules,
+    ),
     nativeLoggingHook: (message, level) => level === errorLogLevel && errors.push(message),
     setTimeout: schedule,
     setInterval: (task, delayMs) => Number(setInterval(runTask, delayMs, task).unref()),
@@ -65,8 +72,13 @@ export function launchBundle({ platform, language, serverUrl, session }) {
     errors,
     getText: fabric.getText,
     findUnwrappedText: fabric.findUnwrappedText,
-    isNetworkIdle: networking.isIdle,
-    openLink: (url) => emitEvent('url', { url }),
+    /** Resolves once the screen has received its responses and rendered them. */
+    async openLink(url) {
+      emitEvent('url', { url });
+      await sleep(renderDelayMs);
+      await vi.waitUntil(networking.isIdle, { timeout: 30_000 });
+      await sleep(renderDelayMs);
+    },
     close() {
       isRunning = false;
       networking.close();

@@ -16,15 +16,28 @@ export function createNativeModuleProxy({ platform, language, serverUrl, session
     AppState: withConstants({ initialAppState: 'active' }),
     Appearance: { getColorScheme: () => 'light' },
     DeviceInfo: withConstants({ Dimensions: { window: screen, screen } }),
-    ExceptionsManager: { reportException: ({ message, stack }) => errors.push([message, ...stack.slice(0, 5).map((frame) => `${frame.methodName}:${frame.lineNumber}`)].join('\n')) },
+    ExceptionsManager: {
+      reportException: ({ message, stack }) =>
+        errors.push(
+          [message, ...stack.slice(0, 5).map((frame) => `${frame.methodName}:${frame.lineNumber}`)].join(
+            '\n',
+          ),
+        ),
+    },
     NativeMicrotasksCxx: { queueMicrotask },
     NativePerformanceCxx: { now: () => performance.now(), timeOrigin: () => performance.timeOrigin },
-    PlatformConstants: withConstants({ osVersion: '18.0', Version: 35, reactNativeVersion: { major: 0, minor: 89, patch: 1 } }),
+    PlatformConstants: withConstants({
+      osVersion: '18.0',
+      Version: 35,
+      reactNativeVersion: { major: 0, minor: 89, patch: 1 },
+    }),
     ReactNativeFs: { readDir: async () => [] },
     RNCConfigModule: { getConfig: () => ({ config: { SERVER_URL: serverUrl } }) },
     RNCNetInfo: { getCurrentState: async () => ({ type: 'wifi', isConnected: true, details: {} }) },
     RNGetRandomValues: { getRandomBase64: (byteCount) => randomBytes(byteCount).toString('base64') },
-    RNKeychainManager: { getGenericPasswordForOptions: async () => (session ? { password: JSON.stringify(session) } : false) },
+    RNKeychainManager: {
+      getGenericPasswordForOptions: async () => (session ? { password: JSON.stringify(session) } : false),
+    },
     RNLocalize: { getLocales: () => [{ languageCode: language }] },
     RNPermissions: {
       check: async () => 'denied',

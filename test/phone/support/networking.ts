@@ -13,8 +13,16 @@ export function createNetworkingStub(platform, emitEvent) {
       const response = await fetch(url, { method, headers, body: data.string });
       const blobId = String(requestId);
       responseTexts.set(blobId, await response.text());
-      emitEvent('didReceiveNetworkResponse', [requestId, response.status, Object.fromEntries(response.headers), url]);
-      emitEvent('didReceiveNetworkData', [requestId, { blobId, offset: 0, size: responseTexts.get(blobId).length }]);
+      emitEvent('didReceiveNetworkResponse', [
+        requestId,
+        response.status,
+        Object.fromEntries(response.headers),
+        url,
+      ]);
+      emitEvent('didReceiveNetworkData', [
+        requestId,
+        { blobId, offset: 0, size: responseTexts.get(blobId).length },
+      ]);
       emitEvent('didCompleteNetworkResponse', [requestId, null, false]);
     } catch (error) {
       emitEvent('didCompleteNetworkResponse', [requestId, error.message, false]);
@@ -41,7 +49,9 @@ export function createNetworkingStub(platform, emitEvent) {
           const socket = new WebSocket(url);
           sockets.set(id, socket);
           socket.on('open', () => emitEvent('websocketOpen', { id }));
-          socket.on('message', (data) => emitEvent('websocketMessage', { id, type: 'text', data: String(data) }));
+          socket.on('message', (data) =>
+            emitEvent('websocketMessage', { id, type: 'text', data: String(data) }),
+          );
           socket.on('close', (code) => emitEvent('websocketClosed', { id, code }));
           socket.on('error', ({ message }) => emitEvent('websocketFailed', { id, message }));
         },
