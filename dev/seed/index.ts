@@ -8,7 +8,7 @@ import { seedFeed } from './feed.ts';
 import { seedGuides } from './guides.ts';
 import { seedMatching } from './matching.ts';
 import { seedProfiles } from './profiles.ts';
-import { seedReviews } from './reviews.ts';
+import { seedEventReviews, seedReviews } from './reviews.ts';
 import { seedSafety } from './safety.ts';
 import { seedStories } from './stories.ts';
 import { seedVenues } from './venues.ts';
@@ -21,6 +21,7 @@ const parts = [
   seedReviews,
   seedGuides,
   seedEvents,
+  seedEventReviews,
   seedMatching,
   seedFeed,
   seedStories,

@@ -4,7 +4,9 @@ import type { ReactNode } from 'react';
 import { useCommonStrings } from '../../i18n';
 import { useNavigation } from '../../navigation';
 import { Column, ListRow, RowGroup, Section } from '../../ui';
+import { EventCard } from '../events';
 import { GuideCard } from '../guides';
+import { StoryCard } from '../stories';
 import { SaveVenueButton, VenueCard, VenueRow } from '../venues';
 import { RailSection } from './RailSection';
 import { useStrings } from './strings';
@@ -26,6 +28,13 @@ export function CitySections({ page, cityId, hasVenues }: CitySectionsProps): Re
         items={page.trendingVenues}
         cardWidth={232}
         renderCard={(venue, width) => <VenueCard key={venue.id} venue={venue} width={width} />}
+      />
+      <RailSection
+        title={t('events')}
+        items={page.events}
+        cardWidth={288}
+        renderCard={(event, width) => <EventCard key={event.id} event={event} width={width} />}
+        onSeeAll={() => navigation.navigate('Tabs', { screen: 'Events' })}
       />
       <RailSection
         title={t('lists')}
@@ -51,6 +60,12 @@ export function CitySections({ page, cityId, hasVenues }: CitySectionsProps): Re
           ))}
         </Section>
       )}
+      <RailSection
+        title={t('stories')}
+        items={page.stories}
+        cardWidth={156}
+        renderCard={(story, width) => <StoryCard key={story.id} story={story} width={width} />}
+      />
       {hasVenues && (
         <RowGroup>
           <ListRow

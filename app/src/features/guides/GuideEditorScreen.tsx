@@ -17,7 +17,7 @@ export function GuideEditorScreen({ route }: ScreenProps<'GuideEditor'>): ReactN
   const query = useApiQuery(guides.getGuide, guideId ? { guideId } : null, { offline: true });
 
   const isReady = guideId ? query.data !== undefined : !isDetecting;
-  if (isReady) return <GuideComposer guide={query.data} draftId={draftId} />;
+  if (isReady) return <GuideComposer key={query.data?.updatedAt} guide={query.data} draftId={draftId} />;
   return (
     <Screen>
       <Loaded query={query}>{() => null}</Loaded>

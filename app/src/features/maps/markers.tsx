@@ -1,4 +1,5 @@
 import type { Category } from '@expat/contract/labels/categories';
+import Layers from 'lucide-react-native/icons/layers';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { markerAnchorOffset } from '../../ports/maps';
@@ -61,6 +62,7 @@ export function NumberMarker({
   return (
     <View style={styles.anchorBox}>
       <View style={[styles.disc, styles[variant]]}>
+        {variant === 'cluster' && <Icon shape={Layers} size={14} tone="onAccent" />}
         <MarkerNumber value={value} />
       </View>
     </View>
@@ -87,7 +89,7 @@ function MarkerNumber({ value }: { value: number }): ReactNode {
 const useStyles = themedStyles((palette) => ({
   marker: { width: namedMarkerSize.width, alignItems: 'center' },
   anchorBox: {
-    width: 2 * markerAnchorOffset,
+    minWidth: 2 * markerAnchorOffset,
     height: 2 * markerAnchorOffset,
     alignItems: 'center',
     justifyContent: 'center',
@@ -102,7 +104,13 @@ const useStyles = themedStyles((palette) => ({
   selected: { width: 40, height: 40, borderWidth: 3, backgroundColor: palette.brand },
   result: { width: 32, height: 32, backgroundColor: palette.brand },
   landmark: { width: 24, height: 24, backgroundColor: palette.surface },
-  cluster: { width: 42, height: 42, borderWidth: 3, backgroundColor: palette.ink },
+  cluster: {
+    flexDirection: 'row',
+    gap: space.xs,
+    height: 36,
+    paddingHorizontal: 10,
+    backgroundColor: palette.ink,
+  },
   device: { width: 18, height: 18, borderWidth: 3, backgroundColor: palette.jade },
   nameBox: { maxWidth: '100%', borderRadius: space.sm },
   filledNameBox: { marginTop: -2, paddingHorizontal: 6, backgroundColor: palette.surface },

@@ -8,7 +8,7 @@ import { useLandmarks, useNearbyVenues } from './use-landmarks';
 import { type MapViewport, useMapViewport } from './use-map-viewport';
 
 const maxNeighbourDistanceMetres = 1200;
-const framedNeighbourCount = 3;
+const framedNeighbourCount = 2;
 
 interface VenueMapState {
   viewport: MapViewport;

@@ -22,7 +22,9 @@ export function ReviewEditorScreen({ route: { params } }: ScreenProps<'ReviewEdi
   const [wasOffline, setWasOffline] = useState(false);
   if (!wasOffline && query.error && toFailure(query.error).code === 'offline') setWasOffline(true);
 
-  if (query.data || wasOffline) return <ReviewComposer {...params} current={query.data} />;
+  // The key restarts the form if the cached review turns out to be outdated. Typed text resumes from its draft.
+  const formKey = JSON.stringify(buildInitialForm('', 'en', query.data?.review ?? null));
+  if (query.data || wasOffline) return <ReviewComposer key={formKey} {...params} current={query.data} />;
   return (
     <Screen title={t('writeReview')}>
       <Loaded query={query}>{() => null}</Loaded>

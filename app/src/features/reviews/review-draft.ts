@@ -1,5 +1,9 @@
 import { discover } from '@expat/contract/discover';
+import { members } from '@expat/contract/members';
+import { points } from '@expat/contract/points';
 import { reviews } from '@expat/contract/reviews';
+import { search } from '@expat/contract/search';
+import { venues } from '@expat/contract/venues';
 import { type DraftKind, isLocal } from '../../data';
 import { parseSpend, type ReviewForm } from './review-form';
 
@@ -26,6 +30,10 @@ export const reviewDraftKind: DraftKind<ReviewForm> = {
     reviews.listByMember,
     discover.getVenuePage,
     discover.getCityPage,
+    members.getMember,
+    points.getLeaderboard,
+    search.findVenues,
+    venues.listSaved,
   ],
   openComposer: (navigation, { id, slot }) =>
     navigation.navigate('ReviewEditor', { venueId: slot, draftId: id }),

@@ -67,8 +67,8 @@ export const useStrings = defineStrings('reviews', {
   marks: { en: 'Shown with your review', zh: '点评将带有以下标记' },
   marksHint: { en: 'Added automatically, without a date.', zh: '由系统自动添加，不显示日期。' },
   replacesEarlier: {
-    en: 'If you’ve reviewed this place before, this replaces that review.',
-    zh: '如果你点评过这个地点，这条会替换之前的点评。',
+    en: 'This replaces any earlier review of yours here, and is marked if you checked in at an event here.',
+    zh: '这条会替换你之前对该地点的点评；如果你在这里的活动签到过，点评会带上标记。',
   },
   post: { en: 'Post review', zh: '发布点评' },
   posted: { en: 'Review posted. +{{points}} points', zh: '点评已发布，积分 +{{points}}' },

@@ -4,11 +4,13 @@ import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import Users from 'lucide-react-native/icons/users';
 import type { ReactNode } from 'react';
 import { useLocale } from '../../../i18n';
-import { Column, Notice, Pill, Row, Text } from '../../../ui';
+import { Column, Notice, Pill, Row, RowGroup, Section, Text } from '../../../ui';
 import { WaitingNotice } from '../../drafts';
+import { EventRow } from '../../events';
 import { GuideCard } from '../../guides';
 import { PartnerLinks } from '../../partners';
 import { RatingSummary, reviewDraftKind } from '../../reviews';
+import { StoryCard } from '../../stories';
 import { getVenueNames, VenueFacts, VenueName } from '../../venues';
 import { RailSection } from '../RailSection';
 import { useStrings } from '../strings';
@@ -31,6 +33,15 @@ export function VenueOverview({ page }: { page: VenuePage }): ReactNode {
       </Column>
       <LocationSection address={page.address} hours={page.hours} />
       {page.status === 'visible' && <PartnerLinks links={page.partnerLinks} />}
+      {page.events.length > 0 && (
+        <Section title={t('eventsHere')}>
+          <RowGroup>
+            {page.events.map((event) => (
+              <EventRow key={event.id} event={event} />
+            ))}
+          </RowGroup>
+        </Section>
+      )}
       <RailSection
         title={t('featuredIn')}
         items={page.guides}
@@ -38,6 +49,12 @@ export function VenueOverview({ page }: { page: VenuePage }): ReactNode {
         renderCard={(guide, width) => (
           <GuideCard key={guide.id} guide={guide} layout="compact" width={width} />
         )}
+      />
+      <RailSection
+        title={t('storiesHere')}
+        items={page.stories}
+        cardWidth={156}
+        renderCard={(story, width) => <StoryCard key={story.id} story={story} width={width} />}
       />
     </>
   );
