@@ -2,9 +2,30 @@ import { z } from 'zod';
 import { endpoint, type FeatureContract, noContent } from './core/endpoint.ts';
 import { id, instant } from './core/fields.ts';
 import { pageOf, paging } from './core/paging.ts';
+import { text } from './core/text.ts';
+import { reportReason, reportTargetType } from './labels/reports.ts';
 import { memberSummary } from './profiles.ts';
 
+export const maxReportNoteLength = 500;
+
 export const safety = {
+  createReport: endpoint({
+    method: 'POST',
+    path: '/reports',
+    summary: 'Report content to the editors. Open reports from three members hide it until an editor decides',
+    access: 'member',
+    input: z.object({
+      id,
+      targetType: reportTargetType,
+      targetId: id,
+      reason: reportReason,
+      note: text({ max: maxReportNoteLength }).default(''),
+      /** For a profile or message: also show editors the latest messages between reporter and author. */
+      includesChat: z.boolean().default(false),
+    }),
+    /** `author` is null if the reporter cannot block them: there is none, or a block already exists. */
+    output: z.object({ author: memberSummary.nullable() }),
+  }),
   blockMember: endpoint({
     method: 'PUT',
     path: '/blocks/:memberId',
@@ -31,4 +52,4 @@ export const safety = {
   }),
 };
 
-export const safetyContract = { endpoints: safety, errors: {}, events: {} } satisfies FeatureContract;
+export const safetyContract = { endpoints: safety, errors: { own_content: 403 }, events: {} } satisfies FeatureContract;

@@ -1,1 +1,2 @@
 export { privacyFeature } from './feature';
+export { useExportData } from './use-export-data';

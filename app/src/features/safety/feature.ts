@@ -1,6 +1,8 @@
-import type { ReportTargetType } from '@expat/contract/labels/reports';
+import { type ReportTargetType, reportTargetType } from '@expat/contract/labels/reports';
 import { type AppFeature, screen } from '../../navigation';
 import { BlockedMembersScreen } from './BlockedMembersScreen';
+import { ReportScreen } from './ReportScreen';
+import { errors } from './strings';
 
 declare module '../../navigation/routes' {
   interface Routes {
@@ -10,5 +12,6 @@ declare module '../../navigation/routes' {
 }
 
 export const safetyFeature: AppFeature = {
-  screens: [screen('BlockedMembers', BlockedMembersScreen, 'settings/blocked')],
+  errors,
+  screens: [screen('Report', ReportScreen, `report/:targetType(${reportTargetType.options.join('|')})/:targetId`), screen('BlockedMembers', BlockedMembersScreen, 'settings/blocked')],
 };

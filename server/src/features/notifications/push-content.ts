@@ -6,6 +6,7 @@ import {
   type Notification,
   pushTitle,
 } from '@expat/contract/notifications';
+import { phraseLabels } from '@expat/contract/labels/phrases';
 import { isLiveSession } from '../../platform/auth/standing.ts';
 import type { Context } from '../../platform/context.ts';
 import type { Fragment } from '../../platform/db/connection.ts';
@@ -30,13 +31,20 @@ interface DeviceRow<Content> extends Omit<PendingPush, 'message'> {
 interface MessageContent {
   matchId: string;
   senderName: string;
+  kind: keyof typeof messageKindPreviews;
   text: string | null;
-  hasPhoto: boolean;
+  phraseId: keyof typeof phraseLabels | null;
 }
 
 const ttlSeconds = 24 * 3600;
 const hiddenMessageBody = { en: 'You have a new message.', zh: '你收到一条新消息。' };
-const photoMessageBody = { en: 'Sent a photo.', zh: '[图片]' };
+const messageKindPreviews = {
+  text: hiddenMessageBody,
+  phrase: hiddenMessageBody,
+  image: { en: 'Sent a photo', zh: '[图片]' },
+  meetProposal: { en: 'Proposed a meet-up', zh: '[见面邀请]' },
+  eventInvite: { en: 'Invited you to an event', zh: '[活动邀请]' },
+};
 const yuanFormat = new Intl.NumberFormat('zh-CN', {
   style: 'currency',
   currency: 'CNY',
@@ -94,17 +102,22 @@ export async function loadMessagePushes(ctx: Context, messageIds: string[]): Pro
         case when match.user_a = m.sender_id then match.user_b else match.user_a end as recipient_id,
         json_build_object(
           'matchId', m.match_id, 'senderName', sender.display_name, 'text', m.text,
-          'hasPhoto', m.photo_id is not null) as content
+          'kind', m.kind, 'phraseId', m.phrase_id) as content
       from messages m
       join matches match on match.id = m.match_id and match.state = 'active'
       join users sender on sender.id = m.sender_id
       where m.id = any(${messageIds}::uuid[]) and m.status = 'visible'
+        and not exists (
+          select from chat_read_positions position
+          where position.member_id in (match.user_a, match.user_b) and position.member_id <> m.sender_id
+            and position.match_id = m.match_id and position.read_seq >= m.seq)
       order by m.match_id, m.seq desc`,
   );
   return rows
     .filter((row) => !row.mutedCategories?.includes('messages'))
     .map(({ sourceId, sessionId, device, content, locale, showsPreviews }) => {
-      const preview = content.text ?? (content.hasPhoto ? photoMessageBody : hiddenMessageBody)[locale];
+      const { kind, text, phraseId } = content;
+      const preview = text ?? (phraseId ? phraseLabels[phraseId] : messageKindPreviews[kind])[locale];
       return {
         sourceId,
         sessionId,

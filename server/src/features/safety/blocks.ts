@@ -7,7 +7,9 @@ import { byTime, pageJson } from '../../platform/db/paging.ts';
 import type { Viewer } from '../../platform/http/route.ts';
 import { Refusal } from '../../platform/refusal.ts';
 import { runTransaction } from '../../platform/transaction.ts';
+import { removeFollowsBetween } from '../follows/index.ts';
 import { endMatchBetween } from '../matching/index.ts';
+import { cancelProposalsBetween } from '../meetups/index.ts';
 import { memberSummaryJson } from '../profiles/index.ts';
 
 /** It succeeds for an unknown `memberId` too, so the response cannot tell a blocker from a deleted account. */
@@ -29,6 +31,8 @@ export async function blockMember(
     if (count === 0) return;
 
     await endMatchBetween(ctx, tx, viewer.id, memberId);
+    await cancelProposalsBetween(ctx, tx, viewer.id, memberId);
+    await removeFollowsBetween(ctx, tx, viewer.id, memberId);
   });
 }
 

@@ -1,0 +1,53 @@
+import Ban from 'lucide-react-native/icons/ban';
+import Bell from 'lucide-react-native/icons/bell';
+import Download from 'lucide-react-native/icons/download';
+import Info from 'lucide-react-native/icons/info';
+import LogOut from 'lucide-react-native/icons/log-out';
+import MonitorSmartphone from 'lucide-react-native/icons/monitor-smartphone';
+import UserX from 'lucide-react-native/icons/user-x';
+import type { ReactNode } from 'react';
+import { ActivityIndicator } from 'react-native';
+import { useAccount } from '../../data';
+import { useCommonStrings } from '../../i18n';
+import type { ScreenProps } from '../../navigation';
+import { Field, ListRow, RowGroup, Screen, Scroll, usePalette } from '../../ui';
+import { LanguageSwitch, useSignOut } from '../accounts';
+import { useExportData } from '../privacy';
+import { useStrings } from './strings';
+
+export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactNode {
+  const t = useStrings();
+  const common = useCommonStrings();
+  const { muted } = usePalette();
+  const { address } = useAccount();
+  const signOut = useSignOut();
+  const { exportData, isExporting } = useExportData();
+
+  return (
+    <Screen title={t('title')}>
+      <Scroll>
+        <Field label={t('language')}>
+          <LanguageSwitch />
+        </Field>
+        <RowGroup>
+          <ListRow icon={Bell} title={t('notifications')} onPress={() => navigation.navigate('NotificationSettings')} />
+          <ListRow icon={Ban} title={t('blockedMembers')} onPress={() => navigation.navigate('BlockedMembers')} />
+          <ListRow icon={Info} title={t('about')} onPress={() => navigation.navigate('About')} />
+        </RowGroup>
+        <Field label={t('account')} hint={t('signedInAs', { address })}>
+          <RowGroup>
+            <ListRow
+              icon={Download}
+              title={t('exportData')}
+              trailing={isExporting && <ActivityIndicator aria-label={common('loading')} color={muted} />}
+              onPress={isExporting ? undefined : exportData}
+            />
+            <ListRow icon={LogOut} title={t('signOut')} trailing={null} onPress={signOut.here} />
+            <ListRow icon={MonitorSmartphone} title={t('signOutEverywhere')} trailing={null} onPress={signOut.everywhere} />
+            <ListRow icon={UserX} tone="brand" title={t('deleteAccount')} onPress={() => navigation.navigate('DeleteAccount')} />
+          </RowGroup>
+        </Field>
+      </Scroll>
+    </Screen>
+  );
+}
