@@ -1,0 +1,191 @@
+import { accounts } from '@expat/contract/accounts';
+import { closeCodes } from '@expat/contract/core/socket';
+import { feed } from '@expat/contract/feed';
+import { moderation } from '@expat/contract/moderation';
+import { venues } from '@expat/contract/venues';
+import { beforeAll, describe, expect, test } from 'vitest';
+import { createTestChat, fetchAllMessages, sendTestMessage } from '../../support/chat.ts';
+import { createTestPost, getTestPost, getTotalPoints } from '../../support/feed.ts';
+import { createTestReview } from '../../support/reviews.ts';
+import { createTestReport, decideTestCase, getTestCase, listTestInbox, reportByNewMembers } from '../../support/safety.ts';
+import { expectRefusal, useWorld } from '../../support/use-world.ts';
+import { createTestVenue } from '../../support/venues.ts';
+
+const world = useWorld();
+let editor;
+beforeAll(async () => {
+  editor = await world.editor();
+});
+
+async function createReportedPost(reporterCount) {
+  const author = await world.member();
+  const post = await createTestPost(author);
+  const [reporter] = await reportByNewMembers(world, 'post', post.id, reporterCount);
+  world.clock.advance({ seconds: 1 });
+  const editPost = () => author.call(feed.updatePost, { postId: post.id, text: 'Edited', cityId: post.cityId });
+  return { author, post, reporter, editPost };
+}
+
+function decideCase(target, action) {
+  world.clock.advance({ seconds: 1 });
+  return decideTestCase(world, editor, target.id, action);
+}
+
+describe('queue', () => {
+  test('reports are grouped by target, oldest case first, with the most frequent reason first', async () => {
+    const older = await createReportedPost(2);
+    const newer = await createReportedPost(1);
+    await createTestReport(newer.reporter, 'post', older.post.id, { reason: 'scam' });
+
+    const { items } = await editor.call(moderation.listCases, { limit: 50 });
+    expect(items.slice(-2)).toMatchObject([
+      { targetId: older.post.id, reporterCount: 3, reasons: ['spam', 'scam'], excerpt: older.post.text },
+      { targetId: newer.post.id, reporterCount: 1 },
+    ]);
+  });
+
+  test('a hidden case moves from the open list to the hidden list', async () => {
+    const { post } = await createReportedPost(1);
+    await decideCase(post, 'hide');
+
+    const listTargetIds = async (state) => (await editor.call(moderation.listCases, { state })).items.map((item) => item.targetId);
+    expect(await listTargetIds('open')).not.toContain(post.id);
+    expect(await listTargetIds('hidden')).toContain(post.id);
+  });
+});
+
+describe('decisions', () => {
+  test('hiding a review corrects the average and the points, and restoring returns both', async () => {
+    const [venue, author] = [await createTestVenue(world), await world.member()];
+    await createTestReview(await world.member(), venue, { rating: 5 });
+    const review = await createTestReview(author, venue, { rating: 2 });
+    await reportByNewMembers(world, 'review', review.id, 1);
+    const getTotals = async () => ({
+      avgRating: (await editor.call(venues.get, { venueId: venue.id })).avgRating,
+      points: await getTotalPoints(world, author),
+    });
+
+    await decideCase(review, 'hide');
+    expect(await getTotals()).toEqual({ avgRating: 5, points: 0 });
+    await decideCase(review, 'restore');
+    expect(await getTotals()).toEqual({ avgRating: 3.5, points: 10 });
+  });
+
+  test('hiding a message removes its text from the chat', async () => {
+    const { emma, haoran, match } = await createTestChat(world);
+    const message = await sendTestMessage(emma, match, 'An insult');
+    await createTestReport(haoran, 'message', message.id);
+    await decideCase(message, 'hide');
+    expect(JSON.stringify(await fetchAllMessages(haoran, match))).not.toContain('An insult');
+  });
+
+  test('a kept version is not auto-hidden again', async () => {
+    const { post, reporter } = await createReportedPost(3);
+    await decideCase(post, 'keep');
+    await reportByNewMembers(world, 'post', post.id);
+    expect(await getTestPost(reporter, post)).toMatchObject({ id: post.id });
+  });
+
+  test('an edit after a keep can be auto-hidden', async () => {
+    const { post, reporter, editPost } = await createReportedPost(3);
+    await decideCase(post, 'keep');
+    await editPost();
+    await reportByNewMembers(world, 'post', post.id);
+    await expectRefusal(getTestPost(reporter, post), 'not_found');
+  });
+
+  test('an editor cannot keep a version that they have not seen', async () => {
+    const { post, editPost } = await createReportedPost(3);
+    const { id, current } = await getTestCase(world, editor, post.id);
+    await editPost();
+    await expectRefusal(editor.call(moderation.keepContent, { caseId: id, version: current.version }), 'content_changed');
+  });
+
+  test('of simultaneous decisions, one succeeds', async () => {
+    const { post } = await createReportedPost(1);
+    const { id } = await getTestCase(world, editor, post.id);
+    const responses = await Promise.all([1, 2, 3, 4].map(() => editor.send(moderation.hideContent, { caseId: id })));
+    expect(responses.map(({ status }) => status).sort()).toEqual([204, 409, 409, 409]);
+  });
+
+  test.each(['hide', 'keep'])('%s closes a case whose content is deleted', async (action) => {
+    const { author, post } = await createReportedPost(3);
+    await author.call(feed.deletePost, { postId: post.id });
+    await decideCase(post, action);
+    expect(await getTestCase(world, editor, post.id)).toMatchObject({ reporterCount: 0, snapshots: [] });
+  });
+
+  test.each([
+    ['hide', 1, ['contentHidden'], 'reportUpheld'],
+    ['keep', 3, ['contentRestored', 'contentUnderReview'], 'reportDismissed'],
+    ['keep', 1, [], 'reportDismissed'],
+  ])('%s after %i reports tells the author %j and the reporter %s', async (action, count, authorKinds, reporterKind) => {
+    const { author, post, reporter } = await createReportedPost(count);
+    await decideCase(post, action);
+
+    expect(await listTestInbox(author)).toMatchObject(authorKinds.map((kind) => ({ kind, actor: null })));
+    expect(await listTestInbox(reporter)).toMatchObject([{ kind: reporterKind, targetType: 'post' }]);
+  });
+
+  test('the log names the editor, the action and the target', async () => {
+    const { author, post } = await createReportedPost(1);
+    await decideCase(post, 'hide');
+
+    const { items } = await editor.call(moderation.listLogEntries, { limit: 1 });
+    expect(items).toMatchObject([{ editor: { id: editor.id }, action: 'case.hide', target: { name: { en: author.displayName } } }]);
+  });
+});
+
+describe('members', () => {
+  function setSuspension(member, isSuspended) {
+    return editor.call(moderation.setSuspension, { memberId: member.id, isSuspended });
+  }
+
+  async function signIn({ address }) {
+    world.clock.advance({ minutes: 2 });
+    await world.guest.call(accounts.requestCode, { address });
+    return world.guest.call(accounts.signIn, { address, code: world.lastCode(address) });
+  }
+
+  async function searchMemberIds(input) {
+    return (await editor.call(moderation.searchMembers, input)).items.map(({ id }) => id);
+  }
+
+  test('a suspension ends the member’s token and socket', async () => {
+    const member = await world.member();
+    const socket = await member.openSocket();
+    await setSuspension(member, true);
+
+    expect(await socket.closed).toBe(closeCodes.signedOut);
+    await expectRefusal(member.call(accounts.current, {}), 'signed_out');
+  });
+
+  test('a suspended member can sign in only after the suspension is lifted', async () => {
+    const member = await world.member();
+    await setSuspension(member, true);
+    await expectRefusal(signIn(member), 'suspended');
+    expect(await searchMemberIds({ filter: 'suspended' })).toContain(member.id);
+
+    await setSuspension(member, false);
+    expect((await signIn(member)).account.id).toBe(member.id);
+  });
+
+  test('an editor cannot be suspended', async () => {
+    await expectRefusal(setSuspension(await world.editor(), true), 'cannot_suspend_editor');
+  });
+
+  test('granting the Expert badge twice notifies the member once', async () => {
+    const member = await world.member();
+    await Promise.all([1, 2].map(() => editor.call(moderation.setExpertBadge, { memberId: member.id, isExpert: true })));
+
+    expect(await searchMemberIds({ filter: 'experts' })).toEqual([member.id]);
+    expect(await listTestInbox(member)).toMatchObject([{ kind: 'expertGranted' }]);
+  });
+
+  test('search finds a member by part of the name or by the whole address, as typed', async () => {
+    const member = await world.member({ displayName: 'Quinn 100% 小鹿', address: '+8613800138000' });
+    for (const query of ['qUINN', '鹿', '%', '138 0013 8000']) {
+      expect(await searchMemberIds({ query }), query).toEqual([member.id]);
+    }
+  });
+});
