@@ -1,7 +1,6 @@
 import type { OutputOf } from '@expat/contract/core/endpoint';
 import { reportTargetLabels } from '@expat/contract/labels/reports';
 import { maxReportNoteLength, safety } from '@expat/contract/safety';
-import { usePreventRemove } from '@react-navigation/native';
 import Ban from 'lucide-react-native/icons/ban';
 import Lock from 'lucide-react-native/icons/lock';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
@@ -10,7 +9,7 @@ import { Controller } from 'react-hook-form';
 import { newId, useAction } from '../../data';
 import { useCommonStrings, useLocale } from '../../i18n';
 import { type ScreenProps, useNavigation } from '../../navigation';
-import { Button, EmptyState, ErrorLine, FormText, Notice, RowGroup, Screen, Scroll, SwitchRow, useDialogs, useSchemaForm } from '../../ui';
+import { Button, EmptyState, ErrorLine, FormText, Notice, RowGroup, Screen, Scroll, SwitchRow, useConfirmLeave, useSchemaForm } from '../../ui';
 import { ReasonPicker } from './ReasonPicker';
 import { useStrings } from './strings';
 import { useBlockMember } from './use-block-member';
@@ -25,8 +24,6 @@ interface ReportFormProps {
 function ReportForm({ target, onSent }: ReportFormProps): ReactNode {
   const t = useStrings();
   const locale = useLocale();
-  const navigation = useNavigation();
-  const { confirm } = useDialogs();
   const canIncludeChat = target.targetType === 'profile' || target.targetType === 'message';
   const { control, handleSubmit, watch, formState } = useSchemaForm(safety.createReport.input, {
     ...target,
@@ -36,9 +33,7 @@ function ReportForm({ target, onSent }: ReportFormProps): ReactNode {
   });
   const createReport = useAction(safety.createReport, { onSuccess: onSent });
 
-  usePreventRemove(watch('note') !== '', ({ data }) =>
-    confirm({ title: t('discardReport'), confirmLabel: t('discard'), onConfirm: () => navigation.dispatch(data.action) }),
-  );
+  useConfirmLeave(watch('note') !== '');
 
   return (
     <Screen

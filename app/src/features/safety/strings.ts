@@ -35,8 +35,6 @@ export const useStrings = defineStrings('safety', {
   reportSent: { en: 'Thank you for telling us', zh: '举报已提交' },
   reportSentDetail: { en: 'An editor will check it. You will find the outcome in your notifications.', zh: '编辑会尽快审核，处理结果将通过通知告诉你。' },
   blockAuthor: { en: 'Block {{name}}', zh: '拉黑 {{name}}' },
-  discardReport: { en: 'Discard this report?', zh: '放弃这次举报？' },
-  discard: { en: 'Discard', zh: '放弃' },
 });
 
 export const errors: ErrorWording<typeof safetyContract> = {
