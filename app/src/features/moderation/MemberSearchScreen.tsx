@@ -3,7 +3,7 @@ import { moderation } from '@expat/contract/moderation';
 import UserSearch from 'lucide-react-native/icons/user-search';
 import { type ReactNode, useState } from 'react';
 import { usePagedQuery } from '../../data';
-import { Column, EmptyState, PagedList, Screen, SearchField, Segmented } from '../../ui';
+import { Column, EmptyState, PagedList, Screen, SearchField, Segmented, useDebouncedValue } from '../../ui';
 import { MemberRecordRow } from './MemberRecordRow';
 import { useStrings } from './strings';
 
@@ -13,7 +13,7 @@ export function MemberSearchScreen(): ReactNode {
   const t = useStrings();
   const [query, setQuery] = useState('');
   const [filter, setFilter] = useState<MemberFilter>('all');
-  const members = usePagedQuery(moderation.searchMembers, { query, filter }, { keepPrevious: true });
+  const members = usePagedQuery(moderation.searchMembers, { query: useDebouncedValue(query), filter }, { keepPrevious: true });
 
   return (
     <Screen title={t('members')}>
