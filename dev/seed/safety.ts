@@ -82,14 +82,15 @@ async function seedSpammer(demo: Demo): Promise<void> {
   await sendReport(haoran, post, 'scam', '这个账号之前也发过代办广告。');
 
   demo.goBack({ hours: 2 });
-  const review = await spammer.call(reviews.saveReview, {
-    id: randomUUID(),
+  const reviewId = randomUUID();
+  await spammer.call(reviews.saveReview, {
+    id: reviewId,
     venueId: demoVenues.tramMuseum.id,
     rating: 1,
     lang: 'en',
     body: 'Never been. Skip it and book my private tour instead, best price in town.',
   });
-  await sendReport(mei, { targetType: 'review', targetId: review.id }, 'fake', 'They say they have never been there.');
+  await sendReport(mei, { targetType: 'review', targetId: reviewId }, 'fake', 'They say they have never been there.');
   for (const member of [emma, haoran]) await member.call(safety.blockMember, { memberId: spammer.id });
 }
 
