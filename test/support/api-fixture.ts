@@ -38,11 +38,11 @@ async function createPublicContent(member, { venue, event }) {
   const story = await createTestStory(member, { title: `${marker}-story`, venueIds: [venue.id] });
   const guide = await createTestGuide(member, [venue], { title: { en: `${marker}-list`, zh: `${marker}-list` } });
 
+  // The review's photo is not listed: like the average rating, a venue's cover is unsigned and shared by all.
   return {
     memberId: member.id,
     photoId: photo.id,
     postPhotoId: postPhoto.id,
-    reviewPhotoId: reviewPhoto.id,
     videoId: video.id,
     postId: post.id,
     commentId: comment.id,

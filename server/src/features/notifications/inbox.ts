@@ -46,6 +46,12 @@ export async function markInboxRead(
   if (count > 0) realtime.toMembers([viewer.id], 'inboxChanged', {});
 }
 
+export async function deleteNotificationsBetween(tx: Sql, memberId: string, otherId: string): Promise<void> {
+  await tx`
+    delete from notifications
+    where (recipient_id, actor_id) in ((${memberId}, ${otherId}), (${otherId}, ${memberId}))`;
+}
+
 export const inboxCleanupJob: Job = {
   name: 'notifications.clean-up',
   cron: '23 4 * * *',

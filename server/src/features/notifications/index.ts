@@ -1,2 +1,3 @@
+export { deleteNotificationsBetween } from './inbox.ts';
 export { notifyMembers, notifyNewMessage } from './notify.ts';
 export { notificationsFeature } from './routes.ts';

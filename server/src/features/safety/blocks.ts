@@ -10,6 +10,7 @@ import { runTransaction } from '../../platform/transaction.ts';
 import { removeFollowsBetween } from '../follows/index.ts';
 import { endMatchBetween } from '../matching/index.ts';
 import { cancelProposalsBetween } from '../meetups/index.ts';
+import { deleteNotificationsBetween } from '../notifications/index.ts';
 import { memberSummaryJson } from '../profiles/index.ts';
 
 /** It succeeds for an unknown `memberId` too, so the response cannot tell a blocker from a deleted account. */
@@ -33,6 +34,7 @@ export async function blockMember(
     await endMatchBetween(ctx, tx, viewer.id, memberId);
     await cancelProposalsBetween(ctx, tx, viewer.id, memberId);
     await removeFollowsBetween(ctx, tx, viewer.id, memberId);
+    await deleteNotificationsBetween(tx, viewer.id, memberId);
   });
 }
 
