@@ -2,7 +2,7 @@ import type { moderationContract } from '@expat/contract/moderation';
 import { defineStrings, type ErrorWording } from '../../i18n';
 
 export const useStrings = defineStrings('moderation', {
-  title: { en: 'Moderation', zh: '审核与管理' },
+  title: { en: 'Moderation', zh: '内容管理' },
   events: { en: 'Events', zh: '活动' },
   guides: { en: 'Lists and guides', zh: '清单与攻略' },
   venues: { en: 'Places', zh: '地点' },
