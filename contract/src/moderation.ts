@@ -19,7 +19,13 @@ const reportedContent = z.object({
 export type ReportedContent = z.infer<typeof reportedContent>;
 
 const chatExcerpt = z.array(
-  z.object({ id, isFromReporter: z.boolean(), text: z.string().nullable(), photoId: id.nullable(), createdAt: instant }),
+  z.object({
+    id,
+    isFromReporter: z.boolean(),
+    text: z.string().nullable(),
+    photoId: id.nullable(),
+    createdAt: instant,
+  }),
 );
 export type ChatExcerpt = z.infer<typeof chatExcerpt>;
 
@@ -56,7 +62,9 @@ export type MemberRecord = z.infer<typeof memberRecord>;
 const caseDetail = caseBase.extend({
   author: memberRecord.nullable(),
   /** The content as it is now. Null once it is deleted. */
-  current: z.object({ content: reportedContent, version: contentVersion, linkPath: z.string().nullable() }).nullable(),
+  current: z
+    .object({ content: reportedContent, version: contentVersion, linkPath: z.string().nullable() })
+    .nullable(),
   /** What open reports captured, where it differs from the current content. */
   snapshots: z.array(z.object({ content: reportedContent, version: contentVersion })),
   /** The newest 50. */

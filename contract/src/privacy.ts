@@ -26,7 +26,10 @@ export const privacy = {
     summary: 'The data stored about the caller, as rows by section. Messages received are not included',
     access: 'account',
     input: noInput,
-    output: z.object({ exportedAt: instant, sections: z.record(z.string(), z.array(z.record(z.string(), z.unknown()))) }),
+    output: z.object({
+      exportedAt: instant,
+      sections: z.record(z.string(), z.array(z.record(z.string(), z.unknown()))),
+    }),
   }),
   previewDeletion: endpoint({
     method: 'GET',
@@ -51,4 +54,8 @@ export const privacy = {
   }),
 };
 
-export const privacyContract = { endpoints: privacy, errors: { balance_unclaimed: 409 }, events: {} } satisfies FeatureContract;
+export const privacyContract = {
+  endpoints: privacy,
+  errors: { balance_unclaimed: 409 },
+  events: {},
+} satisfies FeatureContract;

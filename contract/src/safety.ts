@@ -52,4 +52,8 @@ export const safety = {
   }),
 };
 
-export const safetyContract = { endpoints: safety, errors: { own_content: 403 }, events: {} } satisfies FeatureContract;
+export const safetyContract = {
+  endpoints: safety,
+  errors: { own_content: 403 },
+  events: {},
+} satisfies FeatureContract;

@@ -26,7 +26,10 @@ interface Offender {
 }
 
 /** Offenders have accounts of their own, so that the demo's regular members break no rules. */
-async function signUpOffender({ environment }: Demo, { address, scene, ...profile }: Offender): Promise<DemoMember> {
+async function signUpOffender(
+  { environment }: Demo,
+  { address, scene, ...profile }: Offender,
+): Promise<DemoMember> {
   const guest = createClient(environment.url);
   await guest.call(accounts.requestCode, { address });
   const { code = '' } = found(environment.deliveries.filter(({ to }) => to === address));
@@ -44,7 +47,12 @@ async function signUpOffender({ environment }: Demo, { address, scene, ...profil
   return member;
 }
 
-async function sendReport(reporter: DemoMember, target: Target, reason: ReportReason, note = ''): Promise<void> {
+async function sendReport(
+  reporter: DemoMember,
+  target: Target,
+  reason: ReportReason,
+  note = '',
+): Promise<void> {
   const includesChat = target.targetType === 'message';
   await reporter.call(safety.createReport, { id: randomUUID(), ...target, reason, note, includesChat });
 }
@@ -74,9 +82,11 @@ async function seedSpammer(demo: Demo): Promise<void> {
   await jun.call(moderation.hideContent, { caseId: found(cases).id });
 
   demo.goBack({ hours: 7 });
-  const post = await createPost(spammer, 'Work visa in 48 HOURS, no documents! Pay the deposit today and skip the queue.', [
-    await uploadSceneImage(spammer, 'street', 4),
-  ]);
+  const post = await createPost(
+    spammer,
+    'Work visa in 48 HOURS, no documents! Pay the deposit today and skip the queue.',
+    [await uploadSceneImage(spammer, 'street', 4)],
+  );
   await sendReport(priya, post, 'scam', 'Asked my colleague for ¥3,000 up front, then stopped replying.');
   await sendReport(lukas, post, 'spam');
   await sendReport(haoran, post, 'scam', '这个账号之前也发过代办广告。');
@@ -90,7 +100,12 @@ async function seedSpammer(demo: Demo): Promise<void> {
     lang: 'en',
     body: 'Never been. Skip it and book my private tour instead, best price in town.',
   });
-  await sendReport(mei, { targetType: 'review', targetId: reviewId }, 'fake', 'They say they have never been there.');
+  await sendReport(
+    mei,
+    { targetType: 'review', targetId: reviewId },
+    'fake',
+    'They say they have never been there.',
+  );
   for (const member of [emma, haoran]) await member.call(safety.blockMember, { memberId: spammer.id });
 }
 
@@ -112,7 +127,12 @@ async function seedBarScam(demo: Demo): Promise<void> {
   await sendText(scammer, 'Free tonight? My friend has a lovely little wine bar.');
   await sendText(tom, 'Sure. How about the Ferryman? It has good reviews.');
   const message = await sendText(scammer, 'No, only my friend’s place. Send ¥2,000 first to hold the table.');
-  await sendReport(tom, { targetType: 'message', targetId: message.id }, 'scam', 'Refuses to meet anywhere else.');
+  await sendReport(
+    tom,
+    { targetType: 'message', targetId: message.id },
+    'scam',
+    'Refuses to meet anywhere else.',
+  );
   await scammer.call(profiles.setStatus, { status: 'hidden' });
 }
 

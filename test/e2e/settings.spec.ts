@@ -6,7 +6,10 @@ import { createTestFollow, createTestPost } from '../support/feed.ts';
 import { expect, test } from '../support/phones.ts';
 import { fundTestWallet } from '../support/wallet.ts';
 
-test('a member exports their data, claims a small balance and deletes the account', async ({ world, openPhone }) => {
+test('a member exports their data, claims a small balance and deletes the account', async ({
+  world,
+  openPhone,
+}) => {
   const member = await world.member();
   const post = await createTestPost(member);
   await fundTestWallet(world, member, 1200);
@@ -34,9 +37,17 @@ test('a member exports their data, claims a small balance and deletes the accoun
   expect(items).toMatchObject([{ amountFen: 1200, member: null }]);
 });
 
-test('a push shows a preview only once that is turned on, and opens its chat', async ({ world, openPhone }) => {
+test('a push shows a preview only once that is turned on, and opens its chat', async ({
+  world,
+  openPhone,
+}) => {
   const { emma, haoran, match } = await createTestChat(world);
-  const phone = await openPhone({ member: haoran, language: 'zh', path: '/settings/notifications', permissions: { notifications: 'undetermined' } });
+  const phone = await openPhone({
+    member: haoran,
+    language: 'zh',
+    path: '/settings/notifications',
+    permissions: { notifications: 'undetermined' },
+  });
   await phone.getByRole('button', { name: '去开启' }).click();
   await expect.poll(async () => (await world.sql`select from device_tokens`).length).toBe(1);
 
@@ -54,8 +65,14 @@ test('a push shows a preview only once that is turned on, and opens its chat', a
   await expect(phone.getByText('Are you free?')).toBeVisible();
 });
 
-test('a notification raises the badge, opens its screen from the inbox and is then read', async ({ world, openPhone }) => {
-  const [member, follower] = [await world.member(), await world.member({ displayName: 'Kofi', bio: 'Jollof evangelist' })];
+test('a notification raises the badge, opens its screen from the inbox and is then read', async ({
+  world,
+  openPhone,
+}) => {
+  const [member, follower] = [
+    await world.member(),
+    await world.member({ displayName: 'Kofi', bio: 'Jollof evangelist' }),
+  ];
   const phone = await openPhone({ member, path: '/me' });
   const inboxButton = phone.getByRole('button', { name: /^Notifications/ });
   await expect(inboxButton).toBeVisible();

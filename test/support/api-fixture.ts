@@ -32,11 +32,21 @@ async function createPublicContent(member, { venue, event }) {
   });
   const video = await uploadTestVideo(member);
   await createTestPost(member, { text: `${marker}-video-post`, videoId: video.id });
-  const post = await createTestPost(member, { text: `${marker}-post`, photoIds: [postPhoto.id], venueId: venue.id, eventId: event.id });
+  const post = await createTestPost(member, {
+    text: `${marker}-post`,
+    photoIds: [postPhoto.id],
+    venueId: venue.id,
+    eventId: event.id,
+  });
   const comment = await createTestComment(member, post, { text: `${marker}-comment` });
-  const review = await createTestReview(member, venue, { body: `${marker}-review of a pleasant café`, photoIds: [reviewPhoto.id] });
+  const review = await createTestReview(member, venue, {
+    body: `${marker}-review of a pleasant café`,
+    photoIds: [reviewPhoto.id],
+  });
   const story = await createTestStory(member, { title: `${marker}-story`, venueIds: [venue.id] });
-  const guide = await createTestGuide(member, [venue], { title: { en: `${marker}-list`, zh: `${marker}-list` } });
+  const guide = await createTestGuide(member, [venue], {
+    title: { en: `${marker}-list`, zh: `${marker}-list` },
+  });
 
   // The review's photo is not listed: like the average rating, a venue's cover is unsigned and shared by all.
   return {
@@ -66,7 +76,11 @@ async function createPrivateContent(world, member, { event, pastEvent }) {
   await member.call(wallet.requestWithdrawal, {
     id: withdrawalId,
     amountFen: 5000,
-    account: { method: 'alipay', accountName: `${member.marker}-private-payee`, accountNumber: `${member.marker}-private-account` },
+    account: {
+      method: 'alipay',
+      accountName: `${member.marker}-private-payee`,
+      accountNumber: `${member.marker}-private-account`,
+    },
     code: await requestTestCode(world, member),
   });
   return { tripId, draftStoryId: draft.id, ticketId: ticket.id, paymentId: ticket.id, withdrawalId };
@@ -74,7 +88,10 @@ async function createPrivateContent(world, member, { event, pastEvent }) {
 
 /** An expert with one of everything. All their text starts with `marker`, and their private text with `<marker>-private`. */
 async function createPopulatedMember(world, marker, sharedRows) {
-  const member = { ...(await world.member({ isExpert: true, address: `${marker}-private@test.example` })), marker };
+  const member = {
+    ...(await world.member({ isExpert: true, address: `${marker}-private@test.example` })),
+    marker,
+  };
   member.ids = await createPublicContent(member, sharedRows);
   Object.assign(member.ids, await createPrivateContent(world, member, sharedRows));
   member.deviceToken = await registerTestDevice(member);
@@ -100,7 +117,13 @@ async function createPopulatedChat(world, members, { venue, event }) {
     await member.call(meetups.inviteToEvent, { id: inviteId, matchId: match.id, eventId: event.id });
     await acceptTestProposal(other, await createTestProposal(world, member, match, venue));
     const proposal = await createTestProposal(world, member, match, venue);
-    Object.assign(member.ids, { matchId: match.id, messageId: message.id, chatPhotoId: photo.id, inviteId, proposalId: proposal.id });
+    Object.assign(member.ids, {
+      matchId: match.id,
+      messageId: message.id,
+      chatPhotoId: photo.id,
+      inviteId,
+      proposalId: proposal.id,
+    });
   }
 }
 
@@ -112,10 +135,15 @@ export async function createApiFixture(world) {
   const editor = await world.editor();
   const [venue, targetVenue] = [await createTestVenue(world), await createTestVenue(world)];
   const event = await createTestEvent(world, { venueId: venue.id, priceFen: 100 });
-  const pastEvent = await createTestEvent(world, { venueId: venue.id, startsAt: addHours(world.clock.now(), -3) });
+  const pastEvent = await createTestEvent(world, {
+    venueId: venue.id,
+    startsAt: addHours(world.clock.now(), -3),
+  });
   const sharedRows = { venue, event, pastEvent };
 
-  const members = await Promise.all(['alice', 'bobby', 'carol'].map((marker) => createPopulatedMember(world, marker, sharedRows)));
+  const members = await Promise.all(
+    ['alice', 'bobby', 'carol'].map((marker) => createPopulatedMember(world, marker, sharedRows)),
+  );
   const [alice, bob, carol] = members;
   for (const member of members) {
     for (const other of members) if (other !== member) await createInteractions(world, member, other);

@@ -10,7 +10,13 @@ export function blockTestMember(blocker, blocked) {
 }
 
 export function createTestReport(reporter, targetType, targetId, overrides = {}) {
-  return reporter.call(safety.createReport, { id: randomUUID(), targetType, targetId, reason: 'spam', ...overrides });
+  return reporter.call(safety.createReport, {
+    id: randomUUID(),
+    targetType,
+    targetId,
+    reason: 'spam',
+    ...overrides,
+  });
 }
 
 /** Reports a target from `count` new members at once, and returns them. */

@@ -41,13 +41,18 @@ const fieldSetsByEndpoint = {
       targetId: ids[`${targetType}Id`] ?? ids.memberId,
     })),
   'translation.translateContent': (ids) =>
-    ['message', 'review', 'post', 'bio'].map((kind) => ({ kind, id: ids[`${kind}Id`] ?? ids.memberId, targetLocale: 'zh' })),
+    ['message', 'review', 'post', 'bio'].map((kind) => ({
+      kind,
+      id: ids[`${kind}Id`] ?? ids.memberId,
+      targetLocale: 'zh',
+    })),
   'media.uploadPhoto': ({ matchId }) => [{}, { matchId }],
   'media.chatPhotoFile': ({ chatPhotoId }) => [{ photoId: chatPhotoId }],
   'media.renewUploads': ({ photoId }) => [{ ids: [photoId] }],
   'matching.saveTrip': ({ tripId }) => [{ id: tripId }],
   'matching.deleteTrip': ({ tripId }) => [{ id: tripId }],
   'matching.getStack': () => [{}, { cityId: cities.shanghai }],
+  'curation.updateVenue': () => [{ nameEn: sampleText }],
   'profiles.saveProfile': ({ photoId }) => [{ photoIds: [photoId] }],
   'guides.createGuide': ({ venueId }) => [{ entries: [{ venueId, note: { en: '', zh: '' } }] }],
   'guides.updateGuide': ({ venueId }) => [{ entries: [{ venueId, note: { en: '', zh: '' } }] }],
@@ -55,14 +60,21 @@ const fieldSetsByEndpoint = {
 
 function buildValue(fieldName, schema, values, index = 0) {
   if (schema.enum) return schema.enum[index];
-  if (schema.anyOf) return schema.anyOf.some(({ type }) => type === 'null') ? null : buildValue(fieldName, schema.anyOf[0], values);
+  if (schema.anyOf)
+    return schema.anyOf.some(({ type }) => type === 'null')
+      ? null
+      : buildValue(fieldName, schema.anyOf[0], values);
   if (fieldName in values) return values[fieldName];
 
   switch (schema.type) {
     case 'object':
-      return Object.fromEntries((schema.required ?? []).map((name) => [name, buildValue(name, schema.properties[name], values)]));
+      return Object.fromEntries(
+        (schema.required ?? []).map((name) => [name, buildValue(name, schema.properties[name], values)]),
+      );
     case 'array':
-      return Array.from({ length: schema.minItems ?? 0 }, (_, itemIndex) => buildValue('', schema.items, values, itemIndex));
+      return Array.from({ length: schema.minItems ?? 0 }, (_, itemIndex) =>
+        buildValue('', schema.items, values, itemIndex),
+      );
     case 'integer':
     case 'number':
       return Math.max(schema.minimum ?? 1, 1);
@@ -78,7 +90,9 @@ function listVariants(input, schema, fixedFields) {
   const variants = Object.entries(schema.properties).flatMap(([name, property]) => {
     const options = property.type === 'boolean' ? [true, false] : (property.enum ?? []);
     if (name in fixedFields || options.length > maxEnumVariants) return [];
-    return options.filter((option) => option !== (input[name] ?? property.default)).map((option) => ({ ...input, [name]: option }));
+    return options
+      .filter((option) => option !== (input[name] ?? property.default))
+      .map((option) => ({ ...input, [name]: option }));
   });
   return [input, ...variants];
 }
@@ -92,7 +106,10 @@ export function buildValidInputs({ name, endpoint }, ids, now) {
   return (fieldSetsByEndpoint[name]?.(ids) ?? [{}]).flatMap((fields) => {
     const input = { ...buildValue('', schema, { ...buildDefaultValues(now), ...ids }), ...fields };
     const { error } = endpoint.input.safeParse(input);
-    if (error) throw new Error(`Add values for ${name} to valid-input.ts or api-fixture.ts:\n${z.prettifyError(error)}`);
+    if (error)
+      throw new Error(
+        `Add values for ${name} to valid-input.ts or api-fixture.ts:\n${z.prettifyError(error)}`,
+      );
     return listVariants(input, schema, fields).filter((variant) => endpoint.input.safeParse(variant).success);
   });
 }

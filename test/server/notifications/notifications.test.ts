@@ -169,10 +169,18 @@ describe('push content', () => {
   });
 
   test('truncateToBytes returns a well-formed prefix within the limit', () => {
-    const property = fc.property(fc.string({ unit: 'grapheme' }), fc.integer({ min: 3, max: 40 }), (text, maxBytes) => {
-      const result = truncateToBytes(text, maxBytes);
-      return Buffer.byteLength(result) <= maxBytes && result.isWellFormed() && text.startsWith(result.replace(/…$/, ''));
-    });
+    const property = fc.property(
+      fc.string({ unit: 'grapheme' }),
+      fc.integer({ min: 3, max: 40 }),
+      (text, maxBytes) => {
+        const result = truncateToBytes(text, maxBytes);
+        return (
+          Buffer.byteLength(result) <= maxBytes &&
+          result.isWellFormed() &&
+          text.startsWith(result.replace(/…$/, ''))
+        );
+      },
+    );
     fc.assert(property, { seed: 7 });
   });
 });
@@ -209,7 +217,10 @@ describe('push delivery', () => {
   });
 
   test('a permanent failure is not retried', async () => {
-    const { member, token } = await createMemberWithDevice(() => ({ status: 'failed', reason: 'BadDeviceToken' }));
+    const { member, token } = await createMemberWithDevice(() => ({
+      status: 'failed',
+      reason: 'BadDeviceToken',
+    }));
     await notify(member);
     expect(await listAttempts(token)).toHaveLength(1);
   });

@@ -8,10 +8,19 @@ import { walkEndpoints } from '../../support/valid-input.ts';
 
 const memberEndpoints = endpoints.filter(({ endpoint }) => ['account', 'member'].includes(endpoint.access));
 // The export is rate-limited and contains the caller's own references to IDs, so it has its own test.
-const reads = memberEndpoints.filter(({ name, endpoint }) => endpoint.method === 'GET' && name !== 'privacy.exportData');
+const reads = memberEndpoints.filter(
+  ({ name, endpoint }) => endpoint.method === 'GET' && name !== 'privacy.exportData',
+);
 // These would remove the block, or the session or device that the test observes.
-const excludedWrites = ['safety.unblockMember', 'accounts.signOut', 'accounts.signOutEverywhere', 'notifications.registerDevice'];
-const writes = memberEndpoints.filter(({ name, endpoint }) => endpoint.method !== 'GET' && !excludedWrites.includes(name));
+const excludedWrites = [
+  'safety.unblockMember',
+  'accounts.signOut',
+  'accounts.signOutEverywhere',
+  'notifications.registerDevice',
+];
+const writes = memberEndpoints.filter(
+  ({ name, endpoint }) => endpoint.method !== 'GET' && !excludedWrites.includes(name),
+);
 // Reporting and blocking back are allowed across a block, and neither reaches the other member.
 const safetyTables = ['blocks', 'reports', 'moderation_cases', 'case_photos'];
 
@@ -32,12 +41,16 @@ async function findExposingEndpoints(viewer, other) {
   const { alice, bob, carol, pastEvent, getIds } = fixture;
   const idSets = [getIds(alice), getIds(bob), { ...getIds(carol), eventId: pastEvent.id }];
   const parameterisedReads = reads.filter(({ endpoint }) => endpoint.path.includes(':'));
-  const responses = await Promise.all(idSets.map((ids, index) => walkEndpoints(world, viewer, index === 0 ? reads : parameterisedReads, ids)));
+  const responses = await Promise.all(
+    idSets.map((ids, index) => walkEndpoints(world, viewer, index === 0 ? reads : parameterisedReads, ids)),
+  );
   const identifiers = Object.entries({ text: `${other.marker}-`, ...other.ids });
 
-  return responses.flat().flatMap(({ name, text }) =>
-    identifiers.filter(([, value]) => text.includes(value)).map(([identifier]) => ({ name, identifier })),
-  );
+  return responses
+    .flat()
+    .flatMap(({ name, text }) =>
+      identifiers.filter(([, value]) => text.includes(value)).map(([identifier]) => ({ name, identifier })),
+    );
 }
 
 beforeAll(async () => {
@@ -68,7 +81,9 @@ test('before the block, the walk does find each member in the other’s response
 describe.each(directions)('after the block, %s reading about %s', (viewerName, otherName) => {
   test('gets nothing from any endpoint but the blocker’s own block list', async () => {
     const exposures = await findExposingEndpoints(fixture[viewerName], fixture[otherName]);
-    expect(exposures.filter(({ name }) => viewerName !== 'alice' || name !== 'safety.listBlocks')).toEqual([]);
+    expect(exposures.filter(({ name }) => viewerName !== 'alice' || name !== 'safety.listBlocks')).toEqual(
+      [],
+    );
   });
 
   test('gets none of their text from the data export', async () => {
@@ -87,7 +102,11 @@ describe.each(directions)('after the block, %s sending every write at %s', (acto
     const { sentPushes } = world.standIns.push;
     const findOtherRows = () => findRowsContaining(world.sql, Object.values(other.ids));
     await world.ctx.jobs.drain();
-    const [socket, rowsBefore, pushCount] = [await other.openSocket(), await findOtherRows(), sentPushes.length];
+    const [socket, rowsBefore, pushCount] = [
+      await other.openSocket(),
+      await findOtherRows(),
+      sentPushes.length,
+    ];
 
     const responses = await walkEndpoints(world, actor, writes, fixture.getIds(other));
     await world.ctx.jobs.drain();
@@ -106,7 +125,10 @@ describe.each(directions)('after the block, %s sending every write at %s', (acto
   });
 
   test('adds, changes and deletes no row that refers to them, except to withdraw an earlier like', () => {
-    const changedRows = [...outcome.writtenRows, ...outcome.removedRows.filter(({ table }) => table !== 'post_likes')];
+    const changedRows = [
+      ...outcome.writtenRows,
+      ...outcome.removedRows.filter(({ table }) => table !== 'post_likes'),
+    ];
     expect(changedRows.filter(({ table }) => ![...safetyTables, 'post_stats'].includes(table))).toEqual([]);
   });
 
@@ -116,6 +138,8 @@ describe.each(directions)('after the block, %s sending every write at %s', (acto
 
   test('gets neither their text nor a server error in a response', () => {
     const { marker } = fixture[otherName];
-    expect(outcome.responses.filter(({ status, text }) => status >= 500 || text.includes(`${marker}-`))).toEqual([]);
+    expect(
+      outcome.responses.filter(({ status, text }) => status >= 500 || text.includes(`${marker}-`)),
+    ).toEqual([]);
   });
 });

@@ -63,10 +63,15 @@ test('a member cannot block themselves', async () => {
 });
 
 test('a like or a follow concurrent with a block does not survive it', async () => {
-  const pairs = await Promise.all(Array.from({ length: 30 }, () => Promise.all([world.member(), world.member()])));
+  const pairs = await Promise.all(
+    Array.from({ length: 30 }, () => Promise.all([world.member(), world.member()])),
+  );
   for (const [blocker, other] of pairs) {
     await sendLike(blocker, other);
-    const concurrentActions = Promise.allSettled([sendLike(other, blocker), createTestFollow(other, blocker)]);
+    const concurrentActions = Promise.allSettled([
+      sendLike(other, blocker),
+      createTestFollow(other, blocker),
+    ]);
     await Promise.all([concurrentActions, blockTestMember(blocker, other)]);
   }
 

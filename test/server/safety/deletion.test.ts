@@ -27,14 +27,28 @@ let lateTicket;
 beforeAll(async () => {
   fixture = await createApiFixture(world);
   alice = fixture.alice;
-  const imminentEvent = await createTestEvent(world, { priceFen: 8800, startsAt: addHours(world.clock.now(), 5) });
+  const imminentEvent = await createTestEvent(world, {
+    priceFen: 8800,
+    startsAt: addHours(world.clock.now(), 5),
+  });
   lateTicket = await buyTestTicket(world, alice, imminentEvent);
 });
 
 describe('data export', () => {
   test('contains what the member wrote, and nothing that others wrote', async () => {
     const text = JSON.stringify(await alice.call(privacy.exportData, {}));
-    const kinds = ['name', 'bio', 'post', 'comment', 'review', 'story', 'list', 'private-message', 'private-draft', 'private-payee'];
+    const kinds = [
+      'name',
+      'bio',
+      'post',
+      'comment',
+      'review',
+      'story',
+      'list',
+      'private-message',
+      'private-draft',
+      'private-payee',
+    ];
     for (const kind of kinds) expect(text).toContain(`alice-${kind}`);
     expect(text).not.toMatch(/bobby-|carol-/);
   });
@@ -42,7 +56,9 @@ describe('data export', () => {
   test('gives a working path for every photo and video', async () => {
     const { sections } = await alice.call(privacy.exportData, {});
     const headers = { authorization: `Bearer ${alice.token}` };
-    const responses = await Promise.all(sections.media.map(({ path }) => fetch(world.url + path, { headers })));
+    const responses = await Promise.all(
+      sections.media.map(({ path }) => fetch(world.url + path, { headers })),
+    );
     expect(responses.map(({ status }) => status)).toEqual([200, 200, 200, 200, 200]);
   });
 
@@ -51,9 +67,16 @@ describe('data export', () => {
       select conrelid::regclass || '.' || attname as name
       from pg_constraint join pg_attribute on attrelid = conrelid and attnum = conkey[1]
       where confrelid = 'users'::regclass`;
-    const exportedColumns = Object.values(exportSections).flatMap(({ table, ownerColumns }) => ownerColumns.map((column) => `${table}.${column}`));
+    const exportedColumns = Object.values(exportSections).flatMap(({ table, ownerColumns }) =>
+      ownerColumns.map((column) => `${table}.${column}`),
+    );
 
-    expect(references.map(({ name }) => name).filter((name) => !exportedColumns.includes(name)).sort()).toEqual([
+    expect(
+      references
+        .map(({ name }) => name)
+        .filter((name) => !exportedColumns.includes(name))
+        .sort(),
+    ).toEqual([
       'blocks.blocked_id',
       'chat_read_positions.member_id',
       'editor_actions.editor_id',
@@ -90,7 +113,10 @@ describe('before deletion', () => {
   test('a sign-in code cannot confirm a deletion', async () => {
     const member = await world.member();
     await world.guest.call(accounts.requestCode, { address: member.address });
-    await expectRefusal(member.call(privacy.deleteAccount, { code: world.lastCode(member.address) }), 'wrong_code');
+    await expectRefusal(
+      member.call(privacy.deleteAccount, { code: world.lastCode(member.address) }),
+      'wrong_code',
+    );
   });
 
   test('a balance above the amount given up is refused without using up the code', async () => {
@@ -98,7 +124,10 @@ describe('before deletion', () => {
     await fundTestWallet(world, member, 1200);
     const code = await requestTestCode(world, member);
 
-    await expectRefusal(member.call(privacy.deleteAccount, { code, maxForfeitedFen: 1000 }), 'balance_unclaimed');
+    await expectRefusal(
+      member.call(privacy.deleteAccount, { code, maxForfeitedFen: 1000 }),
+      'balance_unclaimed',
+    );
     await member.call(privacy.deleteAccount, { code, maxForfeitedFen: 1200 });
   });
 });
@@ -117,19 +146,32 @@ describe('after deletion', () => {
 
   async function findFilesWithPersonalData() {
     const entries = await readdir(world.mediaDir, { recursive: true, withFileTypes: true });
-    const paths = entries.filter((entry) => entry.isFile()).map((entry) => join(entry.parentPath, entry.name));
+    const paths = entries
+      .filter((entry) => entry.isFile())
+      .map((entry) => join(entry.parentPath, entry.name));
     const contents = await Promise.all(paths.map((path) => readFile(path)));
-    return paths.filter((path, index) => mediaIds.some((id) => path.includes(id)) || contents[index].includes('alice-'));
+    return paths.filter(
+      (path, index) => mediaIds.some((id) => path.includes(id)) || contents[index].includes('alice-'),
+    );
   }
 
   beforeAll(async () => {
     mediaIds = (await world.sql`select id from media where owner_id = ${alice.id}`).map(({ id }) => id);
-    await createTestReport(fixture.bob, 'profile', alice.id, { includesChat: true, note: 'alice-name was rude' });
-    expect(await findTablesWithPersonalData()).toEqual(expect.arrayContaining(['device_tokens', 'media', 'messages', 'users']));
+    await createTestReport(fixture.bob, 'profile', alice.id, {
+      includesChat: true,
+      note: 'alice-name was rude',
+    });
+    expect(await findTablesWithPersonalData()).toEqual(
+      expect.arrayContaining(['device_tokens', 'media', 'messages', 'users']),
+    );
     expect(await findFilesWithPersonalData()).not.toEqual([]);
 
     [aliceSocket, bobSocket] = [await alice.openSocket(), await fixture.bob.openSocket()];
-    const payoutAccount = { method: 'wechat', accountName: 'alice-private-payee', accountNumber: 'alice-private-account' };
+    const payoutAccount = {
+      method: 'wechat',
+      accountName: 'alice-private-payee',
+      accountNumber: 'alice-private-account',
+    };
     await deleteTestAccount(world, alice, { payoutAccount });
     await world.runJobs();
   });
@@ -141,7 +183,10 @@ describe('after deletion', () => {
     const payouts = (await editor.call(wallet.listPayouts, {})).items.filter(({ member }) => member === null);
     expect(payouts.map(({ amountFen }) => amountFen)).toEqual([5000, 2000]);
     await editor.call(wallet.markWithdrawalPaid, { withdrawalId: payouts[0].id, reference: 'TRANSFER-1' });
-    await editor.call(wallet.rejectWithdrawal, { withdrawalId: payouts[1].id, reason: 'alice-private-account is closed' });
+    await editor.call(wallet.rejectWithdrawal, {
+      withdrawalId: payouts[1].id,
+      reason: 'alice-private-account is closed',
+    });
     await decideTestCase(world, editor, alice.id, 'hide');
     expect(await findTablesWithPersonalData()).toEqual([]);
   });
@@ -158,7 +203,8 @@ describe('after deletion', () => {
   });
 
   test('a future ticket is refunded only before its deadline', async () => {
-    const refunds = await world.sql`select payment_id from refunds where payment_id in (${alice.ids.ticketId}, ${lateTicket.id})`;
+    const refunds =
+      await world.sql`select payment_id from refunds where payment_id in (${alice.ids.ticketId}, ${lateTicket.id})`;
     expect([...refunds]).toEqual([{ paymentId: alice.ids.ticketId }]);
   });
 
@@ -179,7 +225,9 @@ describe('after deletion', () => {
 
   test('every response that others can still read conforms to the contract', async () => {
     const { bob, editor, getIds } = fixture;
-    const reads = endpoints.filter(({ endpoint }) => endpoint.method === 'GET' && endpoint.access !== 'public' && !endpoint.sendsFile);
+    const reads = endpoints.filter(
+      ({ endpoint }) => endpoint.method === 'GET' && endpoint.access !== 'public' && !endpoint.sendsFile,
+    );
     for (const entry of reads) {
       const caller = entry.endpoint.access === 'editor' ? editor : bob;
       for (const { status, text } of await walkEndpoints(world, caller, [entry], getIds(bob))) {
@@ -192,7 +240,10 @@ describe('after deletion', () => {
   test('the same address starts from nothing', async () => {
     world.clock.advance({ minutes: 2 });
     await world.guest.call(accounts.requestCode, { address: alice.address });
-    const { account } = await world.guest.call(accounts.signIn, { address: alice.address, code: world.lastCode(alice.address) });
+    const { account } = await world.guest.call(accounts.signIn, {
+      address: alice.address,
+      code: world.lastCode(alice.address),
+    });
     expect(account).toMatchObject({ hasProfile: false, isExpert: false });
     expect(account.id).not.toBe(alice.id);
   });

@@ -26,7 +26,12 @@ async function expectAllRefused(caller, entries, code) {
 
 describe('access levels', () => {
   test('only the intended endpoints are public', () => {
-    expect(filterByAccess('public').map(({ name }) => name).filter((name) => !name.startsWith('service.')).sort()).toEqual([
+    expect(
+      filterByAccess('public')
+        .map(({ name }) => name)
+        .filter((name) => !name.startsWith('service.'))
+        .sort(),
+    ).toEqual([
       'accounts.requestCode',
       'accounts.signIn',
       'geo.detectCity',
@@ -48,7 +53,11 @@ describe('access levels', () => {
   });
 
   test('every member endpoint refuses an account without a profile', async () => {
-    await expectAllRefused(await world.member({ displayName: null }), filterByAccess('member'), 'profile_required');
+    await expectAllRefused(
+      await world.member({ displayName: null }),
+      filterByAccess('member'),
+      'profile_required',
+    );
   });
 
   test('a member gets nothing from any editor endpoint', async () => {
@@ -59,21 +68,39 @@ describe('access levels', () => {
 describe('the wrong member, calling every endpoint with another member’s IDs', () => {
   // Anyone may like, comment and follow, which changes these counters.
   const counterTables = ['post_stats', 'follower_counts'];
-  const privateIdNames = ['matchId', 'proposalId', 'inviteId', 'ticketId', 'withdrawalId', 'messageId', 'draftStoryId'];
+  const privateIdNames = [
+    'matchId',
+    'proposalId',
+    'inviteId',
+    'ticketId',
+    'withdrawalId',
+    'messageId',
+    'draftStoryId',
+  ];
   let responses;
   let changedRows;
 
   beforeAll(async () => {
     const stranger = await world.member({ isExpert: true });
-    const entries = filterByAccess('account', 'member').filter(({ name }) => !name.startsWith('accounts.signOut'));
+    const entries = filterByAccess('account', 'member').filter(
+      ({ name }) => !name.startsWith('accounts.signOut'),
+    );
     const storyEntries = entries.filter(({ endpoint }) => 'storyId' in endpoint.input.shape);
     const findAliceRows = () => findRowsContaining(world.sql, Object.values(fixture.alice.ids));
 
     const rowsBefore = await findAliceRows();
     responses = [
       // Blocking comes last, because it would hide Alice from the requests after it.
-      ...(await walkEndpoints(world, stranger, storyEntries, { ...aliceIds, storyId: aliceIds.draftStoryId })),
-      ...(await walkEndpoints(world, stranger, entries.toSorted((a, b) => (a.feature === 'safety') - (b.feature === 'safety')), aliceIds)),
+      ...(await walkEndpoints(world, stranger, storyEntries, {
+        ...aliceIds,
+        storyId: aliceIds.draftStoryId,
+      })),
+      ...(await walkEndpoints(
+        world,
+        stranger,
+        entries.toSorted((a, b) => (a.feature === 'safety') - (b.feature === 'safety')),
+        aliceIds,
+      )),
     ];
     changedRows = subtractRows(rowsBefore, await findAliceRows());
   });
@@ -85,7 +112,9 @@ describe('the wrong member, calling every endpoint with another member’s IDs',
 
   test('is refused wherever the request names a private resource', () => {
     const privateIds = privateIdNames.map((name) => aliceIds[name]);
-    const privateResponses = responses.filter(({ input }) => Object.values(input).some((value) => privateIds.includes(value)));
+    const privateResponses = responses.filter(({ input }) =>
+      Object.values(input).some((value) => privateIds.includes(value)),
+    );
     expect(privateResponses.length).toBeGreaterThan(0);
     expect(privateResponses.filter(({ status }) => status !== 403 && status !== 404)).toEqual([]);
   });
@@ -100,7 +129,11 @@ describe('the wrong member, calling every endpoint with another member’s IDs',
 });
 
 test('every editor endpoint that changes data writes to the action log', async () => {
-  const writes = filterByAccess('editor').filter(({ endpoint }) => endpoint.method !== 'GET');
+  // Experts publish lists too, so the guides endpoints have member access.
+  const writes = endpoints.filter(
+    ({ feature, endpoint }) =>
+      endpoint.method !== 'GET' && (endpoint.access === 'editor' || feature === 'guides'),
+  );
   // These two make their target unusable for the other requests.
   const isTerminal = ({ name }) => ['curation.mergeVenue', 'events.cancelEvent'].includes(name);
   const changedTablesByEndpoint = {};
@@ -115,5 +148,7 @@ test('every editor endpoint that changes data writes to the action log', async (
   }
 
   expect(Object.keys(changedTablesByEndpoint).length).toBeGreaterThan(10);
-  expect(Object.entries(changedTablesByEndpoint).filter(([, tables]) => !tables.includes('editor_actions'))).toEqual([]);
+  expect(
+    Object.entries(changedTablesByEndpoint).filter(([, tables]) => !tables.includes('editor_actions')),
+  ).toEqual([]);
 });

@@ -7,7 +7,13 @@ import { beforeAll, describe, expect, test } from 'vitest';
 import { createTestChat, fetchAllMessages, sendTestMessage } from '../../support/chat.ts';
 import { createTestPost, getTestPost, getTotalPoints } from '../../support/feed.ts';
 import { createTestReview } from '../../support/reviews.ts';
-import { createTestReport, decideTestCase, getTestCase, listTestInbox, reportByNewMembers } from '../../support/safety.ts';
+import {
+  createTestReport,
+  decideTestCase,
+  getTestCase,
+  listTestInbox,
+  reportByNewMembers,
+} from '../../support/safety.ts';
 import { expectRefusal, useWorld } from '../../support/use-world.ts';
 import { createTestVenue } from '../../support/venues.ts';
 
@@ -22,7 +28,8 @@ async function createReportedPost(reporterCount) {
   const post = await createTestPost(author);
   const [reporter] = await reportByNewMembers(world, 'post', post.id, reporterCount);
   world.clock.advance({ seconds: 1 });
-  const editPost = () => author.call(feed.updatePost, { postId: post.id, text: 'Edited', cityId: post.cityId });
+  const editPost = () =>
+    author.call(feed.updatePost, { postId: post.id, text: 'Edited', cityId: post.cityId });
   return { author, post, reporter, editPost };
 }
 
@@ -48,7 +55,8 @@ describe('queue', () => {
     const { post } = await createReportedPost(1);
     await decideCase(post, 'hide');
 
-    const listTargetIds = async (state) => (await editor.call(moderation.listCases, { state })).items.map((item) => item.targetId);
+    const listTargetIds = async (state) =>
+      (await editor.call(moderation.listCases, { state })).items.map((item) => item.targetId);
     expect(await listTargetIds('open')).not.toContain(post.id);
     expect(await listTargetIds('hidden')).toContain(post.id);
   });
@@ -98,13 +106,18 @@ describe('decisions', () => {
     const { post, editPost } = await createReportedPost(3);
     const { id, current } = await getTestCase(world, editor, post.id);
     await editPost();
-    await expectRefusal(editor.call(moderation.keepContent, { caseId: id, version: current.version }), 'content_changed');
+    await expectRefusal(
+      editor.call(moderation.keepContent, { caseId: id, version: current.version }),
+      'content_changed',
+    );
   });
 
   test('of simultaneous decisions, one succeeds', async () => {
     const { post } = await createReportedPost(1);
     const { id } = await getTestCase(world, editor, post.id);
-    const responses = await Promise.all([1, 2, 3, 4].map(() => editor.send(moderation.hideContent, { caseId: id })));
+    const responses = await Promise.all(
+      [1, 2, 3, 4].map(() => editor.send(moderation.hideContent, { caseId: id })),
+    );
     expect(responses.map(({ status }) => status).sort()).toEqual([204, 409, 409, 409]);
   });
 
@@ -119,20 +132,25 @@ describe('decisions', () => {
     ['hide', 1, ['contentHidden'], 'reportUpheld'],
     ['keep', 3, ['contentRestored', 'contentUnderReview'], 'reportDismissed'],
     ['keep', 1, [], 'reportDismissed'],
-  ])('%s after %i reports tells the author %j and the reporter %s', async (action, count, authorKinds, reporterKind) => {
-    const { author, post, reporter } = await createReportedPost(count);
-    await decideCase(post, action);
+  ])(
+    '%s after %i reports tells the author %j and the reporter %s',
+    async (action, count, authorKinds, reporterKind) => {
+      const { author, post, reporter } = await createReportedPost(count);
+      await decideCase(post, action);
 
-    expect(await listTestInbox(author)).toMatchObject(authorKinds.map((kind) => ({ kind, actor: null })));
-    expect(await listTestInbox(reporter)).toMatchObject([{ kind: reporterKind, targetType: 'post' }]);
-  });
+      expect(await listTestInbox(author)).toMatchObject(authorKinds.map((kind) => ({ kind, actor: null })));
+      expect(await listTestInbox(reporter)).toMatchObject([{ kind: reporterKind, targetType: 'post' }]);
+    },
+  );
 
   test('the log names the editor, the action and the target', async () => {
     const { author, post } = await createReportedPost(1);
     await decideCase(post, 'hide');
 
     const { items } = await editor.call(moderation.listLogEntries, { limit: 1 });
-    expect(items).toMatchObject([{ editor: { id: editor.id }, action: 'case.hide', target: { name: { en: author.displayName } } }]);
+    expect(items).toMatchObject([
+      { editor: { id: editor.id }, action: 'case.hide', target: { name: { en: author.displayName } } },
+    ]);
   });
 });
 
@@ -176,7 +194,9 @@ describe('members', () => {
 
   test('granting the Expert badge twice notifies the member once', async () => {
     const member = await world.member();
-    await Promise.all([1, 2].map(() => editor.call(moderation.setExpertBadge, { memberId: member.id, isExpert: true })));
+    await Promise.all(
+      [1, 2].map(() => editor.call(moderation.setExpertBadge, { memberId: member.id, isExpert: true })),
+    );
 
     expect(await searchMemberIds({ filter: 'experts' })).toEqual([member.id]);
     expect(await listTestInbox(member)).toMatchObject([{ kind: 'expertGranted' }]);

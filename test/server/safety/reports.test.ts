@@ -9,7 +9,13 @@ import { createTestComment, createTestPost } from '../../support/feed.ts';
 import { createTestGuide } from '../../support/guides.ts';
 import { uploadTestPhoto } from '../../support/media.ts';
 import { createTestReview } from '../../support/reviews.ts';
-import { blockTestMember, createTestReport, getTestCase, listTestInbox, reportByNewMembers } from '../../support/safety.ts';
+import {
+  blockTestMember,
+  createTestReport,
+  getTestCase,
+  listTestInbox,
+  reportByNewMembers,
+} from '../../support/safety.ts';
 import { createTestStory } from '../../support/stories.ts';
 import { expectRefusal, useWorld } from '../../support/use-world.ts';
 import { createTestVenue } from '../../support/venues.ts';
@@ -35,16 +41,19 @@ describe('auto-hide', () => {
     guide: async (author) => createTestGuide(author, [await createTestVenue(world)]),
   };
 
-  test.each(Object.keys(targetFactories))('the third reporter hides a %s, and its author is told', async (targetType) => {
-    const author = await world.member({ isExpert: true });
-    const target = await targetFactories[targetType](author);
+  test.each(Object.keys(targetFactories))(
+    'the third reporter hides a %s, and its author is told',
+    async (targetType) => {
+      const author = await world.member({ isExpert: true });
+      const target = await targetFactories[targetType](author);
 
-    await reportByNewMembers(world, targetType, target.id, 2);
-    expect(await getCase(target)).toMatchObject({ isHidden: false });
-    await reportByNewMembers(world, targetType, target.id, 1);
-    expect(await getCase(target)).toMatchObject({ isHidden: true, state: 'open', reporterCount: 3 });
-    expect(await listTestInbox(author)).toMatchObject([{ kind: 'contentUnderReview', targetType }]);
-  });
+      await reportByNewMembers(world, targetType, target.id, 2);
+      expect(await getCase(target)).toMatchObject({ isHidden: false });
+      await reportByNewMembers(world, targetType, target.id, 1);
+      expect(await getCase(target)).toMatchObject({ isHidden: true, state: 'open', reporterCount: 3 });
+      expect(await listTestInbox(author)).toMatchObject([{ kind: 'contentUnderReview', targetType }]);
+    },
+  );
 
   test('one member reporting three times hides nothing', async () => {
     const reporter = await world.member();
@@ -62,7 +71,11 @@ describe('auto-hide', () => {
 
   test.each([
     ['an imported venue', 'venue', () => createTestVenue(world)],
-    ['a verified venue', 'venue', () => createTestVenue(world, { source: 'member', verifiedAt: world.clock.now() })],
+    [
+      'a verified venue',
+      'venue',
+      () => createTestVenue(world, { source: 'member', verifiedAt: world.clock.now() }),
+    ],
     ['an editor’s list', 'guide', () => targetFactories.guide(editor)],
     ['an editor’s post', 'post', () => createTestPost(editor)],
   ])('%s is only queued', async (_name, targetType, createTarget) => {
@@ -123,7 +136,10 @@ describe('evidence', () => {
     await world.runJobs();
 
     const detail = await getCase(post);
-    expect(detail).toMatchObject({ current: null, snapshots: [{ content: { text: 'Cheap visas', photoIds: [photo.id] } }] });
+    expect(detail).toMatchObject({
+      current: null,
+      snapshots: [{ content: { text: 'Cheap visas', photoIds: [photo.id] } }],
+    });
     const { dataUri } = await editor.call(moderation.getCasePhoto, { caseId: detail.id, photoId: photo.id });
     expect(dataUri).toMatch(/^data:image\/webp;base64,UklGR/);
   });
@@ -149,13 +165,18 @@ describe('evidence', () => {
 
     const detail = await getCase(emma);
     expect(detail.reports[0].chatExcerpt).toEqual([]);
-    await expectRefusal(editor.call(moderation.getCasePhoto, { caseId: detail.id, photoId: photo.id }), 'not_found');
+    await expectRefusal(
+      editor.call(moderation.getCasePhoto, { caseId: detail.id, photoId: photo.id }),
+      'not_found',
+    );
   });
 
   test('a story is shown as plain text with its link targets', async () => {
     const bodyHtml = '<p>Tea &amp; cake &lt;3</p><p><a href="https://scam.example/">Book here</a></p>';
     const story = await createTestStory(await world.member(), { bodyHtml });
     await reportByNewMembers(world, 'story', story.id, 1);
-    expect((await getCase(story)).current.content.text).toBe('Tea & cake <3\n[https://scam.example/] Book here');
+    expect((await getCase(story)).current.content.text).toBe(
+      'Tea & cake <3\n[https://scam.example/] Book here',
+    );
   });
 });

@@ -43,22 +43,53 @@ export function CaseActions({ detail }: { detail: CaseDetail }): ReactNode {
   const approval = { caseId: detail.id, version: detail.current?.version ?? null };
 
   function handleKeep(): void {
-    confirm({ title: t('keepTitle', { target }), message: t('keepMessage'), confirmLabel: t('keep'), onConfirm: () => keep.run(approval) });
+    confirm({
+      title: t('keepTitle', { target }),
+      message: t('keepMessage'),
+      confirmLabel: t('keep'),
+      onConfirm: () => keep.run(approval),
+    });
   }
 
   function handleHide(): void {
-    confirm({ title: t('hideTitle', { target }), message: t('hideMessage'), confirmLabel: t('hide'), onConfirm: () => hide.run({ caseId: detail.id }) });
+    confirm({
+      title: t('hideTitle', { target }),
+      message: t('hideMessage'),
+      confirmLabel: t('hide'),
+      onConfirm: () => hide.run({ caseId: detail.id }),
+    });
   }
 
   if (detail.state === 'hidden') {
-    return <Button tone="jade" icon={Eye} label={t('restore')} isBusy={restore.isRunning} onPress={() => restore.run(approval)} />;
+    return (
+      <Button
+        tone="jade"
+        icon={Eye}
+        label={t('restore')}
+        isBusy={restore.isRunning}
+        onPress={() => restore.run(approval)}
+      />
+    );
   }
   return (
     <Row>
       {detail.state === 'open' && (
-        <Button variant="secondary" icon={Eye} label={t('keep')} isBusy={keep.isRunning} onPress={handleKeep} style={styles.button} />
+        <Button
+          variant="secondary"
+          icon={Eye}
+          label={t('keep')}
+          isBusy={keep.isRunning}
+          onPress={handleKeep}
+          style={styles.button}
+        />
       )}
-      <Button icon={EyeOff} label={t('hide')} isBusy={hide.isRunning} onPress={handleHide} style={styles.button} />
+      <Button
+        icon={EyeOff}
+        label={t('hide')}
+        isBusy={hide.isRunning}
+        onPress={handleHide}
+        style={styles.button}
+      />
     </Row>
   );
 }

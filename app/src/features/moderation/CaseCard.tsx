@@ -12,8 +12,12 @@ export function CaseCard({ summary }: { summary: CaseSummary }): ReactNode {
   const locale = useLocale();
   const format = useFormat();
   const navigation = useNavigation();
-  const { id, targetType, state, isHidden, author, excerpt, reasons, reporterCount, stateChangedAt } = summary;
-  const details = [reporterCount > 0 && t('reporterCount', { count: reporterCount }), format.ago(stateChangedAt)];
+  const { id, targetType, state, isHidden, author, excerpt, reasons, reporterCount, stateChangedAt } =
+    summary;
+  const details = [
+    reporterCount > 0 && t('reporterCount', { count: reporterCount }),
+    format.ago(stateChangedAt),
+  ];
 
   return (
     <Touchable label={null} onPress={() => navigation.navigate('ModerationCase', { caseId: id })}>

@@ -21,7 +21,11 @@ export function CasePhoto({ caseId, photoId }: { caseId: string; photoId: string
       style={[styles.frame, isExpanded && styles.expanded]}
     >
       {data ? (
-        <Image source={{ uri: data.dataUri }} resizeMode={isExpanded ? 'contain' : 'cover'} style={StyleSheet.absoluteFill} />
+        <Image
+          source={{ uri: data.dataUri }}
+          resizeMode={isExpanded ? 'contain' : 'cover'}
+          style={StyleSheet.absoluteFill}
+        />
       ) : (
         error && <Icon shape={ImageOff} tone="muted" />
       )}

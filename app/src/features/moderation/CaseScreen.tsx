@@ -24,10 +24,18 @@ function CaseBody({ detail }: { detail: CaseDetail }): ReactNode {
         <Row justify="space-between">
           <CaseStatus state={state} isHidden={isHidden} isDeleted={!current} />
           {current?.linkPath && !isHidden ? (
-            <Button variant="plain" label={t('viewInContext')} onPress={() => linkTo(`/${current.linkPath}`)} />
+            <Button
+              variant="plain"
+              label={t('viewInContext')}
+              onPress={() => linkTo(`/${current.linkPath}`)}
+            />
           ) : null}
         </Row>
-        {current ? <ContentCard caseId={id} content={current.content} /> : <Notice text={t('contentDeleted')} />}
+        {current ? (
+          <ContentCard caseId={id} content={current.content} />
+        ) : (
+          <Notice text={t('contentDeleted')} />
+        )}
       </Column>
       {snapshots.length > 0 && (
         <Section title={t('snapshot')}>

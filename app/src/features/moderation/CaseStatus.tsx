@@ -12,5 +12,9 @@ export function CaseStatus({ state, isHidden, isDeleted }: CaseStatusProps): Rea
   if (isDeleted) return <Pill label={t('deleted')} />;
   if (state === 'hidden') return <Pill label={t('hidden')} tone="brand" icon={EyeOff} />;
   if (state === 'kept') return <Pill label={t('kept')} tone="jade" icon={Eye} />;
-  return isHidden ? <Pill label={t('autoHidden')} tone="gold" icon={EyeOff} /> : <Pill label={t('stillVisible')} icon={Eye} />;
+  return isHidden ? (
+    <Pill label={t('autoHidden')} tone="gold" icon={EyeOff} />
+  ) : (
+    <Pill label={t('stillVisible')} icon={Eye} />
+  );
 }

@@ -12,7 +12,13 @@ import { IconButton, toast, useDialogs } from '../../ui';
 import { MemberRow } from '../profiles';
 import { useStrings } from './strings';
 
-function useMemberMenu({ id: memberId, displayName, isExpert, isEditor, isSuspended }: MemberRecord): () => void {
+function useMemberMenu({
+  id: memberId,
+  displayName,
+  isExpert,
+  isEditor,
+  isSuspended,
+}: MemberRecord): () => void {
   const t = useStrings();
   const navigation = useNavigation();
   const { queryClient } = useServices();
@@ -43,10 +49,23 @@ function useMemberMenu({ id: memberId, displayName, isExpert, isEditor, isSuspen
     showMenu({
       title: displayName,
       items: [
-        !isSuspended && { label: t('viewProfile'), icon: User, onPress: () => navigation.navigate('Member', { memberId }) },
-        { label: t(isExpert ? 'removeExpert' : 'grantExpert'), icon: BadgeCheck, onPress: () => setExpertBadge.run({ memberId, isExpert: !isExpert }) },
-        isSuspended && { label: t('liftSuspension'), icon: LockOpen, onPress: () => setSuspension.run({ memberId, isSuspended: false }) },
-        !isSuspended && !isEditor && { label: t('suspend'), icon: Ban, isDestructive: true, onPress: confirmSuspension },
+        !isSuspended && {
+          label: t('viewProfile'),
+          icon: User,
+          onPress: () => navigation.navigate('Member', { memberId }),
+        },
+        {
+          label: t(isExpert ? 'removeExpert' : 'grantExpert'),
+          icon: BadgeCheck,
+          onPress: () => setExpertBadge.run({ memberId, isExpert: !isExpert }),
+        },
+        isSuspended && {
+          label: t('liftSuspension'),
+          icon: LockOpen,
+          onPress: () => setSuspension.run({ memberId, isSuspended: false }),
+        },
+        !isSuspended &&
+          !isEditor && { label: t('suspend'), icon: Ban, isDestructive: true, onPress: confirmSuspension },
       ],
     });
 }
@@ -67,7 +86,13 @@ export function MemberRecordRow({ member }: { member: MemberRecord }): ReactNode
       member={member}
       detail={details.filter(Boolean).join(' · ')}
       onPress={openMenu}
-      trailing={<IconButton icon={Ellipsis} label={t('manageMember', { name: member.displayName })} onPress={openMenu} />}
+      trailing={
+        <IconButton
+          icon={Ellipsis}
+          label={t('manageMember', { name: member.displayName })}
+          onPress={openMenu}
+        />
+      }
     />
   );
 }

@@ -13,7 +13,11 @@ export function MemberSearchScreen(): ReactNode {
   const t = useStrings();
   const [query, setQuery] = useState('');
   const [filter, setFilter] = useState<MemberFilter>('all');
-  const members = usePagedQuery(moderation.searchMembers, { query: useDebouncedValue(query), filter }, { keepPrevious: true });
+  const members = usePagedQuery(
+    moderation.searchMembers,
+    { query: useDebouncedValue(query), filter },
+    { keepPrevious: true },
+  );
 
   return (
     <Screen title={t('members')}>

@@ -67,7 +67,9 @@ export function ModerationScreen(): ReactNode {
             </>
           )
         }
-        empty={<EmptyState icon={ShieldCheck} title={t(state === 'open' ? 'noOpenCases' : 'noHiddenCases')} />}
+        empty={
+          <EmptyState icon={ShieldCheck} title={t(state === 'open' ? 'noOpenCases' : 'noHiddenCases')} />
+        }
         renderItem={(summary) => <CaseCard summary={summary} />}
       />
     </Screen>

@@ -7,7 +7,13 @@ import { MemberRow } from '../profiles';
 import { CasePhoto } from './CasePhoto';
 import { useStrings } from './strings';
 
-function ExcerptMessage({ detail, message }: { detail: CaseDetail; message: ChatExcerpt[number] }): ReactNode {
+function ExcerptMessage({
+  detail,
+  message,
+}: {
+  detail: CaseDetail;
+  message: ChatExcerpt[number];
+}): ReactNode {
   const styles = useStyles();
   const t = useStrings();
   const format = useFormat();
@@ -17,7 +23,11 @@ function ExcerptMessage({ detail, message }: { detail: CaseDetail; message: Chat
   return (
     <Column
       gap="xs"
-      style={[styles.message, isFromReporter ? styles.fromReporter : styles.fromAuthor, id === detail.targetId && styles.reported]}
+      style={[
+        styles.message,
+        isFromReporter ? styles.fromReporter : styles.fromAuthor,
+        id === detail.targetId && styles.reported,
+      ]}
     >
       <Text variant="detail" tone="muted">
         {senderName} · {format.dateTime(createdAt)}
@@ -28,14 +38,23 @@ function ExcerptMessage({ detail, message }: { detail: CaseDetail; message: Chat
   );
 }
 
-export function ReportCard({ detail, report }: { detail: CaseDetail; report: CaseDetail['reports'][number] }): ReactNode {
+export function ReportCard({
+  detail,
+  report,
+}: {
+  detail: CaseDetail;
+  report: CaseDetail['reports'][number];
+}): ReactNode {
   const locale = useLocale();
   const format = useFormat();
   return (
     <Card>
       <MemberRow member={report.reporter} detail={format.ago(report.createdAt)} avatarSize={32} />
       <Row>
-        <Pill tone={report.state === 'open' ? 'brand' : 'muted'} label={reportReasonLabels[report.reason][locale]} />
+        <Pill
+          tone={report.state === 'open' ? 'brand' : 'muted'}
+          label={reportReasonLabels[report.reason][locale]}
+        />
       </Row>
       {report.note ? <Text selectable>{report.note}</Text> : null}
       {report.chatExcerpt.map((message) => (
@@ -46,7 +65,12 @@ export function ReportCard({ detail, report }: { detail: CaseDetail; report: Cas
 }
 
 const useStyles = themedStyles((palette) => ({
-  message: { paddingHorizontal: space.md, paddingVertical: space.sm, borderRadius: radius.field, backgroundColor: palette.inset },
+  message: {
+    paddingHorizontal: space.md,
+    paddingVertical: space.sm,
+    borderRadius: radius.field,
+    backgroundColor: palette.inset,
+  },
   fromReporter: { marginLeft: space.xxl },
   fromAuthor: { marginRight: space.xxl },
   reported: { borderWidth: 1, borderColor: palette.brand, backgroundColor: palette.brandTint },

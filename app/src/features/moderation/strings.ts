@@ -17,7 +17,10 @@ export const useStrings = defineStrings('moderation', {
   kept: { en: 'Kept', zh: '已保留' },
   stillVisible: { en: 'Still visible', zh: '仍在显示' },
   deleted: { en: 'Deleted', zh: '已删除' },
-  reporterCount: { en: { one: 'Reported by 1 member', other: 'Reported by {{count}} members' }, zh: '{{count}} 人举报' },
+  reporterCount: {
+    en: { one: 'Reported by 1 member', other: 'Reported by {{count}} members' },
+    zh: '{{count}} 人举报',
+  },
   noOpenCases: { en: 'Nothing to review', zh: '没有待处理的举报' },
   noHiddenCases: { en: 'Nothing is hidden', zh: '没有被隐藏的内容' },
   caseTitle: { en: 'Reported {{target}}', zh: '被举报的{{target}}' },
@@ -49,9 +52,15 @@ export const useStrings = defineStrings('moderation', {
   suspended: { en: 'Suspended', zh: '已封禁' },
   editor: { en: 'Editor', zh: '编辑' },
   noMembers: { en: 'No members found', zh: '没有找到用户' },
-  noMembersDetail: { en: 'An e-mail address or phone number must be complete.', zh: '按邮箱或手机号查找时，需要输入完整。' },
+  noMembersDetail: {
+    en: 'An e-mail address or phone number must be complete.',
+    zh: '按邮箱或手机号查找时，需要输入完整。',
+  },
   joined: { en: 'Joined {{month}}', zh: '{{month}}加入' },
-  hiddenCount: { en: { one: '1 item hidden', other: '{{count}} items hidden' }, zh: '{{count}} 条内容被隐藏' },
+  hiddenCount: {
+    en: { one: '1 item hidden', other: '{{count}} items hidden' },
+    zh: '{{count}} 条内容被隐藏',
+  },
   manageMember: { en: 'Manage {{name}}', zh: '管理 {{name}}' },
   viewProfile: { en: 'View profile', zh: '查看主页' },
   grantExpert: { en: 'Grant the Expert badge', zh: '授予达人认证' },
@@ -71,6 +80,9 @@ export const useStrings = defineStrings('moderation', {
 
 export const errors: ErrorWording<typeof moderationContract> = {
   case_already_decided: { en: 'An editor has already decided this.', zh: '已有编辑处理过了。' },
-  content_changed: { en: 'Its author has just changed it. Check it again.', zh: '发布者刚刚修改了内容，请重新审核。' },
+  content_changed: {
+    en: 'Its author has just changed it. Check it again.',
+    zh: '发布者刚刚修改了内容，请重新审核。',
+  },
   cannot_suspend_editor: { en: 'An editor can’t be suspended.', zh: '不能封禁编辑。' },
 };

@@ -37,7 +37,13 @@ export function DeleteAccountScreen(): ReactNode {
     else requestCode.run({});
   }
 
-  const sendCodeButton = <Button label={isCodeSent ? common('next') : t('sendCode')} isBusy={requestCode.isRunning} onPress={handleSendCode} />;
+  const sendCodeButton = (
+    <Button
+      label={isCodeSent ? common('next') : t('sendCode')}
+      isBusy={requestCode.isRunning}
+      onPress={handleSendCode}
+    />
+  );
 
   if (step === 'code') {
     return (
@@ -66,7 +72,17 @@ export function DeleteAccountScreen(): ReactNode {
     );
   }
   return (
-    <Screen title={t('title')} footer={query.data && (availableFen > 0 ? <Button label={common('next')} onPress={() => setStep('balance')} /> : sendCodeButton)}>
+    <Screen
+      title={t('title')}
+      footer={
+        query.data &&
+        (availableFen > 0 ? (
+          <Button label={common('next')} onPress={() => setStep('balance')} />
+        ) : (
+          sendCodeButton
+        ))
+      }
+    >
       <LoadedScroll query={query}>{(preview) => <DeletionConsequences preview={preview} />}</LoadedScroll>
     </Screen>
   );

@@ -44,12 +44,22 @@ export function DeletionCodeStep({ balanceChoice, onBack }: DeletionCodeStepProp
   }
 
   return (
-    <Screen title={t('title')} onBack={onBack} footer={<Button label={t('deleteForever')} isBusy={deleteAccount.isRunning} onPress={handleSubmit} />}>
+    <Screen
+      title={t('title')}
+      onBack={onBack}
+      footer={<Button label={t('deleteForever')} isBusy={deleteAccount.isRunning} onPress={handleSubmit} />}
+    >
       <Scroll>
         <Text variant="display" role="heading">
           {t('confirmTitle')}
         </Text>
-        <CodeField sentTo={address} value={code} error={errorMessage} onChange={handleChange} onResend={() => resendCode.run({})} />
+        <CodeField
+          sentTo={address}
+          value={code}
+          error={errorMessage}
+          onChange={handleChange}
+          onResend={() => resendCode.run({})}
+        />
       </Scroll>
     </Screen>
   );

@@ -12,7 +12,11 @@ export function DeletionConsequences({ preview }: { preview: DeletionPreview }):
   const { refundableFen, nonRefundableFen, reservedFen } = preview;
 
   function renderCountRow(title: string, count: number, detail?: string): ReactNode {
-    return count > 0 && <ListRow title={title} detail={detail} trailing={<Text tone="muted">{format.count(count)}</Text>} />;
+    return (
+      count > 0 && (
+        <ListRow title={title} detail={detail} trailing={<Text tone="muted">{format.count(count)}</Text>} />
+      )
+    );
   }
 
   return (
@@ -25,14 +29,25 @@ export function DeletionConsequences({ preview }: { preview: DeletionPreview }):
           {renderCountRow(t('posts'), preview.postCount)}
           {renderCountRow(t('comments'), preview.commentCount)}
           {renderCountRow(t('stories'), preview.storyCount)}
-          {renderCountRow(t('tickets'), preview.upcomingTicketCount, refundableFen > 0 ? t('refundable', { amount: format.money(refundableFen) }) : undefined)}
+          {renderCountRow(
+            t('tickets'),
+            preview.upcomingTicketCount,
+            refundableFen > 0 ? t('refundable', { amount: format.money(refundableFen) }) : undefined,
+          )}
         </RowGroup>
-        {nonRefundableFen > 0 && <Notice text={t('nonRefundable', { amount: format.money(nonRefundableFen) })} />}
+        {nonRefundableFen > 0 && (
+          <Notice text={t('nonRefundable', { amount: format.money(nonRefundableFen) })} />
+        )}
       </Section>
       <Section title={t('kept')}>
         <RowGroup>
           {renderCountRow(t('reviews'), preview.reviewCount, t('reviewsDetail'))}
-          {reservedFen > 0 && <ListRow title={t('pendingWithdrawal', { amount: format.money(reservedFen) })} detail={t('pendingWithdrawalDetail')} />}
+          {reservedFen > 0 && (
+            <ListRow
+              title={t('pendingWithdrawal', { amount: format.money(reservedFen) })}
+              detail={t('pendingWithdrawalDetail')}
+            />
+          )}
           <ListRow title={t('records')} detail={t('recordsDetail')} />
           <ListRow title={t('reports')} detail={t('reportsDetail')} />
         </RowGroup>

@@ -9,7 +9,10 @@ export const useStrings = defineStrings('privacy', {
   },
   removed: { en: 'What is deleted', zh: '将被删除' },
   profile: { en: 'Profile, photos and videos', zh: '个人资料、照片和视频' },
-  profileDetail: { en: 'With your likes, follows, saved places and points.', zh: '以及你的喜欢、关注、收藏和积分。' },
+  profileDetail: {
+    en: 'With your likes, follows, saved places and points.',
+    zh: '以及你的喜欢、关注、收藏和积分。',
+  },
   chats: { en: 'Matches and chats', zh: '配对和聊天记录' },
   posts: { en: 'Posts', zh: '动态' },
   comments: { en: 'Comments', zh: '评论' },
@@ -22,7 +25,10 @@ export const useStrings = defineStrings('privacy', {
   },
   kept: { en: 'What stays', zh: '将被保留' },
   reviews: { en: 'Reviews', zh: '点评' },
-  reviewsDetail: { en: 'Without your name or photos. Delete any that you don’t want to stay first.', zh: '不再显示你的昵称和照片。如不想保留，请先自行删除。' },
+  reviewsDetail: {
+    en: 'Without your name or photos. Delete any that you don’t want to stay first.',
+    zh: '不再显示你的昵称和照片。如不想保留，请先自行删除。',
+  },
   records: { en: 'Payment records', zh: '支付记录' },
   recordsDetail: { en: 'Without your name.', zh: '不再关联你的身份。' },
   reports: { en: 'Anything in an open report', zh: '处理中的举报所涉内容' },

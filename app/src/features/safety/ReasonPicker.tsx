@@ -20,10 +20,22 @@ export function ReasonPicker({ value, onChange }: ReasonPickerProps): ReactNode 
           {optionsOf(reportReasonLabels, useLocale()).map((option) => {
             const isSelected = option.value === value;
             return (
-              <Touchable key={option.value} role="radio" label={option.label} aria-checked={isSelected} onPress={() => onChange(option.value)}>
+              <Touchable
+                key={option.value}
+                role="radio"
+                label={option.label}
+                aria-checked={isSelected}
+                onPress={() => onChange(option.value)}
+              >
                 <ListRow
                   title={option.label}
-                  trailing={<Icon shape={isSelected ? CircleCheck : Circle} size={22} tone={isSelected ? 'brand' : 'muted'} />}
+                  trailing={
+                    <Icon
+                      shape={isSelected ? CircleCheck : Circle}
+                      size={22}
+                      tone={isSelected ? 'brand' : 'muted'}
+                    />
+                  }
                 />
               </Touchable>
             );

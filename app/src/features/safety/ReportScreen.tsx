@@ -9,7 +9,19 @@ import { Controller } from 'react-hook-form';
 import { newId, useAction } from '../../data';
 import { useCommonStrings, useLocale } from '../../i18n';
 import { type ScreenProps, useNavigation } from '../../navigation';
-import { Button, EmptyState, ErrorLine, FormText, Notice, RowGroup, Screen, Scroll, SwitchRow, useConfirmLeave, useSchemaForm } from '../../ui';
+import {
+  Button,
+  EmptyState,
+  ErrorLine,
+  FormText,
+  Notice,
+  RowGroup,
+  Screen,
+  Scroll,
+  SwitchRow,
+  useConfirmLeave,
+  useSchemaForm,
+} from '../../ui';
 import { ReasonPicker } from './ReasonPicker';
 import { useStrings } from './strings';
 import { useBlockMember } from './use-block-member';
@@ -42,7 +54,11 @@ function ReportForm({ target, onSent }: ReportFormProps): ReactNode {
         <>
           {formState.errors.reason && <ErrorLine text={t('reasonRequired')} />}
           {watch('reason') === 'violence' && <Notice text={t('emergency')} />}
-          <Button label={t('sendReport')} isBusy={createReport.isRunning} onPress={() => void handleSubmit((input) => createReport.run(input))()} />
+          <Button
+            label={t('sendReport')}
+            isBusy={createReport.isRunning}
+            onPress={() => void handleSubmit((input) => createReport.run(input))()}
+          />
         </>
       }
     >
@@ -54,13 +70,29 @@ function ReportForm({ target, onSent }: ReportFormProps): ReactNode {
               control={control}
               name="includesChat"
               render={({ field }) => (
-                <SwitchRow title={t('includeChat')} detail={t('includeChatDetail')} value={field.value === true} onChange={field.onChange} />
+                <SwitchRow
+                  title={t('includeChat')}
+                  detail={t('includeChatDetail')}
+                  value={field.value === true}
+                  onChange={field.onChange}
+                />
               )}
             />
           </RowGroup>
         )}
-        <Controller control={control} name="reason" render={({ field }) => <ReasonPicker value={field.value} onChange={field.onChange} />} />
-        <FormText control={control} name="note" label={t('note')} isOptional multiline limit={maxReportNoteLength} />
+        <Controller
+          control={control}
+          name="reason"
+          render={({ field }) => <ReasonPicker value={field.value} onChange={field.onChange} />}
+        />
+        <FormText
+          control={control}
+          name="note"
+          label={t('note')}
+          isOptional
+          multiline
+          limit={maxReportNoteLength}
+        />
       </Scroll>
     </Screen>
   );
@@ -77,7 +109,14 @@ function ReportConfirmation({ author }: ReportResult): ReactNode {
     <Screen
       footer={
         <>
-          {author && <Button variant="secondary" icon={Ban} label={t('blockAuthor', { name: author.displayName })} onPress={() => blockMember(author)} />}
+          {author && (
+            <Button
+              variant="secondary"
+              icon={Ban}
+              label={t('blockAuthor', { name: author.displayName })}
+              onPress={() => blockMember(author)}
+            />
+          )}
           <Button label={common('done')} onPress={() => navigation.goBack()} />
         </>
       }
@@ -91,5 +130,9 @@ function ReportConfirmation({ author }: ReportResult): ReactNode {
 
 export function ReportScreen({ route }: ScreenProps<'Report'>): ReactNode {
   const [result, setResult] = useState<ReportResult>();
-  return result ? <ReportConfirmation {...result} /> : <ReportForm target={route.params} onSent={setResult} />;
+  return result ? (
+    <ReportConfirmation {...result} />
+  ) : (
+    <ReportForm target={route.params} onSent={setResult} />
+  );
 }

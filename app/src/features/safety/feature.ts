@@ -13,5 +13,8 @@ declare module '../../navigation/routes' {
 
 export const safetyFeature: AppFeature = {
   errors,
-  screens: [screen('Report', ReportScreen, `report/:targetType(${reportTargetType.options.join('|')})/:targetId`), screen('BlockedMembers', BlockedMembersScreen, 'settings/blocked')],
+  screens: [
+    screen('Report', ReportScreen, `report/:targetType(${reportTargetType.options.join('|')})/:targetId`),
+    screen('BlockedMembers', BlockedMembersScreen, 'settings/blocked'),
+  ],
 };

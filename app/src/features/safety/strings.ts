@@ -26,14 +26,26 @@ export const useStrings = defineStrings('safety', {
   reportTitle: { en: 'Report this {{target}}', zh: '举报{{target}}' },
   reason: { en: 'What is wrong?', zh: '请选择举报原因' },
   reasonRequired: { en: 'Choose a reason.', zh: '请先选择一个原因。' },
-  anonymous: { en: 'Only our editors see your report. Nobody else learns who sent it.', zh: '举报内容仅编辑可见，对方不会知道举报人是谁。' },
+  anonymous: {
+    en: 'Only our editors see your report. Nobody else learns who sent it.',
+    zh: '举报内容仅编辑可见，对方不会知道举报人是谁。',
+  },
   note: { en: 'What happened?', zh: '补充说明' },
   includeChat: { en: 'Include our chat', zh: '附上聊天记录' },
-  includeChatDetail: { en: 'If you have chatted, editors see up to 20 recent messages.', zh: '如果你们聊过天，编辑可查看最近至多 20 条消息。' },
-  emergency: { en: 'If someone is in danger now, call the police: 110 in mainland China.', zh: '如遇紧急危险，请立即报警（中国大陆请拨打 110）。' },
+  includeChatDetail: {
+    en: 'If you have chatted, editors see up to 20 recent messages.',
+    zh: '如果你们聊过天，编辑可查看最近至多 20 条消息。',
+  },
+  emergency: {
+    en: 'If someone is in danger now, call the police: 110 in mainland China.',
+    zh: '如遇紧急危险，请立即报警（中国大陆请拨打 110）。',
+  },
   sendReport: { en: 'Send report', zh: '提交举报' },
   reportSent: { en: 'Thank you for telling us', zh: '举报已提交' },
-  reportSentDetail: { en: 'An editor will check it. You will find the outcome in your notifications.', zh: '编辑会尽快审核，处理结果将通过通知告诉你。' },
+  reportSentDetail: {
+    en: 'An editor will check it. You will find the outcome in your notifications.',
+    zh: '编辑会尽快审核，处理结果将通过通知告诉你。',
+  },
   blockAuthor: { en: 'Block {{name}}', zh: '拉黑 {{name}}' },
 });
 

@@ -30,8 +30,16 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactNo
           <LanguageSwitch />
         </Field>
         <RowGroup>
-          <ListRow icon={Bell} title={t('notifications')} onPress={() => navigation.navigate('NotificationSettings')} />
-          <ListRow icon={Ban} title={t('blockedMembers')} onPress={() => navigation.navigate('BlockedMembers')} />
+          <ListRow
+            icon={Bell}
+            title={t('notifications')}
+            onPress={() => navigation.navigate('NotificationSettings')}
+          />
+          <ListRow
+            icon={Ban}
+            title={t('blockedMembers')}
+            onPress={() => navigation.navigate('BlockedMembers')}
+          />
           <ListRow icon={Info} title={t('about')} onPress={() => navigation.navigate('About')} />
         </RowGroup>
         <Field label={t('account')} hint={t('signedInAs', { address })}>
@@ -43,8 +51,18 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactNo
               onPress={isExporting ? undefined : exportData}
             />
             <ListRow icon={LogOut} title={t('signOut')} trailing={null} onPress={signOut.here} />
-            <ListRow icon={MonitorSmartphone} title={t('signOutEverywhere')} trailing={null} onPress={signOut.everywhere} />
-            <ListRow icon={UserX} tone="brand" title={t('deleteAccount')} onPress={() => navigation.navigate('DeleteAccount')} />
+            <ListRow
+              icon={MonitorSmartphone}
+              title={t('signOutEverywhere')}
+              trailing={null}
+              onPress={signOut.everywhere}
+            />
+            <ListRow
+              icon={UserX}
+              tone="brand"
+              title={t('deleteAccount')}
+              onPress={() => navigation.navigate('DeleteAccount')}
+            />
           </RowGroup>
         </Field>
       </Scroll>

@@ -30,7 +30,10 @@ function buildTargetJson(sql: Sql): Fragment {
     where target.type = split_part(a.action, '.', 1) and target.id = a.target_id)`;
 }
 
-export function selectLogPage({ sql }: Context, { cursor, limit }: ParsedInputOf<typeof moderation.listLogEntries>): Fragment {
+export function selectLogPage(
+  { sql }: Context,
+  { cursor, limit }: ParsedInputOf<typeof moderation.listLogEntries>,
+): Fragment {
   const keyset = byTime(sql, ['a.created_at', 'a.id'], cursor);
   return pageJson(
     sql,

@@ -22,8 +22,16 @@ function buildCommonFields(sql: Sql): Fragment {
       where ${isReportInCase(sql)} and r.state = 'open')`;
 }
 
-export function selectCasePage({ sql }: Context, { state, cursor, limit }: ParsedInputOf<typeof moderation.listCases>): Fragment {
-  const keyset = byTime(sql, ['c.state_changed_at', 'c.id'], cursor, state === 'open' ? 'oldestFirst' : 'newestFirst');
+export function selectCasePage(
+  { sql }: Context,
+  { state, cursor, limit }: ParsedInputOf<typeof moderation.listCases>,
+): Fragment {
+  const keyset = byTime(
+    sql,
+    ['c.state_changed_at', 'c.id'],
+    cursor,
+    state === 'open' ? 'oldestFirst' : 'newestFirst',
+  );
   const reasons = sql`
     select r.reason from reports r where ${isReportInCase(sql)} and (r.state = 'open' or c.state <> 'open')
     group by r.reason order by count(*) desc, r.reason`;

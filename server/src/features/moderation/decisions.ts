@@ -37,7 +37,9 @@ const allowedStates: Record<Decision['action'], CaseState[]> = {
 };
 
 async function lockCase(tx: Transaction, caseId: string): Promise<LockedCase> {
-  const { targetId } = found(await tx<{ targetId: string }[]>`select target_id from moderation_cases where id = ${caseId}`);
+  const { targetId } = found(
+    await tx<{ targetId: string }[]>`select target_id from moderation_cases where id = ${caseId}`,
+  );
   await lockTarget(tx, targetId);
   return found(
     await tx<LockedCase[]>`

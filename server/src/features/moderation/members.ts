@@ -37,7 +37,11 @@ export function selectMemberPage(
   { query, filter, cursor, limit }: ParsedInputOf<typeof moderation.searchMembers>,
 ): Fragment {
   const keyset = byTime(sql, ['u.created_at', 'u.id'], cursor);
-  const filterConditions = { all: sql`true`, experts: sql`u.is_expert`, suspended: sql`u.suspended_at is not null` };
+  const filterConditions = {
+    all: sql`true`,
+    experts: sql`u.is_expert`,
+    suspended: sql`u.suspended_at is not null`,
+  };
   return pageJson(
     sql,
     limit,

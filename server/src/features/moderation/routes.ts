@@ -11,9 +11,15 @@ export const moderationFeature: Feature = {
     read(moderation.listCases, selectCasePage),
     read(moderation.getCase, selectCase),
     action(moderation.getCasePhoto, getCasePhoto),
-    action(moderation.hideContent, (ctx, input, { id }) => decideCase(ctx, { ...input, action: 'hide', editorId: id })),
-    action(moderation.keepContent, (ctx, input, { id }) => decideCase(ctx, { ...input, action: 'keep', editorId: id })),
-    action(moderation.restoreContent, (ctx, input, { id }) => decideCase(ctx, { ...input, action: 'restore', editorId: id })),
+    action(moderation.hideContent, (ctx, input, { id }) =>
+      decideCase(ctx, { ...input, action: 'hide', editorId: id }),
+    ),
+    action(moderation.keepContent, (ctx, input, { id }) =>
+      decideCase(ctx, { ...input, action: 'keep', editorId: id }),
+    ),
+    action(moderation.restoreContent, (ctx, input, { id }) =>
+      decideCase(ctx, { ...input, action: 'restore', editorId: id }),
+    ),
     read(moderation.searchMembers, selectMemberPage),
     action(moderation.setSuspension, setSuspension),
     action(moderation.setExpertBadge, setExpertBadge),

@@ -43,10 +43,15 @@ async function assertBalanceSettled(sql: Sql, memberId: string, input: DeletionI
 async function publishEndedMatches({ realtime }: Context, tx: Transaction, memberId: string): Promise<void> {
   const matches = await tx<{ id: string; userA: string; userB: string }[]>`
     select id, user_a, user_b from matches where ${memberId} in (user_a, user_b) and state = 'active'`;
-  for (const { id, userA, userB } of matches) realtime.toMembers([userA, userB], 'matchEnded', { matchId: id });
+  for (const { id, userA, userB } of matches)
+    realtime.toMembers([userA, userB], 'matchEnded', { matchId: id });
 }
 
-export async function deleteAccount(ctx: Context, input: DeletionInput, { id: memberId }: Viewer): Promise<void> {
+export async function deleteAccount(
+  ctx: Context,
+  input: DeletionInput,
+  { id: memberId }: Viewer,
+): Promise<void> {
   // Checked before the code is redeemed, so that a refusal does not use it up, and again under the lock.
   await assertBalanceSettled(ctx.sql, memberId, input);
   await confirmWithCode(ctx, memberId, input.code);

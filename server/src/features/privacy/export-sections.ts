@@ -11,7 +11,11 @@ export const exportSections: Record<string, ExportSection> = {
   termsAcceptances: { table: 'terms_acceptances', ownerColumns: ['user_id'] },
   sessions: { table: 'sessions', ownerColumns: ['user_id'], omittedColumns: ['id'] },
   media: { table: 'media', ownerColumns: ['owner_id'] },
-  addedVenues: { table: 'venues', ownerColumns: ['added_by'], omittedColumns: ['search_words', 'search_keys'] },
+  addedVenues: {
+    table: 'venues',
+    ownerColumns: ['added_by'],
+    omittedColumns: ['search_words', 'search_keys'],
+  },
   savedVenues: { table: 'saved_venues', ownerColumns: ['member_id'] },
   reviews: { table: 'reviews', ownerColumns: ['author_id'] },
   guides: { table: 'guides', ownerColumns: ['editor_id'] },
@@ -37,6 +41,10 @@ export const exportSections: Record<string, ExportSection> = {
   points: { table: 'point_entries', ownerColumns: ['member_id'] },
   blocks: { table: 'blocks', ownerColumns: ['blocker_id'] },
   reports: { table: 'reports', ownerColumns: ['reporter_id'], omittedColumns: ['snapshot', 'chat_excerpt'] },
-  notifications: { table: 'notifications', ownerColumns: ['recipient_id'], omittedColumns: ['actor_id', 'idempotency_key'] },
+  notifications: {
+    table: 'notifications',
+    ownerColumns: ['recipient_id'],
+    omittedColumns: ['actor_id', 'idempotency_key'],
+  },
   notificationSettings: { table: 'notification_settings', ownerColumns: ['member_id'] },
 };

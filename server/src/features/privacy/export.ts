@@ -15,7 +15,11 @@ type MediaRow = { id: string; kind: 'photo' | 'video'; match_id: string | null }
 const exportRateRule: RateRule = { name: 'data-exports', points: 5, seconds: 3600 };
 
 /** Rows that reference a venue or an event also get its names, so that a person can read the file. */
-function selectSectionRows(sql: Sql, memberId: string, { table, ownerColumns, omittedColumns = [] }: ExportSection): Fragment {
+function selectSectionRows(
+  sql: Sql,
+  memberId: string,
+  { table, ownerColumns, omittedColumns = [] }: ExportSection,
+): Fragment {
   const isOwned = ownerColumns
     .map((column) => sql`${sql(column)} = ${memberId}`)
     .reduce((left, right) => sql`${left} or ${right}`);
@@ -35,10 +39,17 @@ function getMediaPath({ id, kind, match_id: matchId }: MediaRow): string {
     : toRequest(media.photoFile, { photoId: id, size: 'full' }).path;
 }
 
-export async function exportData({ sql, clock, limits }: Context, _input: unknown, viewer: Viewer): Promise<DataExport> {
+export async function exportData(
+  { sql, clock, limits }: Context,
+  _input: unknown,
+  viewer: Viewer,
+): Promise<DataExport> {
   await limits.consume(exportRateRule, viewer.id);
   const namedSections = Object.entries(exportSections)
-    .map(([name, section]) => sql`select ${name}::text, ${jsonArray(sql, selectSectionRows(sql, viewer.id, section))}`)
+    .map(
+      ([name, section]) =>
+        sql`select ${name}::text, ${jsonArray(sql, selectSectionRows(sql, viewer.id, section))}`,
+    )
     .reduce((union, branch) => sql`${union} union all ${branch}`);
   const sections = await fetchJson<DataExport['sections'] & { media: MediaRow[] }>(
     sql,

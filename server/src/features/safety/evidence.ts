@@ -10,7 +10,12 @@ import { getMediaDirectory, getPhotoFileName } from '../media/index.ts';
 const chatExcerptLength = 20;
 
 /** The last messages between two members, oldest first, ending at `lastMessageId` if it names one. */
-export function loadChatExcerpt(sql: Sql, reporterId: string, authorId: string, lastMessageId: string | null): Promise<ChatExcerpt> {
+export function loadChatExcerpt(
+  sql: Sql,
+  reporterId: string,
+  authorId: string,
+  lastMessageId: string | null,
+): Promise<ChatExcerpt> {
   const latestMessages = sql`
     select message.* from messages message
     where message.match_id = (select m.id from matches m where ${isMatchBetween(sql, reporterId, authorId)})
@@ -31,7 +36,11 @@ export function loadChatExcerpt(sql: Sql, reporterId: string, authorId: string, 
 }
 
 /** The photo's `card` file, or undefined if the photo has been deleted. */
-export async function readPhotoFile({ settings }: Context, sql: Sql, photoId: string): Promise<Buffer | undefined> {
+export async function readPhotoFile(
+  { settings }: Context,
+  sql: Sql,
+  photoId: string,
+): Promise<Buffer | undefined> {
   // The clean-up job skips locked rows, so inside a transaction the file cannot be removed during the read.
   const [photo] = await sql<{ id: string; matchId: string | null }[]>`
     select id, match_id from media where id = ${photoId} for key share`;
@@ -39,11 +48,17 @@ export async function readPhotoFile({ settings }: Context, sql: Sql, photoId: st
 }
 
 /** Copies photos into a case, so that their author cannot remove the evidence. */
-export async function copyPhotosToCase(ctx: Context, tx: Transaction, caseId: string, photoIds: string[]): Promise<void> {
+export async function copyPhotosToCase(
+  ctx: Context,
+  tx: Transaction,
+  caseId: string,
+  photoIds: string[],
+): Promise<void> {
   const missingPhotos = await tx<{ id: string }[]>`
     select unnest(${photoIds}::uuid[]) as id except select photo_id from case_photos where case_id = ${caseId}`;
   for (const { id } of missingPhotos) {
     const bytes = await readPhotoFile(ctx, tx, id);
-    if (bytes) await tx`insert into case_photos (case_id, photo_id, bytes) values (${caseId}, ${id}, ${bytes})`;
+    if (bytes)
+      await tx`insert into case_photos (case_id, photo_id, bytes) values (${caseId}, ${id}, ${bytes})`;
   }
 }

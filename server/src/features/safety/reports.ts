@@ -87,7 +87,12 @@ async function storeReport(ctx: Context, tx: Transaction, report: NewReport, tar
   await copyPhotosToCase(ctx, tx, caseId, [...target.content.photoIds, ...chatPhotoIds]);
 }
 
-async function applyAutoHide(ctx: Context, tx: Transaction, report: NewReport, target: Target): Promise<void> {
+async function applyAutoHide(
+  ctx: Context,
+  tx: Transaction,
+  report: NewReport,
+  target: Target,
+): Promise<void> {
   if (target.isHidden || target.isExemptFromAutoHide) return;
   const { targetType, targetId } = report;
   // A deleted reporter's ID is null and is not counted, so signing up again gains no extra vote.
@@ -100,7 +105,8 @@ async function applyAutoHide(ctx: Context, tx: Transaction, report: NewReport, t
 
   await targetDefinitions[targetType].setHidden(ctx, tx, targetId, true);
   const { authorId, linkPath } = target;
-  if (authorId) await notifyMembers(ctx, tx, [authorId], { kind: 'contentUnderReview', targetType, linkPath });
+  if (authorId)
+    await notifyMembers(ctx, tx, [authorId], { kind: 'contentUnderReview', targetType, linkPath });
 }
 
 export async function createReport(
