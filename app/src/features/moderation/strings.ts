@@ -4,7 +4,7 @@ import { defineStrings, type ErrorWording } from '../../i18n';
 export const useStrings = defineStrings('moderation', {
   title: { en: 'Moderation', zh: '内容管理' },
   events: { en: 'Events', zh: '活动' },
-  guides: { en: 'Lists and guides', zh: '清单与攻略' },
+  guides: { en: 'Lists and guides', zh: '清单攻略' },
   venues: { en: 'Places', zh: '地点' },
   payouts: { en: 'Payouts', zh: '提现审核' },
   refunds: { en: 'Owed refunds', zh: '待退款' },

@@ -44,7 +44,7 @@ export const useStrings = defineStrings('safety', {
   reportSent: { en: 'Thank you for telling us', zh: '举报已提交' },
   reportSentDetail: {
     en: 'An editor will check it. You will find the outcome in your notifications.',
-    zh: '编辑会尽快审核，处理结果将通过通知告诉你。',
+    zh: '编辑会尽快审核，有结果后会通知你。',
   },
   blockAuthor: { en: 'Block {{name}}', zh: '拉黑 {{name}}' },
 });
