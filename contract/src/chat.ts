@@ -43,6 +43,7 @@ const chatSummary = chatHeader.extend({
   /** Null for a new match. */
   lastMessage: z
     .object({
+      seq: z.int(),
       senderId: id,
       createdAt: instant,
       kind: z.enum(messageContent.options.map((option) => option.shape.kind.value)),

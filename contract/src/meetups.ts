@@ -15,6 +15,16 @@ export const meetupRules = {
   feedbackDays: 7,
 } as const;
 
+/** The error code for a time that cannot be proposed, if any. */
+export function findProposalTimeError(
+  at: string,
+  nowMs: number,
+): 'proposal_time_passed' | 'proposal_time_too_far' | undefined {
+  const daysAhead = (Date.parse(at) - nowMs) / 86_400_000;
+  if (daysAhead <= 0) return 'proposal_time_passed';
+  return daysAhead > meetupRules.maxDaysAhead ? 'proposal_time_too_far' : undefined;
+}
+
 const venueWarning = z.enum(['unlisted', 'addedByProposer', 'noIndependentReviews']);
 
 /** What is known about the venue of a proposal. It is never a verdict that the venue is safe. */

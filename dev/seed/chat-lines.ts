@@ -1,8 +1,8 @@
 /** The demo's chat messages. Both languages are listed so that the local translation server can look them up. */
 export const demoChatLines = {
   askAboutSpice: {
-    en: 'Hi Emma! I saw that you like Sichuan food too. How much spice can you take?',
-    zh: '嗨 Emma！看到你也喜欢川菜，你能吃多辣？',
+    en: 'Hi! I saw that you love eating out too. How much spice can you take?',
+    zh: '嗨！看到你也喜欢到处找好吃的，你能吃多辣？',
   },
   mediumSpice: {
     en: 'Medium, on a brave day. I’m still in training!',
@@ -14,18 +14,11 @@ export const demoChatLines = {
     en: 'I’ve booked a table by the window. See you at the door.',
     zh: '我订了靠窗的位子，到时候门口见。',
   },
-  languageExchange: {
-    en: 'Would you like to swap an hour of Chinese for an hour of English?',
-    zh: '要不要一小时中文换一小时英语？',
+  coffeeThisWeek: {
+    en: 'I know a quiet café near the old lanes. Free this week?',
+    zh: '老弄堂附近有家很安静的咖啡馆，这周有空吗？',
   },
-  tonesNeedHelp: {
-    en: 'Yes please! My tones need all the help they can get.',
-    zh: '好呀！我的声调太需要帮忙了。',
-  },
-  thanksForCoffee: {
-    en: 'Thanks for the coffee. Your tones are better than you think.',
-    zh: '谢谢你的咖啡，你的声调比你想的好多了。',
-  },
+  gladly: { en: 'Yes! I’ve been meaning to try it.', zh: '有空！我一直想去那家。' },
   newBar: {
     en: 'A friend of mine just opened a tiny bar. Fancy trying it?',
     zh: '我朋友刚开了一家小酒吧，想去试试吗？',
@@ -34,5 +27,8 @@ export const demoChatLines = {
     en: 'Are you cycling along the river again this weekend?',
     zh: '这个周末你还去江边骑车吗？',
   },
-  sundayMorning: { en: 'Sunday morning, if it doesn’t rain.', zh: '不下雨的话，周日早上去。' },
+  sundayMorning: {
+    en: 'Sunday morning, if it doesn’t rain. And have you seen this?',
+    zh: '不下雨的话周日早上去。你看到这个活动了吗？',
+  },
 };

@@ -1,4 +1,9 @@
-import type { AppFeature } from '../../navigation';
+import { type AppFeature, screen } from '../../navigation';
+import { ChatScreen } from './ChatScreen';
+import { ChatsScreen } from './ChatsScreen';
+import { ChatSync } from './ChatSync';
+import { messageDraftKind } from './message-draft';
+import { ChatsTabBadge } from './UnreadBadge';
 
 declare module '../../navigation/routes' {
   interface Routes {
@@ -6,4 +11,10 @@ declare module '../../navigation/routes' {
   }
 }
 
-export const chatFeature: AppFeature = {};
+export const chatFeature: AppFeature = {
+  screens: [screen('Chat', ChatScreen, 'chats/:matchId')],
+  tab: { name: 'Chats', Screen: ChatsScreen },
+  tabBadges: { Chats: ChatsTabBadge },
+  Companion: ChatSync,
+  draftKinds: [messageDraftKind],
+};

@@ -1,11 +1,27 @@
-import type { AppFeature } from '../../navigation';
+import { type AppFeature, screen } from '../../navigation';
+import { InviteToEventScreen } from './InviteToEventScreen';
+import { MeetupScreen } from './MeetupScreen';
+import { NextUpStrip } from './NextUpStrip';
+import { PlansScreen } from './PlansScreen';
+import { ProposeMeetupScreen } from './ProposeMeetupScreen';
+import { errors } from './strings';
 
 declare module '../../navigation/routes' {
   interface Routes {
-    ProposeMeetup: { matchId?: string; venueId?: string };
-    InviteToEvent: { matchId?: string; eventId?: string };
+    ProposeMeetup: { matchId?: string; venueId?: string; at?: string } | undefined;
+    InviteToEvent: { matchId?: string; eventId?: string } | undefined;
+    Meetup: { proposalId: string };
     Plans: undefined;
   }
 }
 
-export const meetupsFeature: AppFeature = {};
+export const meetupsFeature: AppFeature = {
+  screens: [
+    screen('ProposeMeetup', ProposeMeetupScreen, 'propose'),
+    screen('InviteToEvent', InviteToEventScreen, 'invite'),
+    screen('Meetup', MeetupScreen, 'meetups/:proposalId'),
+    screen('Plans', PlansScreen, 'plans'),
+  ],
+  AboveTabs: NextUpStrip,
+  errors,
+};

@@ -74,5 +74,6 @@ const useStyles = themedStyles((palette) => ({
     gap: space.xs,
     minHeight: touchTarget,
     minWidth: touchTarget,
+    marginVertical: -space.sm,
   },
 }));

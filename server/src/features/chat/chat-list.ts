@@ -25,7 +25,7 @@ function selectChatActivity(sql: Sql, memberId: string): Fragment {
 function buildLastMessageJson(sql: Sql): Fragment {
   return sql`(
     select json_build_object(
-      'senderId', m.sender_id, 'createdAt', m.created_at,
+      'seq', m.seq, 'senderId', m.sender_id, 'createdAt', m.created_at,
       'kind', case when m.status = 'visible' then m.kind else 'hidden' end,
       'excerpt', case when m.status = 'visible' then left(m.text, 100) end,
       'phraseId', case when m.status = 'visible' then m.phrase_id end)
@@ -42,11 +42,9 @@ export function selectChatPage(
     select ${keyset.cursor} as cursor, json_build_object(
       ${buildHeaderFields(sql)}, 'unreadCount', chat.unread_count, 'lastMessage', ${buildLastMessageJson(sql)}) as item
     from chat where ${keyset.isPastCursor} order by ${keyset.order}`;
+  const totalFields = sql`'unreadCount', (select coalesce(sum(unread_count), 0) from chat)`;
 
   return sql`
     with chat as materialized (${selectChatActivity(sql, viewer.id)})
-    select json_build_object(
-      'items', page.body -> 'items', 'next', page.body -> 'next',
-      'unreadCount', (select coalesce(sum(unread_count), 0) from chat))
-    from (${pageJson(sql, limit, rows)}) page (body)`;
+    ${pageJson(sql, limit, rows, totalFields)}`;
 }

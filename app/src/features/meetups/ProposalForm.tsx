@@ -1,0 +1,80 @@
+import { chat } from '@expat/contract/chat';
+import { findProposalTimeError, meetups } from '@expat/contract/meetups';
+import type { VenueWithCity } from '@expat/contract/venues';
+import { DateTime } from 'luxon';
+import { type ReactNode, useState } from 'react';
+import { newId, useAction } from '../../data';
+import { useErrorText, useLocale } from '../../i18n';
+import { useNavigation } from '../../navigation';
+import { Button, DateTimeField, Scroll } from '../../ui';
+import { formatCityName } from '../geo';
+import { VenueRow } from '../venues';
+import { usePlanClock } from './queries';
+import { SelectionField } from './SelectionField';
+import { useStrings } from './strings';
+
+interface ProposalFormProps {
+  matchId: string;
+  inviteeField: ReactNode;
+  venue: VenueWithCity;
+  initialTime: string | undefined;
+  onChangeVenue: () => void;
+}
+
+/** Tomorrow at 19:00 in `zone`. */
+function getDefaultTime(nowMs: number, zone: string): string {
+  return DateTime.fromMillis(nowMs, { zone })
+    .plus({ days: 1 })
+    .set({ hour: 19 })
+    .startOf('hour')
+    .toJSDate()
+    .toISOString();
+}
+
+export function ProposalForm({
+  matchId,
+  inviteeField,
+  venue,
+  initialTime,
+  onChangeVenue,
+}: ProposalFormProps): ReactNode {
+  const t = useStrings();
+  const locale = useLocale();
+  const errorText = useErrorText();
+  const navigation = useNavigation();
+  const nowMs = usePlanClock();
+  // The id changes with the time, so that a retry repeats a request but an edit is never mistaken for one.
+  const [request, setRequest] = useState(() => ({
+    id: newId(),
+    at: initialTime ?? getDefaultTime(nowMs, venue.city.timeZone),
+  }));
+  const createProposal = useAction(meetups.createProposal, {
+    refreshes: [chat.listMessages, chat.listChats, meetups.listPlans],
+    onSuccess: () => navigation.popTo('Chat', { matchId }),
+  });
+  const timeErrorCode = findProposalTimeError(request.at, nowMs);
+
+  return (
+    <Scroll>
+      {inviteeField}
+      <SelectionField label={t('place')} onChange={onChangeVenue}>
+        <VenueRow venue={venue} />
+      </SelectionField>
+      <DateTimeField
+        label={t('when')}
+        hint={t('localTimeHint', { city: formatCityName(venue.city, locale) })}
+        error={timeErrorCode && errorText({ code: timeErrorCode })}
+        value={request.at}
+        onChange={(at) => setRequest({ id: newId(), at })}
+        timeZone={venue.city.timeZone}
+        minimum={new Date(nowMs)}
+      />
+      <Button
+        label={t('sendProposal')}
+        isDisabled={timeErrorCode !== undefined}
+        isBusy={createProposal.isRunning}
+        onPress={() => createProposal.run({ ...request, matchId, venueId: venue.id })}
+      />
+    </Scroll>
+  );
+}
