@@ -1,1 +1,2 @@
 export { feedFeature } from './feature';
+export { PostCard } from './PostCard';

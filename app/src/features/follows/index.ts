@@ -1,1 +1,3 @@
 export { followsFeature } from './feature';
+export { FollowButton } from './FollowButton';
+export { SuggestedExperts } from './SuggestedExperts';

@@ -1,4 +1,5 @@
-import type { AppFeature } from '../../navigation';
+import { type AppFeature, screen } from '../../navigation';
+import { LeaderboardScreen } from './LeaderboardScreen';
 
 declare module '../../navigation/routes' {
   interface Routes {
@@ -6,4 +7,4 @@ declare module '../../navigation/routes' {
   }
 }
 
-export const pointsFeature: AppFeature = {};
+export const pointsFeature: AppFeature = { screens: [screen('Leaderboard', LeaderboardScreen, 'leaderboard')] };

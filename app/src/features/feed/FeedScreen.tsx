@@ -1,0 +1,63 @@
+import { useAtom } from 'jotai';
+import BookOpen from 'lucide-react-native/icons/book-open';
+import Plus from 'lucide-react-native/icons/plus';
+import SquarePen from 'lucide-react-native/icons/square-pen';
+import Trophy from 'lucide-react-native/icons/trophy';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { z } from 'zod';
+import { preferenceAtom } from '../../data';
+import { useNavigation } from '../../navigation';
+import { Column, IconButton, Screen, Segmented, space, useDialogs } from '../../ui';
+import { WaitingNotice } from '../drafts';
+import { LatestStories } from '../stories';
+import { FollowingFeed } from './FollowingFeed';
+import { postDraftKind } from './post-draft';
+import { useStrings } from './strings';
+import { TrendingFeed } from './TrendingFeed';
+
+const feedView = z.enum(['following', 'trending', 'stories']);
+const feedViewAtom = preferenceAtom('feedView', feedView, 'following');
+
+export function FeedScreen(): ReactNode {
+  const t = useStrings();
+  const navigation = useNavigation();
+  const { showMenu } = useDialogs();
+  const [view, setView] = useAtom(feedViewAtom);
+
+  function showComposeMenu(): void {
+    showMenu({
+      title: t('compose'),
+      items: [
+        { label: t('writePost'), icon: SquarePen, onPress: () => navigation.navigate('PostComposer') },
+        { label: t('writeStory'), icon: BookOpen, onPress: () => navigation.navigate('StoryEditor') },
+      ],
+    });
+  }
+
+  const actions = (
+    <>
+      <IconButton icon={Trophy} label={t('leaderboard')} onPress={() => navigation.navigate('Leaderboard')} />
+      <IconButton icon={Plus} label={t('compose')} ground="brand" onPress={showComposeMenu} />
+    </>
+  );
+
+  return (
+    <Screen title={t('title')} actions={actions}>
+      <Column hasGutters gap="sm" style={styles.controls}>
+        <Segmented
+          label={t('title')}
+          options={feedView.options.map((value) => ({ value, label: t(value) }))}
+          value={view}
+          onChange={setView}
+        />
+        {view !== 'stories' && <WaitingNotice kind={postDraftKind.name} />}
+      </Column>
+      {view === 'following' && <FollowingFeed onShowTrending={() => setView('trending')} />}
+      {view === 'trending' && <TrendingFeed />}
+      {view === 'stories' && <LatestStories />}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ controls: { paddingVertical: space.xs } });
