@@ -1,0 +1,99 @@
+import { feed } from '@expat/contract/feed';
+import { getTotalPoints } from '../support/feed.ts';
+import { createTestImageFile } from '../support/media.ts';
+import { expect, test } from '../support/phones.ts';
+
+const getButton = (scope, name) => scope.getByRole('button', { name, exact: true });
+const getOfflineBanner = (phone) => phone.getByRole('status').filter({ hasText: /^Offline$/ });
+const listPosts = async (member) => (await member.call(feed.listByMember, { memberId: member.id })).items;
+
+async function openComposer(phone) {
+  await getButton(phone, 'Compose').click();
+  await getButton(phone, 'Write a post').click();
+  await expect(getButton(phone, 'City: Shanghai')).toBeVisible();
+}
+
+/** Opens the feed online, as far as the detection of the city, which the composer needs. */
+async function openFeed(openPhone, member) {
+  const phone = await openPhone({ member, path: '/feed' });
+  await openComposer(phone);
+  await getButton(phone, 'Back').click();
+  return phone;
+}
+
+test('acceptance 11: a post composed offline is saved as a draft and sent when back online', async ({ world, openPhone }) => {
+  const member = await world.member();
+  const phone = await openFeed(openPhone, member);
+  await phone.setOffline(true);
+  await expect(getOfflineBanner(phone)).toBeVisible();
+
+  await openComposer(phone);
+  await phone.getByLabel('Your post').fill('Written on the metro');
+  await getButton(phone, 'Post').click();
+  await expect(phone.getByText('1 draft is waiting to be sent.')).toBeVisible();
+  expect(await listPosts(member)).toEqual([]);
+
+  await phone.setOffline(false);
+
+  await expect(phone.getByRole('article')).toContainText('Written on the metro');
+  await expect(phone.getByText('1 draft is waiting to be sent.')).toBeHidden();
+  expect(await listPosts(member)).toHaveLength(1);
+});
+
+test('acceptance 11: photos survive a restart while offline, and an unsubmitted draft is never sent', async ({ world, openPhone }) => {
+  const member = await world.member();
+  const phone = await openFeed(openPhone, member);
+  await phone.setOffline(true);
+  await openComposer(phone);
+  await phone.getByLabel('Your post').fill('两张照片');
+  await getButton(phone, 'Add photos').click();
+  await phone.pickFiles([await createTestImageFile({ width: 60 }), await createTestImageFile({ width: 70 })]);
+  await getButton(phone, 'Photo 2 of 2').waitFor();
+  await getButton(phone, 'Post').click();
+  await openComposer(phone);
+  await phone.getByLabel('Your post').fill('Half a thought');
+  await getButton(phone, 'Back').click();
+  await getButton(phone, 'View').click();
+  await expect(phone.getByText('Half a thought')).toBeVisible();
+
+  await phone.reload();
+  await expect(phone.getByText('两张照片')).toBeVisible();
+  await expect(phone.getByText('It will be sent when you’re back online.')).toBeVisible();
+  await phone.setOffline(false);
+
+  await expect(phone.getByText('两张照片')).toBeHidden();
+  await expect(phone.getByText('Half a thought')).toBeVisible();
+  expect(await listPosts(member)).toMatchObject([{ text: '两张照片', photos: [{ width: 60 }, { width: 70 }] }]);
+});
+
+test('a response lost after the commit results in one post and 2 points', async ({ world, openPhone }) => {
+  const member = await world.member();
+  const phone = await openPhone({ member, path: '/feed' });
+  let requestCount = 0;
+  await phone.route('**/api/posts', async (route) => {
+    const response = await route.fetch();
+    await (++requestCount === 1 ? route.abort() : route.fulfill({ response }));
+  });
+
+  await openComposer(phone);
+  await phone.getByLabel('Your post').fill('Only once');
+  await getButton(phone, 'Post').click();
+
+  await expect(phone.getByRole('article')).toContainText('Only once');
+  await expect(phone.getByText('1 draft is waiting to be sent.')).toBeHidden();
+  expect(requestCount).toBe(2);
+  expect(await listPosts(member)).toHaveLength(1);
+  expect(await getTotalPoints(world, member)).toBe(2);
+});
+
+test('a network that hangs counts as offline, and the post waits', async ({ world, openPhone }) => {
+  const phone = await openPhone({ member: await world.member(), path: '/feed' });
+  await openComposer(phone);
+  await phone.getByLabel('Your post').fill('From the lift');
+  await phone.route('**/api/**', () => {});
+
+  await getButton(phone, 'Post').click();
+
+  await expect(phone.getByText('1 draft is waiting to be sent.')).toBeVisible();
+  await expect(getOfflineBanner(phone)).toBeVisible();
+});
