@@ -1,4 +1,5 @@
 import { feed, type Post } from '@expat/contract/feed';
+import { members } from '@expat/contract/members';
 import { points } from '@expat/contract/points';
 import Ban from 'lucide-react-native/icons/ban';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
@@ -31,7 +32,7 @@ export function PostMenuButton({ post, onRemoved, style }: PostMenuButtonProps):
   const isAuthor = useAccount().id === post.author.id;
   const blockMember = useBlockMember(onRemoved);
   const deletePost = useAction(feed.deletePost, {
-    refreshes: [feed.getPost, points.getLeaderboard],
+    refreshes: [feed.getPost, members.getMember, points.getLeaderboard],
     onSuccess() {
       removeListedPost(cache, post.id);
       toast.success(t('postDeleted'));

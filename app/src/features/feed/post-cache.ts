@@ -1,5 +1,6 @@
 import type { OutputOf } from '@expat/contract/core/endpoint';
 import { feed, type Post } from '@expat/contract/feed';
+import { members } from '@expat/contract/members';
 import type { InfiniteData, QueryClient } from '@tanstack/react-query';
 import type { Cache } from '../../data';
 import { keyOf } from '../../data/queries/keys';
@@ -11,6 +12,7 @@ function updatePostLists(cache: Cache, update: PostListUpdate): void {
   cache.updatePages(feed.listFollowing, update);
   cache.updatePages(feed.listTrending, update);
   cache.updatePages(feed.listByMember, update);
+  cache.update(members.getMember, (page) => ({ ...page, posts: { ...page.posts, items: update(page.posts.items) } }));
 }
 
 export function patchListedPost(cache: Cache, patch: Partial<Post> & Pick<Post, 'id'>): void {

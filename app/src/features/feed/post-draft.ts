@@ -1,6 +1,7 @@
 import type { EventSummary } from '@expat/contract/events';
 import { feed, feedLimits, isPostEmpty, postText } from '@expat/contract/feed';
 import type { CitySummary } from '@expat/contract/geo';
+import { members } from '@expat/contract/members';
 import { points } from '@expat/contract/points';
 import type { VenueSummary } from '@expat/contract/venues';
 import { z } from 'zod';
@@ -56,7 +57,7 @@ export const postDraftKind: DraftKind<PostDraft> = {
     if (postId) return patchListedPost(cache, await api.call(feed.updatePost, { postId, ...content }));
 
     await api.call(feed.createPost, { id, ...content });
-    cache.refresh(feed.listFollowing, feed.listTrending, feed.listByMember, points.getLeaderboard);
+    cache.refresh(feed.listFollowing, feed.listTrending, feed.listByMember, members.getMember, points.getLeaderboard);
   },
   refreshes: [feed.getPost],
   openComposer: (navigation, { id, content }) =>

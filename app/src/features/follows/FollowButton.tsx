@@ -1,5 +1,6 @@
 import { feed } from '@expat/contract/feed';
 import { follows } from '@expat/contract/follows';
+import { members } from '@expat/contract/members';
 import { stories } from '@expat/contract/stories';
 import Check from 'lucide-react-native/icons/check';
 import Plus from 'lucide-react-native/icons/plus';
@@ -25,7 +26,7 @@ function FollowToggle({ memberId, isFollowing: serverValue, style }: FollowButto
   const t = useStrings();
   const [isFollowing, setIsFollowing] = useState(serverValue);
   const toggle = useAction(follows.setFollowing, {
-    refreshes: [follows.listFollows, follows.listExperts, feed.listFollowing, feed.getPost, stories.getStory],
+    refreshes: [follows.listFollows, follows.listExperts, feed.listFollowing, feed.getPost, members.getMember, stories.getStory],
     optimistic(input) {
       setIsFollowing(input.isFollowing);
       return () => setIsFollowing(!input.isFollowing);

@@ -10,7 +10,8 @@ function createPool(fileName: string, maxThreads: number): Piscina<MediaTask, Me
     minThreads: 0,
     maxThreads,
     idleTimeout: 60_000,
-    resourceLimits: { maxOldGenerationSizeMb: 256 },
+    // A small young generation is collected often, which promptly frees the buffers of copied samples.
+    resourceLimits: { maxYoungGenerationSizeMb: 1, maxOldGenerationSizeMb: 256 },
   });
 }
 

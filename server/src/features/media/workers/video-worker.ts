@@ -14,6 +14,8 @@ import { videoFileName } from '../paths.ts';
 import { isContainerTruncated } from './container.ts';
 import type { MediaTask, MediaTaskResult } from './task.ts';
 
+const bufferBytes = 2 ** 20;
+
 /** Copies the primary video and audio tracks into a new MP4. Tags and timed-metadata tracks are dropped. */
 async function remuxVideo(input: Input, outputPath: string): Promise<MediaTaskResult> {
   const track = await input.getPrimaryVideoTrack();
@@ -26,7 +28,7 @@ async function remuxVideo(input: Input, outputPath: string): Promise<MediaTaskRe
   const output = new Output({
     // Writes the index before the samples without buffering them, so playback starts after one request.
     format: new Mp4OutputFormat({ fastStart: 'reserve' }),
-    target: new FilePathTarget(outputPath, { chunkSize: 2 ** 20 }),
+    target: new FilePathTarget(outputPath, { chunkSize: bufferBytes }),
   });
   const conversion = await Conversion.init({
     input,
@@ -56,7 +58,7 @@ export default async function convertVideo({
 }: MediaTask): Promise<MediaTaskResult> {
   if (await isContainerTruncated(inputPath)) return { errorCode: 'video_unreadable' };
 
-  const input = new Input({ source: new FilePathSource(inputPath), formats: [MP4, QTFF] });
+  const input = new Input({ source: new FilePathSource(inputPath, { maxCacheSize: bufferBytes }), formats: [MP4, QTFF] });
   try {
     return await remuxVideo(input, join(outputDirectory, videoFileName));
   } catch (error) {
