@@ -46,14 +46,22 @@ async function seedFollows({ members }: Demo, follower: CastName): Promise<void>
   }
 }
 
-function uploadPhotos({ members }: Demo, { author, scenes = [] }: DemoPost, postIndex: number): Promise<string[]> {
-  return Promise.all(scenes.map((scene, index) => uploadSceneImage(members[author], scene, postIndex + index)));
+function uploadPhotos(
+  { members }: Demo,
+  { author, scenes = [] }: DemoPost,
+  postIndex: number,
+): Promise<string[]> {
+  return Promise.all(
+    scenes.map((scene, index) => uploadSceneImage(members[author], scene, postIndex + index)),
+  );
 }
 
 async function seedPost({ members, environment }: Demo, post: DemoPost, photoIds: string[]): Promise<void> {
   const postId = randomUUID();
   const now = DateTime.local({ zone: leaderboardTimeZone });
-  environment.clock.set((post.isLastMonth ? now.startOf('month') : now).minus({ hours: post.hoursAgo }).toJSDate());
+  environment.clock.set(
+    (post.isLastMonth ? now.startOf('month') : now).minus({ hours: post.hoursAgo }).toJSDate(),
+  );
   await members[post.author].call(feed.createPost, {
     id: postId,
     text: post.text,
@@ -64,7 +72,10 @@ async function seedPost({ members, environment }: Demo, post: DemoPost, photoIds
   });
 
   const authorIndex = castNames.indexOf(post.author);
-  const likers = [...castNames.slice(authorIndex + 1), ...castNames.slice(0, authorIndex)].slice(0, post.likeCount);
+  const likers = [...castNames.slice(authorIndex + 1), ...castNames.slice(0, authorIndex)].slice(
+    0,
+    post.likeCount,
+  );
   await Promise.all(likers.map((name) => members[name].call(feed.setLiked, { postId, isLiked: true })));
   for (const [name, text] of post.comments ?? []) {
     environment.clock.advance({ minutes: 11 });

@@ -1,4 +1,10 @@
-import { createTestFollow, createTestPost, getTestPost, insertTestPosts, scrollToPost } from '../support/feed.ts';
+import {
+  createTestFollow,
+  createTestPost,
+  getTestPost,
+  insertTestPosts,
+  scrollToPost,
+} from '../support/feed.ts';
 import { createTestImageFile, getMediaFixturePath } from '../support/media.ts';
 import { expect, test } from '../support/phones.ts';
 import { createTestVenue } from '../support/venues.ts';
@@ -6,7 +12,10 @@ import { cities } from '../support/world.ts';
 
 const getButton = (scope, name) => scope.getByRole('button', { name, exact: true });
 
-test('a new member follows a suggested expert, then likes and comments on their post', async ({ world, openPhone }) => {
+test('a new member follows a suggested expert, then likes and comments on their post', async ({
+  world,
+  openPhone,
+}) => {
   const expert = await world.member({ isExpert: true });
   const post = await createTestPost(expert);
   const phone = await openPhone({ member: await world.member(), path: '/feed' });
@@ -28,7 +37,10 @@ test('a new member follows a suggested expert, then likes and comments on their 
   expect(await getTestPost(expert, post)).toMatchObject({ likeCount: 1, commentCount: 2 });
 });
 
-test('an author posts photos about a place abroad, edits the post, sees its points and deletes it', async ({ world, openPhone }) => {
+test('an author posts photos about a place abroad, edits the post, sees its points and deletes it', async ({
+  world,
+  openPhone,
+}) => {
   await createTestVenue(world, { nameEn: 'Longtail Noodles', cityId: cities.bangkok });
   const phone = await openPhone({ member: await world.member(), path: '/feed' });
 
@@ -67,7 +79,10 @@ test('an author posts photos about a place abroad, edits the post, sees its poin
   await expect(phone.getByRole('group', { name: 'Your rank' })).toContainText('Unranked');
 });
 
-test('181 seconds of video is refused with the draft kept, and a shorter video posts and plays', async ({ world, openPhone }) => {
+test('181 seconds of video is refused with the draft kept, and a shorter video posts and plays', async ({
+  world,
+  openPhone,
+}) => {
   const phone = await openPhone({ member: await world.member(), path: '/compose' });
   await phone.getByLabel('Your post').fill('The ferry at dusk');
   await getButton(phone, 'Add video').click();
@@ -91,7 +106,10 @@ test('181 seconds of video is refused with the draft kept, and a shorter video p
   await expect.poll(() => phone.locator('video').evaluate((video) => video.currentTime)).toBeGreaterThan(0);
 });
 
-test('the number of mounted rows stays constant while scrolling through pages', async ({ world, openPhone }) => {
+test('the number of mounted rows stays constant while scrolling through pages', async ({
+  world,
+  openPhone,
+}) => {
   const [reader, author] = [await world.member(), await world.member()];
   await createTestFollow(reader, author);
   await insertTestPosts(world, author, 120);

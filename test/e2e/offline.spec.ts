@@ -21,7 +21,10 @@ async function openFeed(openPhone, member) {
   return phone;
 }
 
-test('acceptance 11: a post composed offline is saved as a draft and sent when back online', async ({ world, openPhone }) => {
+test('acceptance 11: a post composed offline is saved as a draft and sent when back online', async ({
+  world,
+  openPhone,
+}) => {
   const member = await world.member();
   const phone = await openFeed(openPhone, member);
   await phone.setOffline(true);
@@ -40,7 +43,10 @@ test('acceptance 11: a post composed offline is saved as a draft and sent when b
   expect(await listPosts(member)).toHaveLength(1);
 });
 
-test('acceptance 11: photos survive a restart while offline, and an unsubmitted draft is never sent', async ({ world, openPhone }) => {
+test('acceptance 11: photos survive a restart while offline, and an unsubmitted draft is never sent', async ({
+  world,
+  openPhone,
+}) => {
   const member = await world.member();
   const phone = await openFeed(openPhone, member);
   await phone.setOffline(true);
@@ -63,7 +69,9 @@ test('acceptance 11: photos survive a restart while offline, and an unsubmitted 
 
   await expect(phone.getByText('两张照片')).toBeHidden();
   await expect(phone.getByText('Half a thought')).toBeVisible();
-  expect(await listPosts(member)).toMatchObject([{ text: '两张照片', photos: [{ width: 60 }, { width: 70 }] }]);
+  expect(await listPosts(member)).toMatchObject([
+    { text: '两张照片', photos: [{ width: 60 }, { width: 70 }] },
+  ]);
 });
 
 test('a response lost after the commit results in one post and 2 points', async ({ world, openPhone }) => {

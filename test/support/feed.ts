@@ -62,12 +62,15 @@ export async function getTotalPoints({ sql }, member) {
 
 /** Scrolls a list of `insertTestPosts` posts, a screen per frame, until the post numbered `number` is mounted. */
 export async function scrollToPost(phone, number) {
-  await phone.getByRole('article').first().evaluate(async (article, marker) => {
-    let list = article;
-    while (!/auto|scroll/.test(getComputedStyle(list).overflowY)) list = list.parentElement;
-    while (!list.textContent.includes(marker)) {
-      list.scrollTop += list.clientHeight;
-      await new Promise((resolve) => requestAnimationFrame(() => setTimeout(resolve)));
-    }
-  }, `Post ${number}.`);
+  await phone
+    .getByRole('article')
+    .first()
+    .evaluate(async (article, marker) => {
+      let list = article;
+      while (!/auto|scroll/.test(getComputedStyle(list).overflowY)) list = list.parentElement;
+      while (!list.textContent.includes(marker)) {
+        list.scrollTop += list.clientHeight;
+        await new Promise((resolve) => requestAnimationFrame(() => setTimeout(resolve)));
+      }
+    }, `Post ${number}.`);
 }

@@ -17,7 +17,9 @@ export function CommentEditSheet({ comment, onClose }: { comment: Comment; onClo
     <Sheet
       title={t('editComment')}
       onClose={onClose}
-      footer={<Button label={common('save')} isBusy={updateComment.isRunning} onPress={() => void handleSave()} />}
+      footer={
+        <Button label={common('save')} isBusy={updateComment.isRunning} onPress={() => void handleSave()} />
+      }
     >
       <FormText
         control={form.control}

@@ -62,7 +62,9 @@ export function CommentRow({ comment, postAuthorId }: { comment: Comment; postAu
         member={comment.author}
         avatarSize={avatarSize}
         detail={details.filter(Boolean).join(' · ')}
-        trailing={<IconButton icon={Ellipsis} label={t('commentOptions')} tone="muted" onPress={showOptions} />}
+        trailing={
+          <IconButton icon={Ellipsis} label={t('commentOptions')} tone="muted" onPress={showOptions} />
+        }
       />
       <Column gap="xs" style={styles.body}>
         <Text selectable>{comment.text}</Text>

@@ -19,7 +19,10 @@ export function MemberPostsScreen({ route, navigation }: ScreenProps<'MemberPost
 
   return (
     <Screen title={t('posts')} actions={composeAction && <IconButton icon={Plus} {...composeAction} />}>
-      <PostList query={query} empty={<EmptyState icon={Newspaper} title={t('noPosts')} action={composeAction} />} />
+      <PostList
+        query={query}
+        empty={<EmptyState icon={Newspaper} title={t('noPosts')} action={composeAction} />}
+      />
     </Screen>
   );
 }

@@ -13,7 +13,11 @@ function useToggleLike(post: Post): () => void {
   const { cache, queryClient } = useServices();
 
   function showLiked(isLiked: boolean): void {
-    const patch = { id: post.id, isLiked, likeCount: post.likeCount - Number(post.isLiked) + Number(isLiked) };
+    const patch = {
+      id: post.id,
+      isLiked,
+      likeCount: post.likeCount - Number(post.isLiked) + Number(isLiked),
+    };
     patchListedPost(cache, patch);
     patchOpenedPost(queryClient, patch);
   }

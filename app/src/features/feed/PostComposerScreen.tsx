@@ -34,7 +34,8 @@ export function PostComposerScreen({ route }: ScreenProps<'PostComposer'>): Reac
   const slot = savedDraft?.slot ?? postId ?? eventId ?? venueId ?? 'new';
   const title = t(postId ? 'editPost' : 'newPost');
 
-  if (initialDraft) return <PostForm title={title} slot={slot} draftId={draftId} initialDraft={initialDraft} />;
+  if (initialDraft)
+    return <PostForm title={title} slot={slot} draftId={draftId} initialDraft={initialDraft} />;
   return (
     <Screen title={title}>
       <Loaded query={query}>{() => null}</Loaded>
@@ -58,7 +59,11 @@ function PostForm({ title, slot, draftId, initialDraft }: PostFormProps): ReactN
   const footer = (
     <>
       <ComposerStatus composer={composer} />
-      <Button label={isEdit ? common('save') : t('publish')} isBusy={isSubmitting} onPress={composer.submit} />
+      <Button
+        label={isEdit ? common('save') : t('publish')}
+        isBusy={isSubmitting}
+        onPress={composer.submit}
+      />
     </>
   );
 

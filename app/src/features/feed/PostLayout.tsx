@@ -25,7 +25,11 @@ interface PostLayoutProps {
 /** The parts of a post that its card and its screen share. */
 export function PostLayout({ post, trailing, text, onComment }: PostLayoutProps): ReactNode {
   const t = useStrings();
-  const details = [useFormat().ago(post.createdAt), formatCityName(post.city, useLocale()), post.editedAt && t('edited')];
+  const details = [
+    useFormat().ago(post.createdAt),
+    formatCityName(post.city, useLocale()),
+    post.editedAt && t('edited'),
+  ];
   return (
     <Column gap="md">
       <MemberRow member={post.author} detail={details.filter(Boolean).join(' · ')} trailing={trailing} />

@@ -27,7 +27,13 @@ export function PostMediaField({ form }: { form: UseFormReturn<PostDraft, unknow
     return (
       <View>
         <VideoPlayer video={video} />
-        <IconButton icon={X} label={t('removeVideo')} ground="scrim" onPress={() => setMedia({})} style={styles.remove} />
+        <IconButton
+          icon={X}
+          label={t('removeVideo')}
+          ground="scrim"
+          onPress={() => setMedia({})}
+          style={styles.remove}
+        />
       </View>
     );
   }
@@ -49,7 +55,11 @@ export function PostMediaField({ form }: { form: UseFormReturn<PostDraft, unknow
           icon={ImagePlus}
           variant="secondary"
           isCompact
-          onPress={() => pickMedia({ kind: 'photo', limit: feedLimits.postPhotos }, (picked) => setMedia({ photos: picked }))}
+          onPress={() =>
+            pickMedia({ kind: 'photo', limit: feedLimits.postPhotos }, (picked) =>
+              setMedia({ photos: picked }),
+            )
+          }
           style={styles.choice}
         />
         <Button

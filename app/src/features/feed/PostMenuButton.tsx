@@ -50,7 +50,11 @@ export function PostMenuButton({ post, onRemoved, style }: PostMenuButtonProps):
   }
 
   const authorItems: MenuItem[] = [
-    { label: common('edit'), icon: Pencil, onPress: () => navigation.navigate('PostComposer', { postId: post.id }) },
+    {
+      label: common('edit'),
+      icon: Pencil,
+      onPress: () => navigation.navigate('PostComposer', { postId: post.id }),
+    },
     { label: common('delete'), icon: Trash, isDestructive: true, onPress: confirmDeletion },
   ];
   const readerItems: MenuItem[] = [

@@ -24,7 +24,12 @@ export function PostTagFields({ control }: { control: Control<PostDraft, unknown
 
   return (
     <Column gap="lg">
-      <CityPickerField label={t('city')} value={city.value} error={cityState.error?.message} onChange={setCity} />
+      <CityPickerField
+        label={t('city')}
+        value={city.value}
+        error={cityState.error?.message}
+        onChange={setCity}
+      />
       <VenuePickerField
         label={t('venue')}
         isOptional
@@ -37,7 +42,13 @@ export function PostTagFields({ control }: { control: Control<PostDraft, unknown
         onClear={() => venue.onChange(null)}
       />
       {city.value && (
-        <EventPickerField label={t('event')} isOptional cityId={city.value.id} value={event.value} onChange={event.onChange} />
+        <EventPickerField
+          label={t('event')}
+          isOptional
+          cityId={city.value.id}
+          value={event.value}
+          onChange={event.onChange}
+        />
       )}
     </Column>
   );

@@ -21,7 +21,9 @@ export function TrendingFeed(): ReactNode {
   const { city: currentCity, isDetecting, setCity } = useCity();
   const [isWorldwide, setWorldwide] = useAtom(isWorldwideAtom);
   const city = isWorldwide ? null : currentCity;
-  const query = usePagedQuery(feed.listTrending, isDetecting ? null : { cityId: city?.id }, { offline: true });
+  const query = usePagedQuery(feed.listTrending, isDetecting ? null : { cityId: city?.id }, {
+    offline: true,
+  });
   const firstLatestIndex = query.data?.findIndex(({ isTrending }) => !isTrending);
 
   return (

@@ -10,7 +10,8 @@ export const commentDraftKind: DraftKind<z.input<typeof commentDraftSchema>> = {
   label: { en: 'Comment', zh: '评论' },
   summarise: ({ text }) => text.trim(),
   attachments: () => [],
-  send: (api, { id, slot, content }) => api.call(feed.createComment, { id, postId: slot, text: content.text }),
+  send: (api, { id, slot, content }) =>
+    api.call(feed.createComment, { id, postId: slot, text: content.text }),
   refreshes: [feed.getPost],
   openComposer: (navigation, { slot }) => navigation.navigate('Post', { postId: slot }),
 };

@@ -12,11 +12,16 @@ function updatePostLists(cache: Cache, update: PostListUpdate): void {
   cache.updatePages(feed.listFollowing, update);
   cache.updatePages(feed.listTrending, update);
   cache.updatePages(feed.listByMember, update);
-  cache.update(members.getMember, (page) => ({ ...page, posts: { ...page.posts, items: update(page.posts.items) } }));
+  cache.update(members.getMember, (page) => ({
+    ...page,
+    posts: { ...page.posts, items: update(page.posts.items) },
+  }));
 }
 
 export function patchListedPost(cache: Cache, patch: Partial<Post> & Pick<Post, 'id'>): void {
-  updatePostLists(cache, (posts) => posts.map((post) => (post.id === patch.id ? { ...post, ...patch } : post)));
+  updatePostLists(cache, (posts) =>
+    posts.map((post) => (post.id === patch.id ? { ...post, ...patch } : post)),
+  );
 }
 
 export function removeListedPost(cache: Cache, postId: string): void {
@@ -27,6 +32,7 @@ export function removeListedPost(cache: Cache, postId: string): void {
 export function patchOpenedPost(queryClient: QueryClient, patch: Partial<Post> & Pick<Post, 'id'>): void {
   queryClient.setQueryData<InfiniteData<OutputOf<typeof feed.getPost>>>(
     keyOf(feed.getPost, { postId: patch.id }),
-    (data) => data && { ...data, pages: data.pages.map((page) => ({ ...page, post: { ...page.post, ...patch } })) },
+    (data) =>
+      data && { ...data, pages: data.pages.map((page) => ({ ...page, post: { ...page.post, ...patch } })) },
   );
 }

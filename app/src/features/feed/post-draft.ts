@@ -30,7 +30,10 @@ export const emptyPostDraft: PostDraft = {
   event: null,
 };
 
-export function createPostDraftSchema(messages: { postEmpty: string; cityRequired: string }): typeof postDraft {
+export function createPostDraftSchema(messages: {
+  postEmpty: string;
+  cityRequired: string;
+}): typeof postDraft {
   return postDraft
     .refine(({ text, photos, video }) => !isPostEmpty(text, video ? 1 : photos.length), {
       path: ['text'],
@@ -57,7 +60,13 @@ export const postDraftKind: DraftKind<PostDraft> = {
     if (postId) return patchListedPost(cache, await api.call(feed.updatePost, { postId, ...content }));
 
     await api.call(feed.createPost, { id, ...content });
-    cache.refresh(feed.listFollowing, feed.listTrending, feed.listByMember, members.getMember, points.getLeaderboard);
+    cache.refresh(
+      feed.listFollowing,
+      feed.listTrending,
+      feed.listByMember,
+      members.getMember,
+      points.getLeaderboard,
+    );
   },
   refreshes: [feed.getPost],
   openComposer: (navigation, { id, content }) =>

@@ -53,7 +53,10 @@ export const useStrings = defineStrings('feed', {
   addPhotos: { en: 'Add photos', zh: '添加照片' },
   addVideo: { en: 'Add video', zh: '添加视频' },
   removeVideo: { en: 'Remove video', zh: '移除视频' },
-  mediaHint: { en: 'Up to 9 photos, or one video of up to 3 minutes.', zh: '最多 9 张照片，或 1 个 3 分钟以内的视频。' },
+  mediaHint: {
+    en: 'Up to 9 photos, or one video of up to 3 minutes.',
+    zh: '最多 9 张照片，或 1 个 3 分钟以内的视频。',
+  },
   city: { en: 'City', zh: '城市' },
   cityRequired: { en: 'Choose the city this is about.', zh: '请选择相关的城市。' },
   venue: { en: 'Place', zh: '地点' },

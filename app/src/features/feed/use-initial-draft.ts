@@ -31,7 +31,9 @@ export function useInitialDraft({ postId, eventId, ...params }: PostComposerPara
 
   // A tag that fails to load is omitted, so that composing works offline.
   const isLoading =
-    (isDetecting && isOnline) || (eventId && !event && !eventQuery.error) || (venueId && !venue && !venueQuery.error);
+    (isDetecting && isOnline) ||
+    (eventId && !event && !eventQuery.error) ||
+    (venueId && !venue && !venueQuery.error);
   const draft = { ...emptyPostDraft, city: venue?.city ?? city, venue, event };
   return { data: isLoading ? undefined : draft, error: null, reload: venueQuery.reload };
 }

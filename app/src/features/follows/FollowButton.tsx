@@ -19,14 +19,25 @@ interface FollowButtonProps {
 /** Toggles optimistically. Renders nothing for the signed-in member. */
 export function FollowButton(props: FollowButtonProps): ReactNode {
   // The key drops the optimistic state once the server's value changes.
-  return useAccount().id !== props.memberId && <FollowToggle key={`${props.memberId} ${props.isFollowing}`} {...props} />;
+  return (
+    useAccount().id !== props.memberId && (
+      <FollowToggle key={`${props.memberId} ${props.isFollowing}`} {...props} />
+    )
+  );
 }
 
 function FollowToggle({ memberId, isFollowing: serverValue, style }: FollowButtonProps): ReactNode {
   const t = useStrings();
   const [isFollowing, setIsFollowing] = useState(serverValue);
   const toggle = useAction(follows.setFollowing, {
-    refreshes: [follows.listFollows, follows.listExperts, feed.listFollowing, feed.getPost, members.getMember, stories.getStory],
+    refreshes: [
+      follows.listFollows,
+      follows.listExperts,
+      feed.listFollowing,
+      feed.getPost,
+      members.getMember,
+      stories.getStory,
+    ],
     optimistic(input) {
       setIsFollowing(input.isFollowing);
       return () => setIsFollowing(!input.isFollowing);

@@ -13,7 +13,10 @@ export function SuggestedExperts({ experts }: { experts: FollowListItem[] }): Re
   const common = useCommonStrings();
   const navigation = useNavigation();
   return (
-    <Section title={t('experts')} action={{ label: common('seeAll'), onPress: () => navigation.navigate('Experts') }}>
+    <Section
+      title={t('experts')}
+      action={{ label: common('seeAll'), onPress: () => navigation.navigate('Experts') }}
+    >
       <Rail>
         {experts.map((expert) => (
           <ExpertCard key={expert.member.id} expert={expert} />

@@ -18,7 +18,10 @@ export function LeaderboardScreen({ navigation }: ScreenProps<'Leaderboard'>): R
   const leaderboard = query.data;
   const ownRow = leaderboard && (
     <View role="group" aria-label={t('ownRank')}>
-      <LeaderboardRow entry={leaderboard.own} detail={t(leaderboard.own.rank === null ? 'unranked' : 'ownRank')} />
+      <LeaderboardRow
+        entry={leaderboard.own}
+        detail={t(leaderboard.own.rank === null ? 'unranked' : 'ownRank')}
+      />
     </View>
   );
 

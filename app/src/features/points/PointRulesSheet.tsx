@@ -20,7 +20,12 @@ export function PointRulesSheet({ onClose }: { onClose: () => void }): ReactNode
     <Sheet title={t('howToEarn')} onClose={onClose}>
       <Column>
         {rules.map(({ kind, icon }) => (
-          <ListRow key={kind} icon={icon} title={t(kind)} trailing={<Pill label={`+${pointValues[kind]}`} tone="gold" />} />
+          <ListRow
+            key={kind}
+            icon={icon}
+            title={t(kind)}
+            trailing={<Pill label={`+${pointValues[kind]}`} tone="gold" />}
+          />
         ))}
       </Column>
       <Text variant="detail" tone="muted">

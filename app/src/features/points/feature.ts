@@ -7,4 +7,6 @@ declare module '../../navigation/routes' {
   }
 }
 
-export const pointsFeature: AppFeature = { screens: [screen('Leaderboard', LeaderboardScreen, 'leaderboard')] };
+export const pointsFeature: AppFeature = {
+  screens: [screen('Leaderboard', LeaderboardScreen, 'leaderboard')],
+};

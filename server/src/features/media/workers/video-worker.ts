@@ -58,7 +58,10 @@ export default async function convertVideo({
 }: MediaTask): Promise<MediaTaskResult> {
   if (await isContainerTruncated(inputPath)) return { errorCode: 'video_unreadable' };
 
-  const input = new Input({ source: new FilePathSource(inputPath, { maxCacheSize: bufferBytes }), formats: [MP4, QTFF] });
+  const input = new Input({
+    source: new FilePathSource(inputPath, { maxCacheSize: bufferBytes }),
+    formats: [MP4, QTFF],
+  });
   try {
     return await remuxVideo(input, join(outputDirectory, videoFileName));
   } catch (error) {
