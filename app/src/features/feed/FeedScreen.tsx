@@ -10,12 +10,13 @@ import { preferenceAtom } from '../../data';
 import { useNavigation } from '../../navigation';
 import { Column, IconButton, Screen, Segmented, space, useDialogs } from '../../ui';
 import { WaitingNotice } from '../drafts';
+import { LatestStories } from '../stories';
 import { FollowingFeed } from './FollowingFeed';
 import { postDraftKind } from './post-draft';
 import { useStrings } from './strings';
 import { TrendingFeed } from './TrendingFeed';
 
-const feedView = z.enum(['following', 'trending']);
+const feedView = z.enum(['following', 'trending', 'stories']);
 const feedViewAtom = preferenceAtom('feedView', feedView, 'following');
 
 export function FeedScreen(): ReactNode {
@@ -50,10 +51,11 @@ export function FeedScreen(): ReactNode {
           value={view}
           onChange={setView}
         />
-        <WaitingNotice kind={postDraftKind.name} />
+        {view !== 'stories' && <WaitingNotice kind={postDraftKind.name} />}
       </Column>
       {view === 'following' && <FollowingFeed onShowTrending={() => setView('trending')} />}
       {view === 'trending' && <TrendingFeed />}
+      {view === 'stories' && <LatestStories />}
     </Screen>
   );
 }
