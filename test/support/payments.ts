@@ -9,9 +9,3 @@ export async function answerCashier(page, answer) {
   await cashier.getByRole('button', { name: cashierButtonNames[answer], exact: true }).click();
   await cashier.waitFor({ state: 'detached' });
 }
-
-/** Stops the every-minute poll, for tests of the state before it runs. `world.runJobs()` still polls. */
-export async function stopScheduledPolling(world) {
-  await world.sql`delete from pgboss.schedule where name = 'payments.poll'`;
-  await world.ctx.jobs.drain();
-}

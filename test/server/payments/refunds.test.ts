@@ -1,9 +1,9 @@
 import { payments } from '@expat/contract/payments';
 import { wallet } from '@expat/contract/wallet';
-import { afterEach, beforeAll, beforeEach, expect, test } from 'vitest';
+import { afterEach, beforeEach, expect, test } from 'vitest';
 import { ApiError } from '../../../dev/server/wechat-pay/api-error.ts';
 import { findBookViolations } from '../../../server/src/features/wallet/index.ts';
-import { payTestOrder, stopScheduledPolling } from '../../support/payments.ts';
+import { payTestOrder } from '../../support/payments.ts';
 import { createTestStory } from '../../support/stories.ts';
 import { expectRefusal, useWorld } from '../../support/use-world.ts';
 import { createTestTip } from '../../support/wallet.ts';
@@ -14,7 +14,6 @@ let payer;
 let editor;
 let paymentId;
 
-beforeAll(() => stopScheduledPolling(world));
 beforeEach(async () => {
   simulator = world.standIns.wechatPay.simulator;
   [payer, editor] = await Promise.all([world.member(), world.editor()]);

@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { payments } from '@expat/contract/payments';
 import { wallet } from '@expat/contract/wallet';
-import { afterEach, beforeAll, beforeEach, describe, expect, test } from 'vitest';
+import { afterEach, beforeEach, describe, expect, test } from 'vitest';
 import { findBookViolations } from '../../../server/src/features/wallet/index.ts';
-import { payTestOrder, stopScheduledPolling } from '../../support/payments.ts';
+import { payTestOrder } from '../../support/payments.ts';
 import { createTestStory } from '../../support/stories.ts';
 import { expectRefusal, useWorld } from '../../support/use-world.ts';
 import { createTestTip } from '../../support/wallet.ts';
@@ -18,7 +18,6 @@ let author;
 let payer;
 let paymentId;
 
-beforeAll(() => stopScheduledPolling(world));
 beforeEach(async () => {
   simulator = world.standIns.wechatPay.simulator;
   simulator.setBehaviour();
