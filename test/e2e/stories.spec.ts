@@ -61,7 +61,7 @@ test('a story with Chinese text, a photo and a video is published, tipped, withd
     await getButton(authorPhone, 'Insert a video').click();
     await authorPhone.pickFiles(getMediaFixturePath('with-location.mov'));
     await expect(getEditor(authorPhone).locator('video')).toBeVisible();
-    await getButton(authorPhone, 'Preview').click();
+    await getButton(authorPhone, 'Next').click();
     await expect(getButton(authorPhone, 'Play video')).toBeVisible();
     await getButton(authorPhone, 'Publish').click();
     await authorPhone.waitForURL(/\/stories\//);
@@ -116,7 +116,7 @@ test('the toolbar formats a story, which is published with a tagged place', asyn
   await getButton(phone, 'Insert a link').click();
   await phone.getByLabel('Web address').fill('example.com/menu');
   await getButton(phone, 'Add link').click();
-  await getButton(phone, 'Preview').click();
+  await getButton(phone, 'Next').click();
   await expect(phone.getByRole('link', { name: 'strong' })).toBeVisible();
   await getButton(phone, 'Tag a place').click();
   await phone.getByRole('button', { name: /Lane Coffee/ }).click();
@@ -168,7 +168,7 @@ test('text pasted from a word processor offline becomes a server draft with its 
   );
   await getEditor(phone).click();
   await phone.keyboard.press('ControlOrMeta+v');
-  await getButton(phone, 'Preview').click();
+  await getButton(phone, 'Next').click();
   await expect(phone.getByText('第二天，去了豫园。')).toBeVisible();
   await getButton(phone, 'Save draft').click();
   await expect(getButton(phone, 'Publish')).toHaveCount(0);
@@ -193,7 +193,7 @@ test('an unsent edit survives a restart, and the story shows it once saved', asy
   await phone.reload();
   await openEditor(phone);
   await expect(getEditor(phone)).toContainText('A new ending.');
-  await getButton(phone, 'Preview').click();
+  await getButton(phone, 'Next').click();
   await getButton(phone, 'Save changes').click();
   await expect(phone.getByText(/· Edited$/)).toBeVisible();
   await expect(phone.getByText('A new ending.')).toBeVisible();
@@ -212,4 +212,13 @@ test('a refused tip shows a toast and can be tried again', async ({ world, openP
   await answerCashier(phone, 'pay');
   await expect(phone.getByText('You tipped ¥2')).toBeVisible();
   expect((await world.sql`select state from tips order by created_at`).map(({ state }) => state)).toEqual(['failed', 'paid']);
+});
+
+test('without WeChat, paying is disabled and says why', async ({ world, openPhone }) => {
+  const story = await createTestStory(await world.member());
+  const phone = await openPhone({ member: await world.member(), path: `/stories/${story.id}` });
+  await phone.evaluate(() => localStorage.setItem('wechat', 'notInstalled'));
+  await getButton(phone, 'Tip').click();
+  await expect(phone.getByText('Install WeChat to pay with WeChat Pay.')).toBeVisible();
+  await expect(getButton(phone, 'Pay ¥5 with WeChat Pay')).toBeDisabled();
 });

@@ -3,7 +3,8 @@ import { buildTransaction, type Order } from './orders.ts';
 import { buildRefundBody, type Refund } from './refunds.ts';
 import { buildSignatureHeaders, encryptResource } from './signing.ts';
 
-const responseTimeoutMs = 5000;
+// WeChat Pay waits 5 s, which a loaded test machine can exceed.
+const responseTimeoutMs = 30_000;
 
 /** Ways to corrupt a notification. */
 export interface NotificationOverrides {

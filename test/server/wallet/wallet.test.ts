@@ -138,6 +138,24 @@ describe('tips', () => {
     expect(await listNotificationKinds(payer)).toEqual(['tipRefunded']);
   });
 
+  test('a tip that settles during the deletion of its author is refunded', async () => {
+    const { story } = await fundTestWallet(world, author, 200);
+    const tipId = await createTestTip(payer, story.id);
+    await payTestOrder(world, payer, tipId, { notify: false });
+    const countWaiters = async () => (await world.sql`select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'`).length;
+
+    const { notification } = await runTransaction(world.ctx, async (ctx, tx) => {
+      await closeMemberWallet(ctx, tx, author.id, undefined);
+      const notification = world.standIns.wechatPay.simulator.notifyPayment(tipId);
+      await expect.poll(countWaiters, { timeout: 20_000 }).toBeGreaterThan(0);
+      await tx`delete from users where id = ${author.id}`;
+      return { notification };
+    });
+    await notification;
+    await world.runJobs();
+    expect((await getWallet(payer, 'sent')).items).toMatchObject([{ state: 'refunded' }]);
+  });
+
   test('simultaneous tips are all credited', async () => {
     await Promise.all(Array.from({ length: 8 }, () => fundTestWallet(world, author, 500)));
     expect((await getWallet(author)).availableFen).toBe(4000);

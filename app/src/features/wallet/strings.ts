@@ -15,7 +15,7 @@ export const useStrings = defineStrings('wallet', {
   invalidAmount: { en: 'Enter an amount such as 60 or 66.60.', zh: '请输入正确的金额，最多两位小数。' },
   tipNote: {
     en: 'The author gets all of it. A tip is a thank-you and unlocks nothing.',
-    zh: '打赏全额归作者所有，纯属心意，不解锁任何内容。',
+    zh: '打赏全额归作者所有，不解锁任何内容。',
   },
   pay: { en: 'Pay with WeChat Pay', zh: '微信支付' },
   payAmount: { en: 'Pay {{amount}} with WeChat Pay', zh: '微信支付 {{amount}}' },

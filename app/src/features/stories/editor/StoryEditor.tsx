@@ -2,6 +2,7 @@ import { useAtomValue } from 'jotai';
 import { type ReactNode, useRef, useState } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { draftsAtom } from '../../../data';
+import { useCommonStrings } from '../../../i18n';
 import type { RichTextHandle } from '../../../ports/rich-text';
 import { Button, Row, Screen, Text } from '../../../ui';
 import { ComposerStatus } from '../../drafts';
@@ -31,6 +32,7 @@ export function StoryEditor({
   draftId: string | undefined;
 }): ReactNode {
   const t = useStrings();
+  const common = useCommonStrings();
   const editor = useRef<RichTextHandle>(null);
   const composer = useStoryComposer(savedContent, draftId);
   const { form, isSubmitting } = composer;
@@ -77,7 +79,7 @@ export function StoryEditor({
               onPress={handleSaveDraft}
             />
           )}
-          {!isPreviewing && <Button label={t('preview')} isCompact onPress={handlePreview} />}
+          {!isPreviewing && <Button label={common('next')} isCompact onPress={handlePreview} />}
         </Row>
       }
       footer={

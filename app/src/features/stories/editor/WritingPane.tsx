@@ -2,10 +2,10 @@ import { countCharacters } from '@expat/contract/core/text';
 import { storyLimits } from '@expat/contract/stories';
 import { type ReactNode, type RefObject, useState } from 'react';
 import { useController, useFormState } from 'react-hook-form';
-import { Platform, TextInput, useWindowDimensions } from 'react-native';
+import { Platform, StyleSheet, TextInput, useWindowDimensions } from 'react-native';
 import { useDevice } from '../../../ports/device';
 import type { RichTextHandle, TextFormat } from '../../../ports/rich-text';
-import { Column, Divider, ErrorLine, Row, Text, themedStyles, usePalette } from '../../../ui';
+import { Column, Divider, ErrorLine, Row, space, Text, themedStyles, usePalette } from '../../../ui';
 import { sanitiseHtml } from '../story-draft';
 import { useStrings } from '../strings';
 import { buildEditorCss } from './editor-css';
@@ -24,15 +24,23 @@ function TitleInput({ form }: { form: StoryForm }): ReactNode {
   return (
     <>
       <Row>
-        <TextInput
-          ref={field.ref}
-          aria-label={t('title')}
-          placeholder={t('title')}
-          placeholderTextColor={muted}
-          value={field.value}
-          onChangeText={field.onChange}
-          style={styles.title}
-        />
+        <Column isFlexible>
+          {/* An invisible copy of the title gives the input its height. */}
+          <Text aria-hidden numberOfLines={3} style={[styles.title, styles.invisible]}>
+            {field.value || t('title')}
+          </Text>
+          <TextInput
+            ref={field.ref}
+            aria-label={t('title')}
+            placeholder={t('title')}
+            placeholderTextColor={muted}
+            value={field.value}
+            onChangeText={(title) => field.onChange(title.replaceAll('\n', ' '))}
+            multiline
+            submitBehavior="blurAndSubmit"
+            style={[styles.title, StyleSheet.absoluteFill]}
+          />
+        </Column>
         {length > titleCounterThreshold && (
           <Text variant="detail" tone={length > storyLimits.titleCharacters ? 'brand' : 'muted'}>
             {length}/{storyLimits.titleCharacters}
@@ -89,14 +97,14 @@ export function WritingPane({ form, editor, status }: WritingPaneProps): ReactNo
 
 const useStyles = themedStyles((palette) => ({
   title: {
-    flex: 1,
-    minWidth: 0,
-    minHeight: 52,
-    padding: 0,
+    paddingVertical: space.md,
+    paddingHorizontal: 0,
+    lineHeight: 30,
     fontSize: 22,
     fontWeight: '600',
     color: palette.ink,
     outlineWidth: 0,
     outlineStyle: 'solid',
   },
+  invisible: { opacity: 0 },
 }));

@@ -13,7 +13,7 @@ export function buildEditorCss(palette: Palette, placeholder: string, fontScale:
     #content {
       padding: 0 ${gutter}px ${space.xxl}px;
       color: ${palette.ink};
-      font: ${fontSize * fontScale}px/${lineHeight / fontSize} system-ui, -apple-system, sans-serif;
+      font: ${fontSize * fontScale}px/${lineHeight / fontSize} -apple-system, Roboto, Helvetica, Arial, sans-serif;
       overflow-wrap: anywhere;
       scrollbar-width: none;
     }

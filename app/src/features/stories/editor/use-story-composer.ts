@@ -14,12 +14,16 @@ type StoryComposer = ReturnType<typeof useComposer<StoryDraft>> & { submitStory:
 function useDraftSchema(publish: boolean): z.ZodType<unknown, StoryDraft> {
   const t = useStrings();
   const errorText = useErrorText();
-  const bodyHtml = z.string().superRefine((html, context) => {
-    const { blocks, errorCode } = sanitiseBody(html);
-    if (errorCode) context.addIssue(errorText({ code: errorCode }));
-    else if (publish && blocks.length === 0) context.addIssue(t('bodyRequired'));
-  });
-  const fields = z.object({ title: publish ? publishedTitle : storyContent.shape.title, bodyHtml });
+  const fields = z
+    .object({ title: publish ? publishedTitle : storyContent.shape.title, bodyHtml: z.string() })
+    .superRefine(({ title, bodyHtml }, context) => {
+      const { blocks, errorCode } = sanitiseBody(bodyHtml);
+      // A title alone is enough for a draft.
+      const isMissing = blocks.length === 0 && (publish || !title);
+      if (!errorCode && !isMissing) return;
+      const message = errorCode ? errorText({ code: errorCode }) : t('bodyRequired');
+      context.addIssue({ code: 'custom', path: ['bodyHtml'], message });
+    });
   return z.preprocess((draft: StoryDraft) => draft, fields);
 }
 
@@ -28,6 +32,7 @@ export function useStoryComposer(savedContent: StoryDraft, draftId: string | und
   const t = useStrings();
   const navigation = useNavigation();
   const [submission, setSubmission] = useState<{ publish: boolean }>();
+  const schema = useDraftSchema(submission?.publish ?? false);
   const publishedText = savedContent.publish
     ? t('changesSaved')
     : t('published', { points: pointValues.story });
@@ -36,7 +41,7 @@ export function useStoryComposer(savedContent: StoryDraft, draftId: string | und
     kind: storyDraftKind,
     slot: savedContent.storyId ?? 'new',
     draftId,
-    schema: useDraftSchema(submission?.publish ?? false),
+    schema,
     blank: savedContent,
     sentText: submission?.publish ? publishedText : t('draftSaved'),
     onSubmitted(outcome): void {
@@ -48,7 +53,8 @@ export function useStoryComposer(savedContent: StoryDraft, draftId: string | und
 
   // The schema and the confirmation depend on the submission, so it is sent after the render that sets it.
   const sendSubmission = useEffectEvent((publish: boolean) => {
-    composer.form.setValue('publish', publish);
+    // An invalid form is left unchanged, so that an empty story does not become a local draft.
+    if (schema.safeParse(composer.form.getValues()).success) composer.form.setValue('publish', publish);
     composer.submit();
   });
   useEffect(() => {
