@@ -12,7 +12,8 @@ import { uploadSceneImage } from './illustrations/index.ts';
 
 async function uploadBodyPart(author: Client, part: DemoStory['body'][number]): Promise<string> {
   if (typeof part === 'string') return part;
-  if (Array.isArray(part)) return serialiseBody([{ type: 'photo', mediaId: await uploadSceneImage(author, ...part) }]);
+  if (Array.isArray(part))
+    return serialiseBody([{ type: 'photo', mediaId: await uploadSceneImage(author, ...part) }]);
 
   const file = await readFile(join(import.meta.dirname, 'data', part.videoFile));
   const video = await author.call(media.uploadVideo, { id: randomUUID() }, file);
@@ -32,7 +33,10 @@ async function uploadStoryMedia(author: Client, story: DemoStory): Promise<Story
 
 export async function seedStories(demo: Demo): Promise<void> {
   const uploads = await Promise.all(
-    Object.values(demoStories).map(async (story) => ({ story, content: await uploadStoryMedia(demo.members[story.author], story) })),
+    Object.values(demoStories).map(async (story) => ({
+      story,
+      content: await uploadStoryMedia(demo.members[story.author], story),
+    })),
   );
   for (const { story, content } of uploads) {
     demo.goBack({ days: story.daysAgo });

@@ -21,10 +21,16 @@ const demoTips: [payer: CastName, story: keyof typeof demoStories, amountFen: nu
   ['kofi', 'ordering', 200, 3],
 ];
 
-async function requestDemoWithdrawal(demo: Demo, name: CastName, amountFen: number, account: PayoutAccount): Promise<string> {
+async function requestDemoWithdrawal(
+  demo: Demo,
+  name: CastName,
+  amountFen: number,
+  account: PayoutAccount,
+): Promise<string> {
   const id = randomUUID();
   const { sentTo } = await demo.members[name].call(accounts.requestConfirmationCode, {});
-  const code = demo.environment.deliveries.findLast((delivery) => delivery.to === sentTo && delivery.code)?.code ?? '';
+  const code =
+    demo.environment.deliveries.findLast((delivery) => delivery.to === sentTo && delivery.code)?.code ?? '';
   await demo.members[name].call(wallet.requestWithdrawal, { id, amountFen, account, code });
   return id;
 }
@@ -34,7 +40,12 @@ export async function seedWallet(demo: Demo): Promise<void> {
     const id = randomUUID();
     const payer = demo.members[payerName];
     demo.goBack({ hours: hoursAgo });
-    await payer.call(wallet.createTip, { id, storyId: demoStories[storyKey].id, amountFen, platform: 'android' });
+    await payer.call(wallet.createTip, {
+      id,
+      storyId: demoStories[storyKey].id,
+      amountFen,
+      platform: 'android',
+    });
     await payDemoOrder(demo.environment, payer, id);
   }
 
@@ -48,5 +59,9 @@ export async function seedWallet(demo: Demo): Promise<void> {
   await demo.members.jun.call(wallet.markWithdrawalPaid, { withdrawalId, reference: 'DEMO-100482' });
 
   demo.goBack({ hours: 9 });
-  await requestDemoWithdrawal(demo, 'laotang', 7660, { method: 'wechat', accountName: '唐建国', accountNumber: 'laotang_demo' });
+  await requestDemoWithdrawal(demo, 'laotang', 7660, {
+    method: 'wechat',
+    accountName: '唐建国',
+    accountNumber: 'laotang_demo',
+  });
 }

@@ -11,7 +11,14 @@ vi.mock('native-wechat', () => wechat);
 vi.mock('react-native', () => ({ AppState, Platform }));
 vi.mock('react-native-config', () => ({ default: config }));
 
-const launch = { appId: 'wx1', partnerId: '19', prepayId: 'wx2', nonceStr: 'n', timeStamp: '1799420000', sign: 's' };
+const launch = {
+  appId: 'wx1',
+  partnerId: '19',
+  prepayId: 'wx2',
+  nonceStr: 'n',
+  timeStamp: '1799420000',
+  sign: 's',
+};
 
 beforeEach(() => {
   config.WECHAT_APP_ID = 'wx1';

@@ -4,7 +4,8 @@ import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
 
 const parseTip = (typedAmount) => tipAmountFen.safeParse(parseYuan(typedAmount)).data;
-const convertToFullWidth = (text) => text.replace(/[!-~]/g, (character) => String.fromCharCode(character.charCodeAt(0) + 0xfee0));
+const convertToFullWidth = (text) =>
+  text.replace(/[!-~]/g, (character) => String.fromCharCode(character.charCodeAt(0) + 0xfee0));
 
 test.each(['19.9', '¥19.90', '１９．９'])('%s is a tip of 1,990 fen', (typedAmount) => {
   expect(parseTip(typedAmount)).toBe(1990);

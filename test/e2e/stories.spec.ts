@@ -28,9 +28,15 @@ async function enterCustomTip(phone, amount) {
   await phone.getByRole('button', { name: /with WeChat Pay/ }).click();
 }
 
-test('acceptance 8: an own story has no Tip button, and a tip of ¥0 is rejected', async ({ world, openPhone }) => {
+test('acceptance 8: an own story has no Tip button, and a tip of ¥0 is rejected', async ({
+  world,
+  openPhone,
+}) => {
   const [member, otherAuthor] = await Promise.all([world.member(), world.member()]);
-  const [ownStory, otherStory] = await Promise.all([createTestStory(member, { title: 'My own story' }), createTestStory(otherAuthor)]);
+  const [ownStory, otherStory] = await Promise.all([
+    createTestStory(member, { title: 'My own story' }),
+    createTestStory(otherAuthor),
+  ]);
 
   const phone = await openPhone({ member, path: `/stories/${otherStory.id}` });
   await enterCustomTip(phone, '0');
@@ -42,7 +48,10 @@ test('acceptance 8: an own story has no Tip button, and a tip of ¥0 is rejected
   await expect(getButton(phone, 'Tip')).toHaveCount(0);
 });
 
-test('a story with Chinese text, a photo and a video is published, tipped, withdrawn and paid out', async ({ world, openPhone }) => {
+test('a story with Chinese text, a photo and a video is published, tipped, withdrawn and paid out', async ({
+  world,
+  openPhone,
+}) => {
   test.slow();
   const [author, reader, editor] = await Promise.all([world.member(), world.member(), world.editor()]);
   const authorPhone = await openPhone({ member: author, path: '/write-story' });
@@ -52,7 +61,11 @@ test('a story with Chinese text, a photo and a video is published, tipped, withd
     await getEditor(authorPhone).click();
     const inputMethod = await authorPhone.context().newCDPSession(authorPhone);
     for (const text of ['q', 'qing', "qing'chen"]) {
-      await inputMethod.send('Input.imeSetComposition', { text, selectionStart: text.length, selectionEnd: text.length });
+      await inputMethod.send('Input.imeSetComposition', {
+        text,
+        selectionStart: text.length,
+        selectionEnd: text.length,
+      });
     }
     await authorPhone.keyboard.insertText('清晨六点，生煎出锅了。');
     await getButton(authorPhone, 'Insert photos').click();
@@ -131,7 +144,10 @@ test('the toolbar formats a story, which is published with a tagged place', asyn
   );
 });
 
-test('unsafe markup and foreign media reach neither the reader nor the editor', async ({ world, openPhone }) => {
+test('unsafe markup and foreign media reach neither the reader nor the editor', async ({
+  world,
+  openPhone,
+}) => {
   const [author, otherMember] = await Promise.all([world.member(), world.member()]);
   const [ownPhoto, foreignPhoto] = await Promise.all([uploadTestPhoto(author), uploadTestPhoto(otherMember)]);
   const story = await createTestStory(author, {
@@ -152,7 +168,10 @@ test('unsafe markup and foreign media reach neither the reader nor the editor', 
   );
 });
 
-test('text pasted from a word processor offline becomes a server draft with its paragraphs', async ({ world, openPhone }) => {
+test('text pasted from a word processor offline becomes a server draft with its paragraphs', async ({
+  world,
+  openPhone,
+}) => {
   const author = await world.member();
   const phone = await openPhone({ member: author, path: '/write-story' });
   await phone.context().grantPermissions(['clipboard-read', 'clipboard-write']);
@@ -162,7 +181,8 @@ test('text pasted from a word processor offline becomes a server draft with its 
     navigator.clipboard.write([
       new ClipboardItem({
         'text/plain': 'Day one: tea & <dumplings>.\r\n\r\n第二天，去了豫园。\r\n',
-        'text/html': '<p class=MsoNormal style="color:red">Day one: tea &amp; &lt;dumplings&gt;.<o:p></o:p></p><p class=MsoNormal>第二天，去了豫园。</p>',
+        'text/html':
+          '<p class=MsoNormal style="color:red">Day one: tea &amp; &lt;dumplings&gt;.<o:p></o:p></p><p class=MsoNormal>第二天，去了豫园。</p>',
       }),
     ]),
   );
@@ -211,7 +231,10 @@ test('a refused tip shows a toast and can be tried again', async ({ world, openP
   await getButton(phone, 'Pay ¥2 with WeChat Pay').click();
   await answerCashier(phone, 'pay');
   await expect(phone.getByText('You tipped ¥2')).toBeVisible();
-  expect((await world.sql`select state from tips order by created_at`).map(({ state }) => state)).toEqual(['failed', 'paid']);
+  expect((await world.sql`select state from tips order by created_at`).map(({ state }) => state)).toEqual([
+    'failed',
+    'paid',
+  ]);
 });
 
 test('without WeChat, paying is disabled and says why', async ({ world, openPhone }) => {

@@ -142,7 +142,10 @@ describe('tips', () => {
     const { story } = await fundTestWallet(world, author, 200);
     const tipId = await createTestTip(payer, story.id);
     await payTestOrder(world, payer, tipId, { notify: false });
-    const countWaiters = async () => (await world.sql`select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'`).length;
+    const countWaiters = async () =>
+      (
+        await world.sql`select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'`
+      ).length;
 
     const { notification } = await runTransaction(world.ctx, async (ctx, tx) => {
       await closeMemberWallet(ctx, tx, author.id, undefined);

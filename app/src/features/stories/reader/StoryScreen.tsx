@@ -3,11 +3,12 @@ import EyeOff from 'lucide-react-native/icons/eye-off';
 import HandCoins from 'lucide-react-native/icons/hand-coins';
 import Pencil from 'lucide-react-native/icons/pencil';
 import type { ReactNode } from 'react';
-import { useApiQuery } from '../../../data';
+import { useAccount, useApiQuery } from '../../../data';
 import { useCommonStrings, useFormat } from '../../../i18n';
 import { type ScreenProps, useNavigation } from '../../../navigation';
 import { Button, CardSkeleton, Loaded, Notice, Row, Screen, StaleNotice, Text } from '../../../ui';
 import { WaitingNotice } from '../../drafts';
+import { FollowButton } from '../../follows';
 import { MemberRow } from '../../profiles';
 import { TipButton, useCanTip } from '../../wallet';
 import { storyDraftKind } from '../story-draft';
@@ -19,12 +20,19 @@ function Byline({ story }: { story: Story }): ReactNode {
   const t = useStrings();
   const format = useFormat();
   const { author, publishedAt } = story;
+  const isAuthor = useAccount().id === author.id;
   const facts = [
     publishedAt && format.ago(publishedAt),
     t('readingTime', { minutes: story.readingMinutes }),
     publishedAt && story.editedAt && t('edited'),
   ];
-  return <MemberRow member={author} detail={facts.filter(Boolean).join(' · ')} />;
+  return (
+    <MemberRow
+      member={author}
+      detail={facts.filter(Boolean).join(' · ')}
+      trailing={!isAuthor && <FollowButton memberId={author.id} isFollowing={story.isFollowingAuthor} />}
+    />
+  );
 }
 
 /** Renders nothing for other readers: the server gives them no tip total and no unpublished story. */
