@@ -25,8 +25,8 @@ export const eventRules = {
 } as const;
 
 export const eventKindLabels = {
-  treat: { en: 'Treat', zh: '请客福利' },
-  connect: { en: 'Connect', zh: '交友聚会' },
+  treat: { en: 'Treat', zh: '请客' },
+  connect: { en: 'Connect', zh: '交友' },
   other: { en: 'Other', zh: '其他' },
 } satisfies Record<string, Bilingual>;
 const eventKind = idsOf(eventKindLabels);
@@ -159,7 +159,7 @@ export const eventsContract = {
   },
   events: {
     /** Sent on every ticket state change, also when the counts stay the same. */
-    eventSeatsChanged: seatCounts.extend({ eventId: id, seatsVersion: z.int() }),
+    eventSeatsChanged: seatCounts.extend({ eventId: id, seatsVersion: z.int(), waitlistCount: z.int() }),
     eventChanged: z.object({ eventId: id }),
   },
 } satisfies FeatureContract;

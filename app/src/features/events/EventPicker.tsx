@@ -24,7 +24,7 @@ export function EventPickerSheet({ cityId, onPick, onClose, footer }: EventPicke
         query={query}
         keyOf={(event) => event.id}
         renderItem={(event) => <EventRow event={event} onPress={() => onPick(event)} />}
-        estimatedHeight={92}
+        estimatedHeight={108}
         gap="xs"
         empty={<EmptyState icon={CalendarDays} title={t('noEvents')} />}
       />

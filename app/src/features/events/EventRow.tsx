@@ -32,9 +32,12 @@ export function EventRow({ event, onPress, status }: EventRowProps): ReactNode {
         <Text variant="title" numberOfLines={2}>
           {event.title[locale]}
         </Text>
-        <Text variant="detail" tone="muted" numberOfLines={2}>
-          {format.dateTime(event.startsAt, event.timeZone)} · {getVenueName(event.venue, locale)}
-        </Text>
+        <Column>
+          <Text variant="detail">{format.dateTime(event.startsAt, event.timeZone)}</Text>
+          <Text variant="detail" tone="muted" numberOfLines={1}>
+            {getVenueName(event.venue, locale)}
+          </Text>
+        </Column>
         {status ?? <EventPills event={event} />}
       </Column>
       <Icon shape={ChevronRight} size={18} tone="muted" />

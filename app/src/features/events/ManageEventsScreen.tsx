@@ -34,7 +34,7 @@ export function ManageEventsScreen({ navigation }: ScreenProps<'ManageEvents'>):
         query={query}
         keyOf={(event) => event.id}
         renderItem={(event) => <EventRow event={event} status={renderStatus(event)} />}
-        estimatedHeight={92}
+        estimatedHeight={108}
         gap="xs"
         header={
           <Segmented

@@ -52,7 +52,7 @@ function TicketHistory(): ReactNode {
       query={usePagedQuery(tickets.listHistory, {})}
       keyOf={(ticket) => ticket.id}
       renderItem={(ticket) => <TicketRow ticket={ticket} />}
-      estimatedHeight={92}
+      estimatedHeight={108}
       gap="xs"
       empty={<EmptyState icon={TicketIcon} title={t('noHistory')} />}
     />

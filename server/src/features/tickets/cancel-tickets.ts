@@ -24,7 +24,7 @@ export async function voidTickets(lock: SeatLock, condition: Fragment): Promise<
   );
 
   await requestRefunds(ctx, tx, getIds(refundedTickets));
-  await cancelPayments(ctx, tx, getIds(releasedTickets));
+  await cancelPayments(ctx, tx, getIds(releasedTickets.filter(({ priceFen }) => priceFen > 0)));
   return [...refundedTickets, ...releasedTickets];
 }
 

@@ -27,7 +27,7 @@ async function publishChanges({ ctx, tx, event, now, changedTickets }: SeatLock)
   const counts = found(
     await tx<EventData<'eventSeatsChanged'>[]>`
       with e as (update events set seats_version = seats_version + 1 where id = ${event.id} returning *)
-      select e.id as event_id, e.seats_version, e.capacity, seats.seats_taken, seats.seats_left
+      select e.id as event_id, e.seats_version, e.capacity, seats.*
       from e, lateral (${selectSeatCounts(tx, 'e', now)}) seats`,
   );
   ctx.realtime.toTopic(getEventTopic(event.id), 'eventSeatsChanged', counts);
