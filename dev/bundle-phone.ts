@@ -37,6 +37,7 @@ for (const platform of ['ios', 'android']) {
     ],
     { cwd: join(root, 'app') },
   );
-  await run(hermesc, ['-O', '-w', '-emit-binary', '-out', bytecode, script]);
+  // The flags of React Native's Gradle plugin, which move debug information into a source map.
+  await run(hermesc, ['-O', '-output-source-map', '-w', '-emit-binary', '-out', bytecode, script]);
   console.log(`${platform}: ${((await stat(bytecode)).size / 1e6).toFixed(2)} MB of Hermes bytecode`);
 }

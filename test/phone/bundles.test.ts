@@ -28,9 +28,9 @@ describe.each(['ios', 'android'])('the %s release bundle', (platform) => {
   }
 
   test('contains only the app, the contract and their dependencies', async () => {
-    const { sources } = JSON.parse(await readFile(`build/phone/${platform}.js.map`, 'utf8'));
+    const { sections } = JSON.parse(await readFile(`build/phone/${platform}.js.map`, 'utf8'));
 
-    const sourcePaths = sources.filter((source) => source.startsWith('/'));
+    const sourcePaths = sections.flatMap(({ map }) => map.sources).filter((source) => source.startsWith('/'));
     const topDirectories = new Set(sourcePaths.map((path) => relative('.', path).split('/')[0]));
     expect(topDirectories).toEqual(new Set(['app', 'contract', 'node_modules']));
   });

@@ -20,6 +20,8 @@ interface PagedListProps<Item> {
   empty: ReactNode;
   skeleton?: ReactNode;
   gap?: Space;
+  /** The list scrolls to the top when this value changes. */
+  scrollResetKey?: string;
 }
 
 /** A list with gutters and all its states: loading, empty, failed, refreshing and fetching more. */
@@ -32,6 +34,7 @@ export function PagedList<Item>({
   empty,
   skeleton,
   gap = 'md',
+  scrollResetKey,
 }: PagedListProps<Item>): ReactNode {
   const t = useCommonStrings();
   const { muted } = usePalette();
@@ -81,6 +84,7 @@ export function PagedList<Item>({
   return (
     <RecyclingList
       entries={entries}
+      scrollResetKey={scrollResetKey}
       estimatedHeight={estimatedHeight}
       refreshControl={usePullToRefresh(query.reload)}
       onEndReached={() => query.loadMore?.()}

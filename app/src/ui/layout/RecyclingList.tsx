@@ -1,4 +1,12 @@
-import { type ComponentRef, type ReactElement, type ReactNode, useMemo, useRef, useState } from 'react';
+import {
+  type ComponentRef,
+  type ReactElement,
+  type ReactNode,
+  useEffect,
+  useMemo,
+  useRef,
+  useState,
+} from 'react';
 import { type RefreshControlProps, StyleSheet, View } from 'react-native';
 import { DataProvider, LayoutProvider, RecyclerListView } from 'recyclerlistview';
 
@@ -11,6 +19,7 @@ interface RecyclingListProps {
   entries: ListEntry[];
   estimatedHeight: number;
   refreshControl: ReactElement<RefreshControlProps> | undefined;
+  scrollResetKey: string | undefined;
   onEndReached: () => void;
 }
 
@@ -24,6 +33,7 @@ export function RecyclingList({
   entries,
   estimatedHeight,
   refreshControl,
+  scrollResetKey,
   onEndReached,
 }: RecyclingListProps): ReactNode {
   const list = useRef<ComponentRef<typeof RecyclerListView>>(null);
@@ -31,6 +41,8 @@ export function RecyclingList({
   const [heights] = useState(() => new Map<string, number>());
   const shown = useRef(entries);
   shown.current = entries;
+
+  useEffect(() => list.current?.scrollToTop(), [scrollResetKey]);
 
   const dataProvider = useMemo(() => new DataProvider((a, b) => a !== b).cloneWithRows(entries), [entries]);
   const layoutProvider = useMemo(
@@ -76,7 +88,11 @@ export function RecyclingList({
           onEndReachedThresholdRelative={2}
           canChangeSize
           suppressBoundedSizeException
-          scrollViewProps={{ refreshControl, keyboardShouldPersistTaps: 'handled' }}
+          scrollViewProps={{
+            refreshControl,
+            keyboardShouldPersistTaps: 'handled',
+            keyboardDismissMode: 'interactive',
+          }}
           style={styles.fill}
         />
       )}
