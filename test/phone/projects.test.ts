@@ -22,7 +22,9 @@ async function runReactNativeCli(...args) {
 
 test('autolinking finds every dependency that has native code', async () => {
   const { dependencies } = JSON.parse(readText('app/package.json'));
-  const nativePackages = Object.keys(dependencies).filter((name) => existsSync(`node_modules/${name}/ios`));
+  const nativePackages = Object.keys(dependencies).filter(
+    (name) => globSync(`node_modules/${name}/*.podspec`).length > 0,
+  );
 
   const config = JSON.parse(await runReactNativeCli('config'));
 

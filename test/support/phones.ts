@@ -1,12 +1,10 @@
 import { accounts } from '@expat/contract/accounts';
 import { test as base, expect } from '@playwright/test';
+import { collectPageErrors } from '../../dev/page-errors.ts';
 import { serveBuiltPreview } from '../../dev/preview.ts';
 import { startWorld } from './world.ts';
 
 export { expect };
-
-// The browser logs each refused or cut request. Those are the app's to handle, not faults.
-const networkNoise = /^Failed to load resource|^WebSocket connection to/;
 
 /**
  * `world` is a server of the test's own. `openPhone` gives a Playwright page with the app in it, plus
@@ -22,7 +20,7 @@ export const test = base.extend({
   },
 
   openPhone: async ({ browser, world }, use) => {
-    const faults = [];
+    const errorsByPage = [];
     const opened = [];
 
     await use(async ({ member, language = 'en', path = '/', permissions = {}, ...contextOptions } = {}) => {
@@ -50,10 +48,7 @@ export const test = base.extend({
 
       const page = await context.newPage();
       const openedLinks = [];
-      page.on('pageerror', (error) => faults.push(error.stack));
-      page.on('console', (message) => {
-        if (message.type() === 'error' && !networkNoise.test(message.text())) faults.push(message.text());
-      });
+      errorsByPage.push(collectPageErrors(page));
       // Links to other sites are noted, never followed.
       await page.exposeFunction('open', (url) => void openedLinks.push(url));
       await page.goto(path);
@@ -74,6 +69,6 @@ export const test = base.extend({
     });
 
     for (const part of opened) await part.close();
-    expect(faults).toEqual([]);
+    expect(errorsByPage.flat()).toEqual([]);
   },
 });

@@ -12,8 +12,14 @@ export function connect(url: string, poolSize = 2): Database {
     max: poolSize,
     connect_timeout: 10,
     queue_timeout: 30,
-    // Compiling a plan to machine code costs more than any of our statements takes to run.
-    connection: { application_name: 'expat-social', TimeZone: 'UTC', jit: 'off' },
+    connection: {
+      application_name: 'expat-social',
+      TimeZone: 'UTC',
+      // JIT compilation takes longer than any of our statements runs.
+      jit: 'off',
+      // In kB. Every GIN search scans the whole pending list, so it is kept short.
+      gin_pending_list_limit: 256,
+    },
     transform: { column: { from: postgres.toCamel, to: postgres.fromCamel } },
     // Counts and sums of fen stay far below 2^53.
     types: { bigint: { to: 20, from: [20], parse: Number, serialize: String } },
