@@ -1,3 +1,4 @@
+import type { MemberSummary } from '@expat/contract/profiles';
 import { useAtom } from 'jotai';
 import { type ReactNode, useState } from 'react';
 import { useSocketEvent } from '../../data';
@@ -19,7 +20,6 @@ import { usePushPermission } from '../notifications';
 import { statusAppearance, useOwnProfile } from '../profiles';
 import { newMatchesAtom } from './new-matches';
 import { useStrings } from './strings';
-import type { MemberSummary } from '@expat/contract/profiles';
 
 function Portrait({
   member,

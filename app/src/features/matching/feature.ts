@@ -1,5 +1,5 @@
 import { type AppFeature, screen } from '../../navigation';
-import { MatchSheet } from './MatchSheet';
+import { MatchingCompanion } from './MatchingCompanion';
 import { MetTonightScreen } from './MetTonightScreen';
 import { PeopleScreen } from './PeopleScreen';
 import { errors } from './strings';
@@ -18,6 +18,6 @@ export const matchingFeature: AppFeature = {
     screen('Trips', TripsScreen, 'trips'),
     screen('MetTonight', MetTonightScreen, 'events/:eventId/met'),
   ],
-  Companion: MatchSheet,
+  Companion: MatchingCompanion,
   errors,
 };

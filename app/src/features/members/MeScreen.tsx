@@ -2,9 +2,10 @@ import { members } from '@expat/contract/members';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Pencil from 'lucide-react-native/icons/pencil';
 import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useAccount, useApiQuery } from '../../data';
 import type { ScreenProps } from '../../navigation';
-import { Button, Column, ExpertMark, Icon, Row, Screen, Scroll, Text, Touchable } from '../../ui';
+import { Column, ExpertMark, Icon, IconButton, Row, Screen, Scroll, space, Text, Touchable } from '../../ui';
 import { LanguageSwitch } from '../accounts';
 import { OwnAvatar, OwnStatusField, useOwnProfile } from '../profiles';
 import { MemberCounts } from './MemberCounts';
@@ -22,35 +23,48 @@ export function MeScreen({ navigation }: ScreenProps<'Me'>): ReactNode {
     <Screen
       title={t('me')}
       actions={
-        <Button
-          label={t('editProfile')}
-          icon={Pencil}
-          variant="plain"
-          onPress={() => navigation.navigate('ProfileEdit')}
-        />
+        <View style={styles.language}>
+          <LanguageSwitch />
+        </View>
       }
     >
       <Scroll gap="lg" onRefresh={() => Promise.all([reloadProfile(), reloadPage()])}>
-        <Touchable label={null} onPress={() => navigation.navigate('Member', { memberId })}>
-          <Row gap="lg">
+        <Row>
+          <Touchable
+            label={null}
+            onPress={() => navigation.navigate('Member', { memberId })}
+            style={styles.identity}
+          >
             <OwnAvatar size={72} />
             <Column isFlexible gap="xs">
               <Row wraps>
                 <Text variant="section">{profile?.displayName}</Text>
                 {isExpert && <ExpertMark />}
               </Row>
-              <Text variant="detail" tone="muted">
-                {t('viewProfile')}
-              </Text>
+              <Row gap="none">
+                <Text variant="detail" tone="muted">
+                  {t('viewProfile')}
+                </Text>
+                <Icon shape={ChevronRight} size={15} tone="muted" />
+              </Row>
             </Column>
-            <Icon shape={ChevronRight} size={18} tone="muted" />
-          </Row>
-        </Touchable>
+          </Touchable>
+          <IconButton
+            icon={Pencil}
+            label={t('editProfile')}
+            ground="inset"
+            onPress={() => navigation.navigate('ProfileEdit')}
+          />
+        </Row>
         <MemberCounts memberId={memberId} page={page} />
         {profile && <OwnStatusField profile={profile} />}
         <MeMenu />
-        <LanguageSwitch />
       </Scroll>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  language: { width: 176 },
+  identity: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: space.lg },
+});

@@ -6,7 +6,7 @@ import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Pencil from 'lucide-react-native/icons/pencil';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { useAccount, useApiQuery, useServices, useSocketEvent } from '../../data';
+import { useAccount, useApiQuery } from '../../data';
 import { useCommonStrings } from '../../i18n';
 import { type ScreenProps, useNavigation } from '../../navigation';
 import {
@@ -20,8 +20,10 @@ import {
   Screen,
   useDialogs,
 } from '../../ui';
+import { FollowButton } from '../follows';
 import { ProfileDetails, ProfilePhotos, ProfileSummary } from '../profiles';
 import { useBlockMember } from '../safety';
+import { MemberContent } from './MemberContent';
 import { MemberCounts } from './MemberCounts';
 import { useStrings } from './strings';
 
@@ -48,21 +50,20 @@ function SafetyMenuButton({ profile }: Pick<MemberPage, 'profile'>): ReactNode {
   );
 }
 
-function MemberActions({ page: { matchId } }: { page: MemberPage }): ReactNode {
+function MemberActions({ page: { profile, isFollowing, matchId } }: { page: MemberPage }): ReactNode {
   const t = useStrings();
   const navigation = useNavigation();
   return (
     <Row>
+      <FollowButton memberId={profile.id} isFollowing={isFollowing} style={styles.action} />
       {matchId && (
-        <Column isFlexible>
-          <Button
-            label={t('message')}
-            icon={MessageCircle}
-            variant="secondary"
-            isCompact
-            onPress={() => navigation.navigate('Chat', { matchId })}
-          />
-        </Column>
+        <Button
+          label={t('message')}
+          icon={MessageCircle}
+          isCompact
+          onPress={() => navigation.navigate('Chat', { matchId })}
+          style={styles.action}
+        />
       )}
     </Row>
   );
@@ -90,11 +91,12 @@ export function MemberScreen({ navigation, route }: ScreenProps<'Member'>): Reac
         {(page) => (
           <>
             <Column gap="lg">
-              <ProfilePhotos photos={page.profile.photos} style={styles.photos} />
+              <ProfilePhotos photos={page.profile.photos} isExpandable style={styles.photos} />
               <ProfileSummary profile={page.profile} />
               <MemberCounts memberId={memberId} page={page} />
             </Column>
             <ProfileDetails profile={page.profile} />
+            <MemberContent page={page} />
           </>
         )}
       </LoadedScroll>
@@ -102,12 +104,4 @@ export function MemberScreen({ navigation, route }: ScreenProps<'Member'>): Reac
   );
 }
 
-/** Keeps the Message action right on cached profiles, also while their screen is closed. */
-export function MatchListener(): null {
-  const { cache } = useServices();
-  useSocketEvent('matchCreated', () => cache.refresh(members.getMember));
-  useSocketEvent('matchEnded', () => cache.refresh(members.getMember));
-  return null;
-}
-
-const styles = StyleSheet.create({ photos: { borderRadius: radius.card } });
+const styles = StyleSheet.create({ photos: { borderRadius: radius.card }, action: { flex: 1 } });

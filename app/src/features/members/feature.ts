@@ -1,5 +1,6 @@
 import { type AppFeature, screen } from '../../navigation';
-import { MatchListener, MemberScreen } from './MemberScreen';
+import { MatchListener } from './MatchListener';
+import { MemberScreen } from './MemberScreen';
 import { MeScreen } from './MeScreen';
 
 declare module '../../navigation/routes' {

@@ -1,5 +1,5 @@
 import type { OwnProfile } from '@expat/contract/profiles';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useEffect, useState } from 'react';
 import { useCommonStrings } from '../../i18n';
 import { useNavigation } from '../../navigation';
 import { Column, Loaded, Screen, Scroll, Section } from '../../ui';
@@ -16,6 +16,12 @@ function ProfileEditor({ profile }: { profile: OwnProfile }): ReactNode {
   const navigation = useNavigation();
   const [initialForm] = useState(() => convertToForm(profile));
   const composer = useProfileComposer(initialForm, () => navigation.popTo('Tabs', { screen: 'Discover' }));
+  const { form } = composer;
+
+  // A draft from before the member chose Hidden must not make them visible again unnoticed.
+  useEffect(() => {
+    if (profile.status === 'hidden') form.setValue('status', 'hidden');
+  }, [form, profile.status]);
 
   return (
     <Screen

@@ -1,19 +1,23 @@
 import type { PublicProfile } from '@expat/contract/profiles';
+import Expand from 'lucide-react-native/icons/expand';
 import { type ReactNode, useState } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
-import { Picture, radius, Row, space, themedStyles, Touchable } from '../../ui';
+import { IconButton, Picture, radius, Row, space, themedStyles, Touchable } from '../../ui';
+import { PhotoViewer } from '../media';
 import { useStrings } from './strings';
 
 interface ProfilePhotosProps {
   photos: PublicProfile['photos'];
+  isExpandable?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
 /** A 4:5 photo. Pressing either half changes the photo, which leaves horizontal swipes to the People stack. */
-export function ProfilePhotos({ photos, style }: ProfilePhotosProps): ReactNode {
+export function ProfilePhotos({ photos, isExpandable, style }: ProfilePhotosProps): ReactNode {
   const t = useStrings();
   const styles = useStyles();
   const [index, setIndex] = useState(0);
+  const [isViewerOpen, setViewerOpen] = useState(false);
   const photo = photos[index] ?? photos[0];
   const movePhoto = (offset: number): void => setIndex((index + offset + photos.length) % photos.length);
   if (!photo) return null;
@@ -32,6 +36,18 @@ export function ProfilePhotos({ photos, style }: ProfilePhotosProps): ReactNode 
           </Row>
         </Row>
       )}
+      {isExpandable && (
+        <IconButton
+          icon={Expand}
+          label={t('expandPhoto')}
+          ground="scrim"
+          onPress={() => setViewerOpen(true)}
+          style={styles.expand}
+        />
+      )}
+      {isViewerOpen && (
+        <PhotoViewer photos={photos} startAt={photos.indexOf(photo)} onClose={() => setViewerOpen(false)} />
+      )}
     </View>
   );
 }
@@ -39,6 +55,7 @@ export function ProfilePhotos({ photos, style }: ProfilePhotosProps): ReactNode 
 const useStyles = themedStyles((palette) => ({
   frame: { justifyContent: 'center', overflow: 'hidden' },
   photo: { width: '100%', aspectRatio: 4 / 5 },
+  expand: { position: 'absolute', right: space.sm, bottom: space.sm },
   half: { flex: 1 },
   indicator: {
     position: 'absolute',

@@ -1,10 +1,10 @@
 export { profilesFeature } from './feature';
 export { MemberRow } from './MemberRow';
+export { OwnAvatar } from './OwnAvatar';
 export { OwnStatusField } from './OwnStatusField';
 export { ProfileDetails } from './ProfileDetails';
 export { ProfilePhotos } from './ProfilePhotos';
 export { ProfileSetupScreen } from './ProfileSetupScreen';
 export { ProfileSummary, statusAppearance } from './ProfileSummary';
-export { OwnAvatar } from './OwnAvatar';
 export { useOwnProfile } from './use-own-profile';
 export { useProfileLabels } from './use-profile-labels';

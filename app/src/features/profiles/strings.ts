@@ -41,7 +41,6 @@ export const useStrings = defineStrings('profiles', {
   woman: { en: 'Woman', zh: '女' },
   man: { en: 'Man', zh: '男' },
   nonbinary: { en: 'Non-binary', zh: '非二元' },
-  unspecified: { en: 'Rather not say', zh: '不透露' },
 
   homeCity: { en: 'Home city', zh: '常住城市' },
   homeCityHint: {
@@ -97,6 +96,7 @@ export const useStrings = defineStrings('profiles', {
   learning: { en: 'Learning {{languages}}', zh: '在学{{languages}}' },
   previousPhoto: { en: 'Previous photo', zh: '上一张照片' },
   nextPhoto: { en: 'Next photo', zh: '下一张照片' },
+  expandPhoto: { en: 'View full screen', zh: '查看大图' },
   withheld: {
     en: 'Your profile is hidden from other members after reports about it.',
     zh: '你的资料因被举报，暂不对其他用户展示。',

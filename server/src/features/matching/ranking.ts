@@ -59,7 +59,10 @@ function selectFavouriteVenues(sql: Sql, idColumn: string): Fragment {
     select 'ratedVenues', venue_id from reviews where author_id = ${sql(idColumn)} and rating >= 4 and status = 'visible'`;
 }
 
-/** A save is private unless both made it, so a save is never paired with a rating. */
+/**
+ * A save is private unless both made it, so a save is never paired with a rating. The coalesce names both
+ * sides of the join, so PostgreSQL looks a venue up only after it has matched.
+ */
 function selectSharedVenues(sql: Sql): Fragment {
   return sql`
     select s.id as member_id, theirs.kind,

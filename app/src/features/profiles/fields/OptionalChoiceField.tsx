@@ -7,16 +7,22 @@ import { useStrings } from '../strings';
 
 const choices = { gender: gender.options, residency: residency.options };
 
+/** Pressing the selected option clears it. */
 export function OptionalChoiceField({
   control,
   name,
 }: ProfileFieldsProps & { name: keyof typeof choices }): ReactNode {
   const t = useStrings();
   const { field } = useController({ control, name });
-  const options = [...choices[name], null].map((value) => ({ value, label: t(value ?? 'unspecified') }));
+  const options = choices[name].map((value) => ({ value, label: t(value) }));
   return (
     <Field label={t(name)} isOptional>
-      <ChooseOne label={t(name)} options={options} value={field.value} onChange={field.onChange} />
+      <ChooseOne
+        label={t(name)}
+        options={options}
+        value={field.value}
+        onChange={(value) => field.onChange(value === field.value ? null : value)}
+      />
     </Field>
   );
 }

@@ -5,7 +5,7 @@ const aliases: Partial<Record<RegionCode, string[]>> = {
   AE: ['UAE', '阿联酋'],
   AU: ['澳洲'],
   CI: ['Ivory Coast'],
-  CN: ['Mainland China', '中国大陆'],
+  CN: ['PRC', '中国大陆'],
   CZ: ['Czech Republic'],
   GB: ['UK', 'Great Britain', 'England', 'Scotland', 'Wales', 'Northern Ireland'],
   HK: ['中国香港'],
@@ -26,12 +26,13 @@ function normalizeName(name: string): string {
     .replace(/[^\p{L}\p{N}]/gu, '');
 }
 
-/** 0 for an exact name or code, 1 for a prefix, 2 for any other substring, -1 for no match. */
+/** 0 for an exact name, 1 for a prefix, 2 for the ISO code, 3 for any other substring, -1 for no match. */
 function rankRegion(code: RegionCode, query: string): number {
-  const names = [code, ...Object.values(regionNames[code]), ...(aliases[code] ?? [])].map(normalizeName);
+  const names = [...Object.values(regionNames[code]), ...(aliases[code] ?? [])].map(normalizeName);
   return [
     names.includes(query),
     names.some((name) => name.startsWith(query)),
+    code.toLowerCase() === query,
     names.some((name) => name.includes(query)),
   ].indexOf(true);
 }
