@@ -5,6 +5,19 @@ import { OperatorError } from '../server/src/platform/operator-error.ts';
 
 const macPath = '/Applications/Chromium.app/Contents/MacOS/Chromium';
 
+const disabledFeatures = [
+  // Chromium otherwise renders two hidden address-bar pages per window, at over a CPU-second each time.
+  'WebUIOmniboxAimPopup',
+  'WebUIOmniboxPopup',
+  // This flag replaces Playwright's own list, so its entries against background requests are repeated.
+  'AimEnabled',
+  'MediaRouter',
+  'NetworkTimeServiceQuerying',
+  'OptimizationHints',
+  'PaintHolding',
+  'PreconnectToSearch',
+];
+
 function findChromium(): string {
   const onPath = ['chromium', 'chromium-browser'].map((name) => which.sync(name, { nothrow: true }));
   const path = [process.env.CHROMIUM_PATH, ...onPath, existsSync(macPath) && macPath].find(Boolean);
@@ -14,5 +27,8 @@ function findChromium(): string {
 
 export function chromiumOptions(): LaunchOptions {
   // Maps need WebGL, which a machine without a graphics card draws in software.
-  return { executablePath: findChromium(), args: ['--enable-unsafe-swiftshader', '--disable-quic'] };
+  return {
+    executablePath: findChromium(),
+    args: ['--enable-unsafe-swiftshader', '--disable-quic', `--disable-features=${disabledFeatures.join()}`],
+  };
 }
