@@ -35,8 +35,8 @@ async function runImport(
         : error;
     });
     console.log(formatSummary(summary));
-    if (summary.rowCount > 0 && summary.cities.length === 0)
-      throw new OperatorError('No row could be imported.');
+    if (summary.cities.length === 0)
+      throw new OperatorError('The file has no usable row.');
     if (dryRun) console.log('Dry run: nothing was changed.');
   });
 }

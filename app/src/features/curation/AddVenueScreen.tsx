@@ -87,7 +87,7 @@ export function AddVenueScreen({ navigation, route: { params } }: ScreenProps<'A
     details: {
       label: params?.thenReview ? t('submitAndReview') : t('submitVenue'),
       isBusy: createVenue.isRunning,
-      onPress: () => void form.handleSubmit((input) => createVenue.run(input))(),
+      onPress: () => void form.handleSubmit((input) => createVenue.run(input), () => toast.error(t('checkFields')))(),
     },
   };
 
@@ -131,6 +131,7 @@ export function AddVenueScreen({ navigation, route: { params } }: ScreenProps<'A
         )}
         {step === 'details' && (
           <Scroll>
+            <Text variant="section" role="heading">{form.getValues('name')}</Text>
             <DetailFields />
             {!isEditor && <Notice tone="muted" icon={Info} text={t('communityNotice')} />}
           </Scroll>

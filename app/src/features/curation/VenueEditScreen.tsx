@@ -43,6 +43,10 @@ function VenueEditForm({ venue, status, isVerified, fields }: EditableVenue): Re
       closeScreen();
     },
   });
+  const submitForm = form.handleSubmit(
+    (values) => updateVenue.run({ venueId: venue.id, ...values }),
+    () => toast.error(t('checkFields')),
+  );
 
   return (
     <Screen
@@ -52,9 +56,7 @@ function VenueEditForm({ venue, status, isVerified, fields }: EditableVenue): Re
         <Button
           label={isVerified ? common('save') : t('saveAndVerify')}
           isBusy={updateVenue.isRunning}
-          onPress={() =>
-            void form.handleSubmit((values) => updateVenue.run({ venueId: venue.id, ...values }))()
-          }
+          onPress={() => void submitForm()}
         />
       }
     >

@@ -17,13 +17,20 @@ type SharedValues = z.input<typeof venueFields>;
 export function PositionField({ defaultCenter }: { defaultCenter: Position }): ReactNode {
   const t = useStrings();
   const { field, fieldState } = useController<SharedValues, 'position'>({ name: 'position' });
+  const { clearErrors } = useFormContext<SharedValues>();
+
+  function handleChange(position: Position): void {
+    field.onChange(position);
+    clearErrors('position');
+  }
+
   return (
     <PositionPicker
       label={t('position')}
       error={fieldState.error?.message}
       value={field.value ?? null}
       defaultCenter={defaultCenter}
-      onChange={field.onChange}
+      onChange={handleChange}
     />
   );
 }

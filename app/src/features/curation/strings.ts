@@ -7,6 +7,7 @@ export const useStrings = defineStrings('curation', {
   submitAndReview: { en: 'Add and write a review', zh: '提交并写点评' },
   venueAdded: { en: 'Place added', zh: '地点已添加' },
   needsConnection: { en: 'Connect to continue', zh: '联网后可继续' },
+  checkFields: { en: 'Check the marked fields.', zh: '请检查标出的内容。' },
   name: { en: 'Name', zh: '名称' },
   nameHint: { en: 'As on its sign, in any language.', zh: '以招牌为准，任何语言均可。' },
   otherName: { en: 'In another language', zh: '其他语言名称' },

@@ -17,7 +17,7 @@ export const useStrings = defineStrings('search', {
   price: { en: 'Price', zh: '价位' },
   minRating: { en: 'Rating', zh: '评分' },
   anyRating: { en: 'Any', zh: '不限' },
-  ratingAndUp: { en: '{{rating}} and up', zh: '{{rating}} 分以上' },
+  ratingAndUp: { en: '{{rating}}+', zh: '{{rating}} 分以上' },
   tags: { en: 'Reviewers mention', zh: '点评提到' },
   noResults: { en: 'No places found', zh: '没有找到相关地点' },
   noResultsHint: {

@@ -38,8 +38,8 @@ export function VenuePicture({ venue, size, style }: VenuePictureProps): ReactNo
 
   return (
     <View aria-hidden style={[styles.frame, { backgroundColor: palette[tintOf(tone)] }, style]}>
-      <View style={[styles.watermark, isThumb && styles.smallWatermark]}>
-        <Icon shape={categoryIcons[venue.category]} size={isThumb ? 34 : 116} tone={tone} />
+      <View style={isThumb ? styles.badge : styles.watermark}>
+        <Icon shape={categoryIcons[venue.category]} size={isThumb ? 16 : 116} tone={tone} />
       </View>
       {isThumb ? (
         initial
@@ -61,7 +61,7 @@ const styles = StyleSheet.create({
     opacity: 0.14,
     transform: [{ rotate: '-12deg' }],
   },
-  smallWatermark: { right: -6, bottom: -6, opacity: 0.2 },
+  badge: { position: 'absolute', right: 6, bottom: 6, opacity: 0.75 },
   outerRing: { padding: 3, borderWidth: 2, borderRadius: radius.round, transform: [{ rotate: '-8deg' }] },
   innerRing: {
     width: 72,

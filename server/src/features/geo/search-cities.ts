@@ -16,7 +16,7 @@ function selectSuggestedIds(sql: Sql): Fragment {
       select (select min(city_id) from venues where status = 'visible' and city_id > previous.id)
       from venue_cities previous where previous.id is not null)
     select c.id from cities c left join venue_cities v on v.id = c.id
-    order by v.id is null, c.population desc`;
+    order by v.id is null, c.region_code <> 'CN', c.population desc`;
 }
 
 function selectMatchingIds(sql: Sql, query: string): Fragment {

@@ -43,14 +43,14 @@ function createSortOrder(sql: Sql, { sort, cityId, lat = 0, lng = 0 }: SearchInp
 /**
  * Selects the first `limit + 1` matches that follow `after`. A common term fills the page from the head of the
  * sort order. Only otherwise does the GIN branch run, and then the term has few matches to fetch and sort.
- * The materialized CTEs and the subselect keep the planner from mixing the two strategies.
+ * The materialized CTEs keep the two strategies apart. Subselects hide the values, so one cached plan serves all.
  */
 function selectTierMatches(sql: Sql, input: SearchInput, tier: TextQuery | null, after: SortKey): Fragment {
   const { cityId, tags, minRating } = input;
   const order = createSortOrder(sql, input);
   const rowCount = literal(sql, input.limit + 1);
   const isMatch = sql`
-    coalesce(v.avg_rating, 0) >= ${minRating}::numeric
+    coalesce(v.avg_rating, 0) >= (select ${minRating}::numeric)
     ${tier ? sql`and v.search_words @@ (select ${tier.words}::tsquery)` : sql``}
     ${tags.length > 0 ? sql`and v.tags @> ${tags}::text[]` : sql``}`;
 

@@ -24,13 +24,17 @@ export function createColumnOrder(
   cityId: number | undefined,
 ): SortOrder {
   const value = sql`${sql(column)}`;
+  // The city is a range and part of the order, not an equality, so that only the per-city index fits.
+  const cityColumn = cityId ? sql`v.city_id,` : sql``;
+  const city = sql`(select ${cityId ?? null}::integer)`;
   return {
     value,
     selectHead: (after) => sql`
       select v.id, v.search_words, v.tags, v.avg_rating, ${value} as sort_value from venues v
-      where v.status = 'visible' ${cityId ? sql`and v.city_id = ${cityId}` : sql``}
-        and (${value}, v.id) > (${after.value}::integer, ${after.id}::uuid)
-      order by ${value}, v.id limit ${literal(sql, headRowCount)}`,
+      where v.status = 'visible' ${cityId ? sql`and v.city_id <= ${city}` : sql``}
+        and (${cityColumn} ${value}, v.id)
+          > (${cityId ? sql`${city},` : sql``} (select ${after.value}::integer), ${after.id}::uuid)
+      order by ${cityColumn} ${value}, v.id limit ${literal(sql, headRowCount)}`,
   };
 }
 

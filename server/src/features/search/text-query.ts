@@ -18,6 +18,13 @@ function matchWord(word: string, mode: 'exact' | 'prefix'): TextQuery {
   };
 }
 
+/** Many names start alike, so beyond the indexed prefixes the index is searched for the whole text. */
+function matchName(text: string, mode: 'exact' | 'prefix'): TextQuery {
+  const lexeme = mode === 'exact' ? `^${text}$` : `^${text}`;
+  const query = matchWord(lexeme, mode);
+  return listIndexKeys(lexeme).includes(lexeme) ? query : { ...query, keys: query.words };
+}
+
 export function matchFacet(facet: string): TextQuery {
   return { words: `'${facet}'`, keys: `'${facet}'` };
 }
@@ -47,14 +54,16 @@ export function buildTierQueries(query: string): TextQuery[] {
   const allTerms = splitSearchWords(query);
   if (allTerms.length === 0) return [];
   const terms = allTerms.slice(0, maxTermCount);
+  const keywordTerms = isolateKeywords(terms);
+  const hasKeyword = keywordTerms.some((term) => findKeywordGroups(term).length > 0);
   return [
-    matchWord(`^${allTerms.join('')}$`, 'exact'),
-    matchWord(`^${allTerms.join('')}`, 'prefix'),
+    matchName(allTerms.join(''), 'exact'),
+    matchName(allTerms.join(''), 'prefix'),
     combineQueries(
       '&',
       terms.map((term) => matchWord(term, 'prefix')),
     ),
-    combineQueries('&', isolateKeywords(terms).map(matchTermOrKeyword)),
+    ...(hasKeyword ? [combineQueries('&', keywordTerms.map(matchTermOrKeyword))] : []),
   ];
 }
 

@@ -55,7 +55,7 @@ export async function* readRecords(path: string, encoding: string): AsyncGenerat
     yield decodeBytes();
   }
 
-  yield* /^\s*(\{\s*["}]|\[\s*[{\]])/.test(head)
-    ? readGeoJsonRecords(readText(0))
+  const isJson = /\.(geo)?json$/i.test(path) || /^\s*(\{\s*["}]|\[\s*[{\]])/.test(head);
+  yield* isJson ? readGeoJsonRecords(readText(0))
     : readCsvRecords(head, readText);
 }

@@ -5,7 +5,7 @@ import type { VenueDetails } from './venue-row.ts';
 const unspacedScript =
   /[\p{Script=Han}\p{Script=Hiragana}\p{Script=Katakana}\p{Script=Hangul}\p{Script=Thai}]/u;
 
-const keyLengths = { han: [1, 2], other: [1, 2, 3, 5] };
+const maxKeyLengths = { han: 2, name: 3, word: 5 };
 /** Keeps a lexeme far below PostgreSQL's limit of 2,046 bytes. */
 const maxWordLength = 48;
 
@@ -20,11 +20,11 @@ export function formatFacet(attribute: 'category' | 'cuisine' | 'price', value: 
 
 /** The prefixes of `word` that the GIN index stores, shortest first. A leading "^" is not counted. */
 export function listIndexKeys(word: string): string[] {
-  const characters = [...word];
-  const offset = word.startsWith('^') ? 1 : 0;
-  return (hasHan(characters[offset] ?? '') ? keyLengths.han : keyLengths.other)
-    .filter((length) => offset + length <= characters.length)
-    .map((length) => characters.slice(0, offset + length).join(''));
+  const marker = word.startsWith('^') ? '^' : '';
+  const characters = [...word.slice(marker.length)];
+  const maxLength = hasHan(characters[0] ?? '') ? maxKeyLengths.han : maxKeyLengths[marker ? 'name' : 'word'];
+  let prefix = marker;
+  return characters.slice(0, maxLength).map((character) => (prefix += character));
 }
 
 function listSuffixes(parts: string[]): string[] {
@@ -52,13 +52,14 @@ function formatVector(lexemes: string[]): string {
 
 /**
  * `searchWords` holds what a query term may be a prefix of: each word, each suffix of Chinese text, of its
- * pinyin and of its initials, and each whole name between "^" and "$". `searchKeys` holds only short prefixes
- * of those, so the GIN index stays small and needs no partial-match scan.
+ * pinyin and of its initials, and each whole name between "^" and "$". `searchKeys` holds short prefixes of those
+ * and the whole names, so that a common word needs no partial-match scan of the GIN index.
  */
 export function buildSearchColumns(venue: VenueDetails): { searchWords: string; searchKeys: string } {
-  const words = [venue.nameEn, venue.nameZh, venue.nameLocal]
+  const allWords = [venue.nameEn, venue.nameZh, venue.nameLocal]
     .flatMap((name) => (name ? listNameWords(name, name === venue.nameZh) : []))
     .map(truncateSearchWord);
+  const words = [...new Set(allWords)];
   const facets = [
     formatFacet('category', venue.category),
     ...venue.cuisines.map((cuisine) => formatFacet('cuisine', cuisine)),
@@ -66,6 +67,6 @@ export function buildSearchColumns(venue: VenueDetails): { searchWords: string; 
   ];
   return {
     searchWords: formatVector([...words, ...facets]),
-    searchKeys: formatVector([...[...new Set(words)].flatMap(listIndexKeys), ...facets]),
+    searchKeys: formatVector([...words.flatMap(listIndexKeys), ...words.filter((word) => word.startsWith('^')), ...facets]),
   };
 }
