@@ -22,7 +22,7 @@ export const useStrings = defineStrings('search', {
   noResults: { en: 'No places found', zh: '没有找到相关地点' },
   noResultsHint: {
     en: 'Check the spelling, or try the name in the other language.',
-    zh: '换个关键词试试，中英文和拼音都可以。',
+    zh: '换个关键词，或试试英文名。',
   },
   searchWorldwide: { en: 'Search worldwide', zh: '搜索全球' },
   addVenue: { en: 'Add a missing place', zh: '添加新地点' },

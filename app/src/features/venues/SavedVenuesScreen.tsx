@@ -4,7 +4,7 @@ import CarTaxiFront from 'lucide-react-native/icons/car-taxi-front';
 import { type ReactNode, useState } from 'react';
 import { useLocale } from '../../i18n';
 import { useNavigation } from '../../navigation';
-import { Chip, EmptyState, IconButton, PagedList, Rail, Screen } from '../../ui';
+import { Chip, Column, EmptyState, IconButton, PagedList, Rail, Screen } from '../../ui';
 import { formatCityName } from '../geo';
 import { useSavedVenues } from './saved-venues';
 import { SaveVenueButton } from './SaveVenueButton';
@@ -17,7 +17,7 @@ function SavedVenueRow({ venue, isClosed }: SavedVenue): ReactNode {
   const navigation = useNavigation();
   const name = getVenueName(venue, useLocale());
   const buttons = (
-    <>
+    <Column>
       {!isClosed && (
         <IconButton
           icon={CarTaxiFront}
@@ -26,7 +26,7 @@ function SavedVenueRow({ venue, isClosed }: SavedVenue): ReactNode {
         />
       )}
       <SaveVenueButton venue={venue} />
-    </>
+    </Column>
   );
   return <VenueRow venue={venue} note={isClosed ? t('closed') : null} trailing={buttons} />;
 }

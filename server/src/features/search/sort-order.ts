@@ -23,18 +23,16 @@ export function createColumnOrder(
   column: 'v.popularity_order' | 'v.rating_order',
   cityId: number | undefined,
 ): SortOrder {
-  const value = sql`${sql(column)}`;
-  // The city is a range and part of the order, not an equality, so that only the per-city index fits.
-  const cityColumn = cityId ? sql`v.city_id,` : sql``;
-  const city = sql`(select ${cityId ?? null}::integer)`;
+  // The worldwide indexes are on the bigint cast, which keeps the planner from using them within a city.
+  const value = cityId ? sql`${sql(column)}` : sql`${sql(column)}::bigint`;
   return {
     value,
+    // With the limit hidden in a subselect, the planner walks the index however few rows it expects.
     selectHead: (after) => sql`
       select v.id, v.search_words, v.tags, v.avg_rating, ${value} as sort_value from venues v
-      where v.status = 'visible' ${cityId ? sql`and v.city_id <= ${city}` : sql``}
-        and (${cityColumn} ${value}, v.id)
-          > (${cityId ? sql`${city},` : sql``} (select ${after.value}::integer), ${after.id}::uuid)
-      order by ${cityColumn} ${value}, v.id limit ${literal(sql, headRowCount)}`,
+      where v.status = 'visible' ${cityId ? sql`and v.city_id = (select ${cityId}::integer)` : sql``}
+        and (${value}, v.id) > ((select ${after.value}::integer), ${after.id}::uuid)
+      order by ${value}, v.id limit (select ${literal(sql, headRowCount)})`,
   };
 }
 
