@@ -53,9 +53,7 @@ create index on venues (city_id, popularity_order, id) where status = 'visible';
 create index on venues (city_id, rating_order, id) where status = 'visible';
 create index on venues ((popularity_order::bigint), id) where status = 'visible';
 create index on venues ((rating_order::bigint), id) where status = 'visible';
--- Every search scans the pending list, so it is limited to 512 kB.
-create index venues_search_index on venues using gin (search_keys, (array[city_id]), tags)
-  with (gin_pending_list_limit = 512) where status = 'visible';
+create index venues_search_index on venues using gin (search_keys, (array[city_id]), tags) where status = 'visible';
 
 create table saved_venues (
   member_id uuid not null references users on delete cascade,

@@ -1,6 +1,7 @@
 import { type City, measureDistance, type Position } from '@expat/contract/geo';
 import type { Sql } from '../../platform/db/connection.ts';
 import { createLazyValue } from '../../platform/lazy.ts';
+import { metresPerDegree } from './distance-sql.ts';
 
 interface CityArea extends Position {
   population: number;
@@ -14,7 +15,6 @@ interface RegionCity extends CityArea {
 export type CityLocator = (position: Position, regionCode?: string) => Promise<City | undefined>;
 
 const maxRadiusMetres = 70_000;
-const maxRadiusDegrees = maxRadiusMetres / 111_000;
 
 const getCountryCoder = createLazyValue(() => import('@rapideditor/country-coder'));
 
@@ -26,7 +26,7 @@ function measureRelativeDistance(position: Position, city: CityArea): number {
 
 export function isWithinCity(position: Position, city: CityArea): boolean {
   return (
-    Math.abs(position.lat - city.lat) <= maxRadiusDegrees && measureRelativeDistance(position, city) <= 1
+    measureRelativeDistance(position, city) <= 1
   );
 }
 
@@ -48,6 +48,7 @@ async function loadRegionCities(sql: Sql, regionCode: string): Promise<RegionCit
  */
 export function createCityLocator(sql: Sql): CityLocator {
   const regionCache = new Map<string, RegionCity[]>();
+  const nearbyCache = new Map<string, RegionCity[]>();
 
   return async (position, knownRegionCode) => {
     const regionCode =
@@ -58,7 +59,14 @@ export function createCityLocator(sql: Sql): CityLocator {
     const cities = regionCache.get(regionCode) ?? (await loadRegionCities(sql, regionCode));
     regionCache.set(regionCode, cities);
 
-    const covering = cities.filter((city) => isWithinCity(position, city));
+    // An import locates many positions in each one-degree cell, and only a few cities can reach into it.
+    const cell = { lat: Math.round(position.lat), lng: Math.round(position.lng) };
+    const cellKey = `${regionCode} ${cell.lat} ${cell.lng}`;
+    const nearby =
+      nearbyCache.get(cellKey) ?? cities.filter((city) => measureDistance(cell, city) <= maxRadiusMetres + metresPerDegree);
+    nearbyCache.set(cellKey, nearby);
+
+    const covering = nearby.filter((city) => isWithinCity(position, city));
     const match =
       findMinimum(covering, (city) => measureRelativeDistance(position, city)) ??
       findMinimum(cities, (city) => measureDistance(position, city));

@@ -2,6 +2,8 @@ import { hash } from 'node:crypto';
 import type { Transaction } from '../../platform/db/connection.ts';
 import type { ImportedVenue } from './parse-record.ts';
 
+export type ResolvedVenue = ImportedVenue & { id: string };
+
 /** About 1 km. A node and a way can share a number, so an ID without its type matches only this close. */
 const sameObjectDegrees = 0.01;
 /** About 25 m, which allows for coordinates rounded to four decimal places. */
@@ -23,7 +25,7 @@ function deriveVenueId({ osmId, fields }: ImportedVenue): string {
 export async function resolveVenueIds(
   tx: Transaction,
   venues: ImportedVenue[],
-): Promise<(ImportedVenue & { id: string })[]> {
+): Promise<ResolvedVenue[]> {
   const keys = venues.map((venue) => ({
     id: venue.id ?? deriveVenueId(venue),
     has_own_id: venue.id !== null,

@@ -1,4 +1,3 @@
-import { id as idSchema } from '@expat/contract/core/fields';
 import { countCharacters } from '@expat/contract/core/text';
 import { position as positionSchema, type Position } from '@expat/contract/geo';
 import type { Category } from '@expat/contract/labels/categories';
@@ -6,6 +5,7 @@ import type { Cuisine } from '@expat/contract/labels/cuisines';
 import { partnerKind } from '@expat/contract/labels/partners';
 import { type PartnerLink, partnerLink } from '@expat/contract/partner-links';
 import { venueLimits } from '@expat/contract/venues';
+import { z } from 'zod';
 import { type CityLocator, roundPosition } from '../geo/index.ts';
 import type { VenueNames } from '../venues/index.ts';
 import { parseCategory, parseCuisines } from './classify.ts';
@@ -45,6 +45,7 @@ const maxLengths: Record<keyof TextFields, number> = {
   hours: hoursLength,
 };
 const textFieldNames = Object.keys(maxLengths) as (keyof TextFields)[];
+const uuidPattern = z.regexes.uuid();
 
 function parsePosition(record: SourceRecord): Position {
   const [lat, lng] = [getOptionalText(record, 'lat'), getOptionalText(record, 'lng')];
@@ -104,7 +105,7 @@ export async function parseRecord(record: SourceRecord, locateCity: CityLocator)
   const city = await locateCity(position);
   if (!city) throw new RecordError('no city at the position', `lat ${position.lat}, lng ${position.lng}`);
 
-  const id = idSchema.safeParse(getField(record, 'id')).data ?? null;
+  const id = uuidPattern.exec(getField(record, 'id') ?? '')?.[0].toLowerCase() ?? null;
   const isExported = id !== null && !getField(record, 'name') && !getField(record, 'address');
   const priceLevel = getOptionalText(record, 'priceLevel');
   return {

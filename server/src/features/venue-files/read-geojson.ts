@@ -7,10 +7,10 @@ import { findCentre } from './geometry-centre.ts';
 import { cleanValue } from './parse-values.ts';
 import { normaliseKey, RecordError, type SourceRecord } from './source-record.ts';
 
-const propertiesSchema = z.record(z.string(), z.unknown()).catch({});
+const propertiesSchema = z.record(z.string(), z.unknown()).default({}).catch({});
 const featureSchema = z.object({
   id: z.unknown().optional(),
-  properties: propertiesSchema.optional(),
+  properties: propertiesSchema,
   geometry: z.unknown().optional(),
 });
 
@@ -25,7 +25,7 @@ function buildRecord(feature: unknown, index: number): SourceRecord {
   if (!data) return { ...record, error: new RecordError('not a GeoJSON feature') };
 
   // osmtogeojson nests the OpenStreetMap tags under `tags`.
-  const properties = { ...data.properties, ...propertiesSchema.parse(data.properties?.tags) };
+  const properties = { ...data.properties, ...propertiesSchema.parse(data.properties.tags) };
   for (const [key, rawValue] of Object.entries({ ...properties, id: data.id ?? properties.id })) {
     const value = cleanValue(formatValue(rawValue));
     if (value) record.values.set(normaliseKey(key), value);

@@ -5,6 +5,8 @@ import type { VenueDetails } from './venue-row.ts';
 const unspacedScript =
   /[\p{Script=Han}\p{Script=Hiragana}\p{Script=Katakana}\p{Script=Hangul}\p{Script=Thai}]/u;
 
+const umlautSyllable = /^([ln])v/;
+
 const maxKeyLengths = { han: 2, name: 3, word: 5 };
 /** Keeps a lexeme far below PostgreSQL's limit of 2,046 bytes. */
 const maxWordLength = 48;
@@ -41,8 +43,11 @@ function listNameWords(name: string, isChinese: boolean): string[] {
 
   const syllables = convertToSyllables(words);
   const initials = syllables.map((syllable) => [...syllable][0] ?? '');
+  const spellings = [syllables, initials];
   // People type ü as v or as u.
-  const spellings = [syllables, syllables.map((syllable) => syllable.replace(/^([ln])v/, '$1u')), initials];
+  if (syllables.some((syllable) => umlautSyllable.test(syllable))) {
+    spellings.push(syllables.map((syllable) => syllable.replace(umlautSyllable, '$1u')));
+  }
   return [...nameWords, ...spellings.flatMap((parts) => [`^${parts.join('')}$`, ...listSuffixes(parts)])];
 }
 

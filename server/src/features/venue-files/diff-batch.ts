@@ -1,12 +1,15 @@
 import { isDeepStrictEqual } from 'node:util';
 import type { Transaction } from '../../platform/db/connection.ts';
-import { updateCityReferences } from '../curation/index.ts';
-import { buildPartnerColumns, buildPartnerLinksJson, buildVenueRow } from '../venues/index.ts';
+import { buildPartnerLinksJson } from '../venues/index.ts';
 import { type ImportSummary, recordSkip } from './import-summary.ts';
-import { resolveVenueIds } from './match-venues.ts';
+import { type ResolvedVenue, resolveVenueIds } from './match-venues.ts';
 import type { ImportedFields, ImportedVenue } from './parse-record.ts';
 
-type ResolvedVenue = ImportedVenue & { id: string };
+interface BatchDiff {
+  changedVenues: ResolvedVenue[];
+  /** The venues whose city changes. */
+  movedIds: string[];
+}
 
 interface StoredVenue extends ImportedFields {
   id: string;
@@ -55,42 +58,8 @@ function findChanges({ fields }: ImportedVenue, stored: StoredVenue): Partial<Im
   );
 }
 
-async function upsertVenues(tx: Transaction, venues: ResolvedVenue[], now: Date): Promise<void> {
-  const rows = venues.map(
-    ({ id, osmId, isClosed, isVerified, fields: { links, category, cuisines, ...fields } }) =>
-      buildVenueRow({
-        id,
-        osmId,
-        ...fields,
-        category: category ?? 'other',
-        cuisines: cuisines ?? [],
-        ...buildPartnerColumns(tx, links ?? []),
-        source: 'import',
-        status: isClosed ? 'closed' : 'visible',
-        verifiedAt: isVerified ? now : null,
-        createdAt: now,
-      }),
-  );
-  // The WHERE clause protects a venue that an editor changed after `loadStoredVenues` read it.
-  await tx`
-    insert into venues ${tx(rows)}
-    on conflict (id) do update set
-      osm_id = excluded.osm_id, name_en = excluded.name_en, name_zh = excluded.name_zh,
-      name_local = excluded.name_local, name_pinyin = excluded.name_pinyin, city_id = excluded.city_id,
-      lat = excluded.lat, lng = excluded.lng, category = excluded.category, cuisines = excluded.cuisines,
-      price_level = excluded.price_level, address_en = excluded.address_en, address_local = excluded.address_local,
-      phone = excluded.phone, hours = excluded.hours, reservation_url = excluded.reservation_url,
-      delivery_url = excluded.delivery_url, partner_links = excluded.partner_links,
-      search_words = excluded.search_words, search_keys = excluded.search_keys
-    where venues.verified_at is null and venues.status = 'visible'`;
-}
-
-export async function writeBatch(
-  tx: Transaction,
-  batch: ImportedVenue[],
-  summary: ImportSummary,
-  now: Date,
-): Promise<void> {
+/** Compares `batch` with the stored venues, counts the outcomes in `summary`, and returns what to write. */
+export async function diffBatch(tx: Transaction, batch: ImportedVenue[], summary: ImportSummary): Promise<BatchDiff> {
   const venues = await removeRepeats(tx, await resolveVenueIds(tx, batch), summary);
   const storedVenues = await loadStoredVenues(
     tx,
@@ -121,6 +90,5 @@ export async function writeBatch(
     }
   }
 
-  if (changedVenues.length > 0) await upsertVenues(tx, changedVenues, now);
-  for (const id of movedIds) await updateCityReferences(tx, id);
+  return { changedVenues, movedIds };
 }
