@@ -35,8 +35,7 @@ async function runImport(
         : error;
     });
     console.log(formatSummary(summary));
-    if (summary.cities.length === 0)
-      throw new OperatorError('The file has no usable row.');
+    if (summary.cities.length === 0) throw new OperatorError('The file has no usable row.');
     if (dryRun) console.log('Dry run: nothing was changed.');
   });
 }

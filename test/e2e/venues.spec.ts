@@ -10,9 +10,16 @@ async function setDevicePosition(phone, latitude, longitude) {
   await phone.context().setGeolocation({ latitude, longitude });
 }
 
-test('a search by pinyin initials leads to a Chinese-only venue and on to its partner', async ({ world, openPhone }) => {
+test('a search by pinyin initials leads to a Chinese-only venue and on to its partner', async ({
+  world,
+  openPhone,
+}) => {
   await createTestVenue(world);
-  await createTestVenue(world, { nameEn: null, nameZh: '老周面馆', reservationUrl: 'https://example.com/table' });
+  await createTestVenue(world, {
+    nameEn: null,
+    nameZh: '老周面馆',
+    reservationUrl: 'https://example.com/table',
+  });
   const phone = await openPhone({ member: await world.member() });
 
   await getButton(phone, /^Search places/).click();
@@ -25,7 +32,13 @@ test('a search by pinyin initials leads to a Chinese-only venue and on to its pa
 });
 
 test('results can be sorted by distance, filtered and saved', async ({ world, openPhone }) => {
-  await createTestVenue(world, { nameEn: 'Far Favourite', lat: 31.25, priceLevel: 3, ratingSum: 5, reviewCount: 1 });
+  await createTestVenue(world, {
+    nameEn: 'Far Favourite',
+    lat: 31.25,
+    priceLevel: 3,
+    ratingSum: 5,
+    reviewCount: 1,
+  });
   await createTestVenue(world, { nameEn: 'Next Door', lat: 31.201, priceLevel: 1 });
   const phone = await openPhone({ member: await world.member(), path: '/search' });
   await setDevicePosition(phone, 31.2, 121.4412);
@@ -49,9 +62,15 @@ test('results can be sorted by distance, filtered and saved', async ({ world, op
   await expect(phone.getByText('Nothing saved yet')).toBeVisible();
 });
 
-test('adding a place shows likely duplicates first, and marks it Community added', async ({ world, openPhone }) => {
+test('adding a place shows likely duplicates first, and marks it Community added', async ({
+  world,
+  openPhone,
+}) => {
   await createTestVenue(world);
-  const phone = await openPhone({ member: await world.member(), path: '/search?query=Plane%20Tree%20Bakery' });
+  const phone = await openPhone({
+    member: await world.member(),
+    path: '/search?query=Plane%20Tree%20Bakery',
+  });
   await setDevicePosition(phone, 31.2132, 121.4412);
 
   await getButton(phone, 'Add a missing place').click();
@@ -68,7 +87,10 @@ test('adding a place shows likely duplicates first, and marks it Community added
   await expect(phone.getByText('Community added', { exact: true })).toBeVisible();
 });
 
-test('the empty-city prompt leads through adding a place to its review editor', async ({ world, openPhone }) => {
+test('the empty-city prompt leads through adding a place to its review editor', async ({
+  world,
+  openPhone,
+}) => {
   const phone = await openPhone({ member: await world.member() });
   await setDevicePosition(phone, 31.22, 121.45);
 
@@ -85,10 +107,15 @@ test('the empty-city prompt leads through adding a place to its review editor', 
   await expect(phone.getByRole('heading', { name: 'First Café' }).first()).toBeVisible();
 });
 
-test('an editor merges a queued duplicate and adds a partner link to the venue that stays', async ({ world, openPhone }) => {
+test('an editor merges a queued duplicate and adds a partner link to the venue that stays', async ({
+  world,
+  openPhone,
+}) => {
   const member = await world.member();
   await createTestVenue(world);
-  await createTestReview(member, await addTestVenue(member, { name: 'Plane Tree' }), { body: 'Written on the duplicate listing.' });
+  await createTestReview(member, await addTestVenue(member, { name: 'Plane Tree' }), {
+    body: 'Written on the duplicate listing.',
+  });
   const phone = await openPhone({ member: await world.editor(), path: '/moderation/venues' });
 
   await getButton(phone, 'Edit').click();
@@ -112,7 +139,10 @@ test('an editor merges a queued duplicate and adds a partner link to the venue t
   await expect(phone.getByText('Nothing to verify')).toBeVisible();
 });
 
-test('a chosen city survives a restart, and denied location falls back to the IP city', async ({ world, openPhone }) => {
+test('a chosen city survives a restart, and denied location falls back to the IP city', async ({
+  world,
+  openPhone,
+}) => {
   await createTestVenue(world, { cityId: cities.chengdu });
   const phone = await openPhone({ member: await world.member(), permissions: { location: 'denied' } });
 
@@ -128,7 +158,10 @@ test('a chosen city survives a restart, and denied location falls back to the IP
   await expect(getButton(phone, 'Shanghai. Change city')).toBeVisible();
 });
 
-test('an unknown IP address leads to the picker, where granted location finds the city', async ({ world, openPhone }) => {
+test('an unknown IP address leads to the picker, where granted location finds the city', async ({
+  world,
+  openPhone,
+}) => {
   await world.server.http.inject({ method: 'POST', url: '/dev/city', body: { city: 'Unknown' } });
   const phone = await openPhone({ member: await world.member() });
   await setDevicePosition(phone, 13.74, 100.53);

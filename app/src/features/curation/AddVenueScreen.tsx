@@ -87,7 +87,11 @@ export function AddVenueScreen({ navigation, route: { params } }: ScreenProps<'A
     details: {
       label: params?.thenReview ? t('submitAndReview') : t('submitVenue'),
       isBusy: createVenue.isRunning,
-      onPress: () => void form.handleSubmit((input) => createVenue.run(input), () => toast.error(t('checkFields')))(),
+      onPress: () =>
+        void form.handleSubmit(
+          (input) => createVenue.run(input),
+          () => toast.error(t('checkFields')),
+        )(),
     },
   };
 
@@ -131,7 +135,9 @@ export function AddVenueScreen({ navigation, route: { params } }: ScreenProps<'A
         )}
         {step === 'details' && (
           <Scroll>
-            <Text variant="section" role="heading">{form.getValues('name')}</Text>
+            <Text variant="section" role="heading">
+              {form.getValues('name')}
+            </Text>
             <DetailFields />
             {!isEditor && <Notice tone="muted" icon={Info} text={t('communityNotice')} />}
           </Scroll>

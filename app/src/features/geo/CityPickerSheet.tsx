@@ -87,6 +87,7 @@ export function CityPickerSheet({
       </Column>
       <PagedList
         query={cities}
+        scrollResetKey={query}
         keyOf={(city) => String(city.id)}
         estimatedHeight={60}
         gap="none"

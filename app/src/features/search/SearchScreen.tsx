@@ -64,8 +64,7 @@ export function SearchScreen({ navigation, route: { params } }: ScreenProps<'Sea
 
   const list = (
     <PagedList
-      // New criteria start at the top of the list.
-      key={JSON.stringify(criteria)}
+      scrollResetKey={JSON.stringify(criteria)}
       query={results}
       keyOf={(venue) => venue.id}
       estimatedHeight={venueRowHeight}

@@ -106,6 +106,7 @@ export function VenuePickerSheet({
         query={{ ...results, data: otherVenues }}
         keyOf={(venue) => venue.id}
         estimatedHeight={venueRowHeight}
+        scrollResetKey={`${cityId} ${query}`}
         header={header}
         empty={!header && <EmptyState icon={SearchX} title={t('noResults')} detail={t('noResultsHint')} />}
         renderItem={(venue) => (

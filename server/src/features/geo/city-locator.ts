@@ -25,9 +25,7 @@ function measureRelativeDistance(position: Position, city: CityArea): number {
 }
 
 export function isWithinCity(position: Position, city: CityArea): boolean {
-  return (
-    measureRelativeDistance(position, city) <= 1
-  );
+  return measureRelativeDistance(position, city) <= 1;
 }
 
 function findMinimum<Item>(items: Item[], getValue: (item: Item) => number): Item | undefined {
@@ -63,7 +61,8 @@ export function createCityLocator(sql: Sql): CityLocator {
     const cell = { lat: Math.round(position.lat), lng: Math.round(position.lng) };
     const cellKey = `${regionCode} ${cell.lat} ${cell.lng}`;
     const nearby =
-      nearbyCache.get(cellKey) ?? cities.filter((city) => measureDistance(cell, city) <= maxRadiusMetres + metresPerDegree);
+      nearbyCache.get(cellKey) ??
+      cities.filter((city) => measureDistance(cell, city) <= maxRadiusMetres + metresPerDegree);
     nearbyCache.set(cellKey, nearby);
 
     const covering = nearby.filter((city) => isWithinCity(position, city));

@@ -59,7 +59,11 @@ function findChanges({ fields }: ImportedVenue, stored: StoredVenue): Partial<Im
 }
 
 /** Compares `batch` with the stored venues, counts the outcomes in `summary`, and returns what to write. */
-export async function diffBatch(tx: Transaction, batch: ImportedVenue[], summary: ImportSummary): Promise<BatchDiff> {
+export async function diffBatch(
+  tx: Transaction,
+  batch: ImportedVenue[],
+  summary: ImportSummary,
+): Promise<BatchDiff> {
   const venues = await removeRepeats(tx, await resolveVenueIds(tx, batch), summary);
   const storedVenues = await loadStoredVenues(
     tx,

@@ -22,10 +22,7 @@ function deriveVenueId({ osmId, fields }: ImportedVenue): string {
  * The venue ID of each element of `venues`: an existing venue with the same ID, else the same OpenStreetMap
  * object, else the same name at the same position. Without a match it is the ID for a new venue.
  */
-export async function resolveVenueIds(
-  tx: Transaction,
-  venues: ImportedVenue[],
-): Promise<ResolvedVenue[]> {
+export async function resolveVenueIds(tx: Transaction, venues: ImportedVenue[]): Promise<ResolvedVenue[]> {
   const keys = venues.map((venue) => ({
     id: venue.id ?? deriveVenueId(venue),
     has_own_id: venue.id !== null,

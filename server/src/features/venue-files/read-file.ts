@@ -56,6 +56,5 @@ export async function* readRecords(path: string, encoding: string): AsyncGenerat
   }
 
   const isJson = /\.(geo)?json$/i.test(path) || /^\s*(\{\s*["}]|\[\s*[{\]])/.test(head);
-  yield* isJson ? readGeoJsonRecords(readText(0))
-    : readCsvRecords(head, readText);
+  yield* isJson ? readGeoJsonRecords(readText(0)) : readCsvRecords(head, readText);
 }

@@ -6,20 +6,19 @@ import type { ResolvedVenue } from './match-venues.ts';
 export type ImportRow = postgres.Row;
 
 export function buildImportRows(tx: Transaction, venues: ResolvedVenue[], now: Date): ImportRow[] {
-  return venues.map(
-    ({ id, osmId, isClosed, isVerified, fields: { links, category, cuisines, ...fields } }) =>
-      buildVenueRow({
-        id,
-        osmId,
-        ...fields,
-        category: category ?? 'other',
-        cuisines: cuisines ?? [],
-        ...buildPartnerColumns(tx, links ?? []),
-        source: 'import',
-        status: isClosed ? 'closed' : 'visible',
-        verifiedAt: isVerified ? now : null,
-        createdAt: now,
-      }),
+  return venues.map(({ id, osmId, isClosed, isVerified, fields: { links, category, cuisines, ...fields } }) =>
+    buildVenueRow({
+      id,
+      osmId,
+      ...fields,
+      category: category ?? 'other',
+      cuisines: cuisines ?? [],
+      ...buildPartnerColumns(tx, links ?? []),
+      source: 'import',
+      status: isClosed ? 'closed' : 'visible',
+      verifiedAt: isVerified ? now : null,
+      createdAt: now,
+    }),
   );
 }
 
@@ -38,4 +37,3 @@ export async function upsertVenues(tx: Transaction, rows: ImportRow[]): Promise<
       search_words = excluded.search_words, search_keys = excluded.search_keys
     where venues.verified_at is null and venues.status = 'visible'`;
 }
-

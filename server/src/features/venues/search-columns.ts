@@ -72,6 +72,10 @@ export function buildSearchColumns(venue: VenueDetails): { searchWords: string; 
   ];
   return {
     searchWords: formatVector([...words, ...facets]),
-    searchKeys: formatVector([...words.flatMap(listIndexKeys), ...words.filter((word) => word.startsWith('^')), ...facets]),
+    searchKeys: formatVector([
+      ...words.flatMap(listIndexKeys),
+      ...words.filter((word) => word.startsWith('^')),
+      ...facets,
+    ]),
   };
 }
