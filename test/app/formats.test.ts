@@ -36,9 +36,9 @@ test('counts and distances are shortened as each language does it', () => {
   ]);
 });
 
-test('money loses no fen', () => {
+test('money loses no fen', async () => {
   expect([100, 1990, 120_005].map(formatMoney)).toEqual(['¥1', '¥19.90', '¥1,200.05']);
-  fc.assert(
+  await fc.assert(
     fc.property(fc.nat(), (fen) => {
       const [yuan, rest = '00'] = formatMoney(fen).replace(/[¥,]/g, '').split('.');
       expect(Number(yuan + rest)).toBe(fen);

@@ -6,8 +6,8 @@ const anyCodeUnits = fc
   .array(fc.oneof(fc.nat(0xffff), fc.constantFrom(0, 13, 32, 0x200b, 0xd83d, 0xde00)))
   .map((units) => String.fromCharCode(...units));
 
-test('cleaned text can always be stored, and cleaning again changes nothing', () => {
-  fc.assert(
+test('cleaned text can always be stored, and cleaning again changes nothing', async () => {
+  await fc.assert(
     fc.property(anyCodeUnits, (typed) => {
       const clean = cleanText(typed);
       expect(clean.isWellFormed()).toBe(true);

@@ -22,9 +22,9 @@ test.each(['emma', 'emma@', '12345', 'a@example.com,b@example.com', 'call 138001
   },
 );
 
-test('separators between the digits never change a number', () => {
+test('separators between the digits never change a number', async () => {
   const separators = fc.array(fc.constantFrom('', ' ', '-', '\u3000', '.'), { minLength: 11, maxLength: 11 });
-  fc.assert(
+  await fc.assert(
     fc.property(separators, (between) => {
       const typed = [...'13912345678'].map((digit, index) => between[index] + digit).join('');
       expect(parseAddress(`+86${typed}`).value).toBe('+8613912345678');
