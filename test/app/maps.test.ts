@@ -7,15 +7,16 @@ import { createClusterIndex } from '../../app/src/features/maps/clusters.ts';
 import { buildDirectionsUrl } from '../../app/src/features/maps/directions.ts';
 import {
   computeScale,
-  filterOverlapping,
   fitCamera,
   getScreenOffset,
 } from '../../app/src/features/maps/geometry.ts';
+import { frameLandmarks, selectLandmarks } from '../../app/src/features/maps/landmark-layout.ts';
 import { getLocalName } from '../../app/src/features/maps/local-text.ts';
 import { buildMapStyle } from '../../app/src/features/maps/map-style.ts';
 import { palettes } from '../../app/src/ui/theme/tokens.ts';
 
 const shanghai = { lat: 31.2304, lng: 121.4737 };
+const previewSize = { width: 358, height: 220 };
 const venue = { ...shanghai, regionCode: 'CN', nameEn: 'Plane Tree', nameZh: '梧桐咖啡', nameLocal: null };
 const position = fc.record({
   lat: fc.integer({ min: -6e5, max: 6e5 }).map((value) => value / 1e4),
@@ -81,13 +82,14 @@ describe('geometry', () => {
 
   test('a marker that overlaps an earlier or reserved one is dropped', () => {
     const candidates = [0.0001, 0.01, 0.0101].map((offset) => ({ ...shanghai, lng: shanghai.lng + offset }));
-    const kept = filterOverlapping(
-      candidates,
-      [shanghai],
-      { center: shanghai, zoom: 15 },
-      { width: 100, height: 50 },
-    );
+    const kept = selectLandmarks(candidates, [shanghai], { center: shanghai, zoom: 13.2 }, previewSize);
     expect(kept).toEqual([candidates[1]]);
+  });
+
+  test.each([0.001, 0.004, 0.015])('a neighbour %s° away is framed as a landmark', (offset) => {
+    const neighbours = [{ ...shanghai, lng: shanghai.lng + offset }];
+    const camera = frameLandmarks(shanghai, neighbours, previewSize);
+    expect(selectLandmarks(neighbours, [shanghai], camera, previewSize)).toEqual(neighbours);
   });
 });
 

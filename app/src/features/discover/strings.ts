@@ -20,7 +20,7 @@ export const useStrings = defineStrings('discover', {
   },
   addFirstReview: { en: 'Add the first review', zh: '写下第一条点评' },
   missingPlace: { en: 'Know a place we’re missing?', zh: '没找到想去的地方？' },
-  missingPlaceDetail: { en: 'Put it on the map for everyone.', zh: '把它添加进来，让大家都能找到。' },
+  missingPlaceDetail: { en: 'Put it on the map for everyone.', zh: '添加进来，大家都能找到。' },
 
   share: { en: 'Share', zh: '分享' },
   postAbout: { en: 'Post about this place', zh: '发一条这里的动态' },

@@ -2,7 +2,7 @@ import Supercluster from 'supercluster';
 import type { Position } from '../../ports/location';
 import { mapZoomRange } from '../../ports/maps';
 
-const clusterRadiusPoints = 72;
+const clusterRadiusPoints = 60;
 
 export interface Cluster<Item> {
   position: Position;

@@ -64,22 +64,3 @@ export function computeScale({ center, zoom }: MapCamera): { metres: number; wid
   const metres = ([5, 2].find((factor) => factor * magnitude <= maxMetres) ?? 1) * magnitude;
   return { metres, width: metres / metresPerPoint };
 }
-
-/** Keeps each candidate whose marker of `size` overlaps neither an earlier one nor any at `reserved`. */
-export function filterOverlapping<Item extends Position>(
-  candidates: Item[],
-  reserved: Position[],
-  camera: MapCamera,
-  { width, height }: Size,
-): Item[] {
-  const occupied = reserved.map((position) => getScreenOffset(position, camera));
-  const kept: Item[] = [];
-  for (const candidate of candidates) {
-    const point = getScreenOffset(candidate, camera);
-    if (occupied.some(({ x, y }) => Math.abs(x - point.x) < width && Math.abs(y - point.y) < height))
-      continue;
-    occupied.push(point);
-    kept.push(candidate);
-  }
-  return kept;
-}

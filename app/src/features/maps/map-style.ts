@@ -9,6 +9,9 @@ interface StyleOptions {
   tilesUrl: string | undefined;
 }
 
+/** The zoom at which the bundled coastline gives way to the grid and the street tiles. */
+const cityZoom = 8.5;
+
 const interpolateByZoom = (...stops: (number | string)[]): unknown[] => [
   'interpolate',
   ['linear'],
@@ -21,17 +24,18 @@ const featureKind = ['coalesce', ['get', 'kind'], ['get', 'pmap:kind']];
 const matchKinds = (...kinds: string[]): unknown[] => ['match', featureKind, kinds, true, false];
 const isPolygon = ['==', ['geometry-type'], 'Polygon'];
 
-function buildBundledLayers({ jadeTint, inset, hairline }: Palette): object[] {
+function buildBundledLayers({ jadeTint, inset, hairline, outline }: Palette): object[] {
   const gridPaint = { 'line-color': hairline, 'line-width': 1 };
   return [
     // The bundled coastline is off by tens of kilometres, so the sea fades out before it can cover a venue.
     {
       id: 'sea',
       type: 'background',
-      paint: { 'background-color': interpolateByZoom(6, jadeTint, 8.5, inset) },
+      paint: { 'background-color': interpolateByZoom(6, jadeTint, cityZoom, inset) },
     },
-    { id: 'land', type: 'fill', source: 'land', maxzoom: 9, paint: { 'fill-color': inset } },
-    { id: 'city-grid', type: 'line', source: 'cityGrid', minzoom: 8.5, maxzoom: 12.5, paint: gridPaint },
+    { id: 'land', type: 'fill', source: 'land', maxzoom: cityZoom, paint: { 'fill-color': inset } },
+    { id: 'coast', type: 'line', source: 'land', maxzoom: cityZoom, paint: { 'line-color': outline, 'line-opacity': interpolateByZoom(6, 0.4, cityZoom, 0) } },
+    { id: 'city-grid', type: 'line', source: 'cityGrid', minzoom: cityZoom, maxzoom: 12.5, paint: gridPaint },
     { id: 'street-grid', type: 'line', source: 'streetGrid', minzoom: 12.5, paint: gridPaint },
   ];
 }
@@ -41,6 +45,7 @@ function buildStreetLayers({ inset, jade, jadeTint, hairline, surface }: Palette
     id: sourceLayer,
     type: 'fill',
     source: 'streets',
+    minzoom: cityZoom,
     'source-layer': sourceLayer,
     filter,
     paint: { 'fill-color': color, 'fill-opacity': opacity },
@@ -49,6 +54,7 @@ function buildStreetLayers({ inset, jade, jadeTint, hairline, surface }: Palette
     id: kinds.join(),
     type: 'line',
     source: 'streets',
+    minzoom: cityZoom,
     'source-layer': 'roads',
     filter: matchKinds(...kinds),
     layout: { 'line-cap': 'round', 'line-join': 'round' },

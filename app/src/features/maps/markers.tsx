@@ -5,9 +5,7 @@ import { View } from 'react-native';
 import { markerAnchorOffset } from '../../ports/maps';
 import { Icon, radius, space, Text, themedStyles } from '../../ui';
 import { categoryIcons } from '../venues';
-
-/** The largest area that a named marker covers. */
-export const namedMarkerSize = { width: 108, height: 56 };
+import { namedMarkerSize } from './landmark-layout';
 
 interface PlaceMarkerProps {
   name: string;

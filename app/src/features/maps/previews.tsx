@@ -76,7 +76,7 @@ export function NumberedVenuesMap({
 }
 
 const useStyles = themedStyles((palette) => ({
-  preview: { height: 200, borderRadius: radius.card, borderWidth: 1, borderColor: palette.hairline },
+  preview: { height: 220, borderRadius: radius.card, borderWidth: 1, borderColor: palette.hairline },
   expandIcon: {
     alignSelf: 'flex-end',
     margin: space.sm,

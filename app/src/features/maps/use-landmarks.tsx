@@ -4,8 +4,8 @@ import { useLocale } from '../../i18n';
 import type { Position } from '../../ports/location';
 import type { MapMarker } from '../../ports/maps';
 import { getVenueName } from '../venues';
-import { filterOverlapping, getScreenOffset } from './geometry';
-import { namedMarkerSize, PlaceMarker } from './markers';
+import { selectLandmarks } from './landmark-layout';
+import { PlaceMarker } from './markers';
 import type { MapViewport } from './use-map-viewport';
 
 /** About 100 m, so that small camera movements reuse the cached response. */
@@ -27,12 +27,7 @@ export function useLandmarks(
   const nearbyVenues = useNearbyVenues(view?.current.center);
   if (!view) return [];
 
-  const venuesInView = nearbyVenues.filter((venue) => {
-    const { x, y } = getScreenOffset(venue, view.current);
-    const isInsideVertically = y > 16 - view.height / 2 && y < view.height / 2 - namedMarkerSize.height;
-    return isInsideVertically && Math.abs(x) < (view.width - namedMarkerSize.width / 2) / 2;
-  });
-  return filterOverlapping(venuesInView, reservedPositions, view.current, namedMarkerSize).map((venue) => {
+  return selectLandmarks(nearbyVenues, reservedPositions, view.current, view).map((venue) => {
     const name = getVenueName(venue, locale);
     return {
       key: venue.id,

@@ -20,7 +20,7 @@ export interface MapViewport {
 }
 
 /** Tracks a map's camera, and refits it whenever `focusPositions` changes. The array must not be empty. */
-export function useMapViewport(focusPositions: Position[]): MapViewport {
+export function useMapViewport(focusPositions: Position[], computeCamera = (size: Size): MapCamera => fitCamera(focusPositions, size)): MapViewport {
   const [size, setSize] = useState<Size>();
   const [cameras, setCameras] = useState<Cameras>();
   const [fittedKey, setFittedKey] = useState<string>();
@@ -33,7 +33,7 @@ export function useMapViewport(focusPositions: Position[]): MapViewport {
   const focusKey = focusPositions.map(({ lat, lng }) => `${lat},${lng}`).join();
   if (size && focusKey !== fittedKey) {
     setFittedKey(focusKey);
-    moveTo(fitCamera(focusPositions, size));
+    moveTo(computeCamera(size));
   }
 
   return {

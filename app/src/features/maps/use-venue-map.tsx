@@ -3,12 +3,12 @@ import type { VenueMarker } from '@expat/contract/maps';
 import { useLocale } from '../../i18n';
 import type { MapMarker } from '../../ports/maps';
 import { getVenueName } from '../venues';
+import { frameLandmarks } from './landmark-layout';
 import { PlaceMarker } from './markers';
 import { useLandmarks, useNearbyVenues } from './use-landmarks';
 import { type MapViewport, useMapViewport } from './use-map-viewport';
 
-const maxNeighbourDistanceMetres = 1200;
-const framedNeighbourCount = 2;
+const maxNeighbourDistanceMetres = 2500;
 
 interface VenueMapState {
   viewport: MapViewport;
@@ -26,11 +26,7 @@ export function useVenueMap(
   const neighbours = useNearbyVenues(venue).filter(
     (other) => other.id !== venue.id && measureDistance(venue, other) < maxNeighbourDistanceMetres,
   );
-  // Each neighbour is mirrored through the venue, which keeps the venue at the centre of the bounds.
-  const framedPositions = neighbours
-    .slice(0, framedNeighbourCount)
-    .flatMap((other) => [other, { lat: 2 * venue.lat - other.lat, lng: 2 * venue.lng - other.lng }]);
-  const viewport = useMapViewport([venue, ...framedPositions]);
+  const viewport = useMapViewport([venue, ...neighbours], (size) => frameLandmarks(venue, neighbours, size));
   const landmarks = useLandmarks(viewport, [venue], onLandmarkPress);
   const content = <PlaceMarker name={name} category={venue.category} variant="selected" />;
 

@@ -52,7 +52,7 @@ export function VenueReviewList({ page, pageQuery }: VenueReviewListProps): Reac
       header={header}
       keyOf={({ id }) => id}
       renderItem={(review) => <ReviewCard review={review} />}
-      estimatedHeight={240}
+      estimatedHeight={300}
       empty={empty}
     />
   );
