@@ -1,3 +1,4 @@
+import { createTestEvent, createTestTicket } from '../support/events.ts';
 import { createTestImageFile } from '../support/media.ts';
 import { expect, test } from '../support/phones.ts';
 import { createTestReview } from '../support/reviews.ts';
@@ -100,6 +101,15 @@ test('a review edit made offline is sent on reconnecting, and the review can the
   await pressButton(phone.getByRole('dialog', { name: 'Review options' }), 'Delete');
   await pressButton(phone.getByRole('dialog', { name: 'Delete this review?' }), 'Delete');
   await expect(phone.getByText('Nobody has reviewed it yet')).toBeVisible();
+});
+
+test('a guest of a ¥1 treat sees the mark before posting', async ({ world, openPhone }) => {
+  const [venue, member] = await Promise.all([createTestVenue(world), world.member()]);
+  const event = await createTestEvent(world, { venueId: venue.id, kind: 'treat', priceFen: 100 });
+  await createTestTicket(world, event, member, { state: 'checkedIn' });
+
+  const phone = await openPhone({ member, path: `/venues/${venue.id}/review` });
+  await expect(phone.getByText('Attended a ¥1 treat here')).toBeVisible();
 });
 
 test('a link to a merged venue opens its replacement', async ({ world, openPhone }) => {

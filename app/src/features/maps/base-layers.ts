@@ -31,8 +31,8 @@ export function getLandGeometry(): MultiPolygon {
 export function buildGrid({ lat, lng }: Position, latitudeStep: number): MultiLineString {
   const longitudeStep = latitudeStep / Math.cos((lat * Math.PI) / 180);
   const getCorner = (column: number, row: number): Coordinates => [
-    lng + column * longitudeStep,
-    lat + row * latitudeStep,
+    Number((lng + column * longitudeStep).toFixed(5)),
+    Number((lat + row * latitudeStep).toFixed(5)),
   ];
   const indexes = Array.from({ length: 2 * gridLinesPerSide + 1 }, (_, index) => index - gridLinesPerSide);
   return {

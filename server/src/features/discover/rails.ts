@@ -35,8 +35,9 @@ export function selectTaggedStoryIds(sql: Sql, viewerId: string, condition: Frag
     sql,
     sql`
       select distinct on (tag.published_at, tag.story_id) tag.story_id as id
-      from story_venues tag join stories s on s.id = tag.story_id
-      where ${condition} and tag.published_at is not null and ${isStoryListed(sql, viewerId)}
+      from story_venues tag
+      where ${condition} and tag.published_at is not null
+        and (select ${isStoryListed(sql, viewerId)} from stories s where s.id = tag.story_id)
       order by tag.published_at desc, tag.story_id desc`,
   );
 }
