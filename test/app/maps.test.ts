@@ -61,10 +61,10 @@ describe('directions', () => {
 });
 
 describe('geometry', () => {
-  test('a fitted camera shows every position', () => {
+  test('a fitted camera shows every position', async () => {
     const size = { width: 360, height: 500 };
     const isInView = ({ x, y }) => Math.abs(x) < size.width / 2 && Math.abs(y) < size.height / 2;
-    fc.assert(
+    await fc.assert(
       fc.property(positions, (items) =>
         items.every((item) => isInView(getScreenOffset(item, fitCamera(items, size)))),
       ),
@@ -94,13 +94,13 @@ describe('geometry', () => {
 });
 
 describe('clusters', () => {
-  test('every item is in exactly one cluster at any zoom', () => {
+  test('every item is in exactly one cluster at any zoom', async () => {
     const property = fc.property(positions, fc.nat(18), (points, zoom) => {
       const items = points.map((point, index) => ({ ...point, index }));
       const clustered = createClusterIndex(items)(zoom).flatMap((cluster) => cluster.items);
       expect(clustered.toSorted((a, b) => a.index - b.index)).toEqual(items);
     });
-    fc.assert(property, { seed: 6 });
+    await fc.assert(property, { seed: 6 });
   });
 
   test('items at one position have no expansion zoom', () => {

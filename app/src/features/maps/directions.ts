@@ -2,7 +2,7 @@ import type { VenueAddress } from '@expat/contract/maps';
 import gcoord from 'gcoord';
 import { getLocalName } from './local-text';
 
-export type MapProvider = 'amap' | 'baidu' | 'apple' | 'google';
+type MapProvider = 'amap' | 'baidu' | 'apple' | 'google';
 
 const sourceName = 'expatsocial';
 
