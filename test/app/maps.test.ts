@@ -5,11 +5,7 @@ import { describe, expect, test } from 'vitest';
 import { getLandGeometry } from '../../app/src/features/maps/base-layers.ts';
 import { createClusterIndex } from '../../app/src/features/maps/clusters.ts';
 import { buildDirectionsUrl } from '../../app/src/features/maps/directions.ts';
-import {
-  computeScale,
-  fitCamera,
-  getScreenOffset,
-} from '../../app/src/features/maps/geometry.ts';
+import { computeScale, fitCamera, getScreenOffset } from '../../app/src/features/maps/geometry.ts';
 import { frameLandmarks, selectLandmarks } from '../../app/src/features/maps/landmark-layout.ts';
 import { getLocalName } from '../../app/src/features/maps/local-text.ts';
 import { buildMapStyle } from '../../app/src/features/maps/map-style.ts';

@@ -23,9 +23,12 @@ export function selectLandmarks<Item extends Position>(
   for (const candidate of candidates) {
     const { x, y } = getScreenOffset(candidate, camera);
     const isInView =
-      Math.abs(x) < width / 2 - frameMargins.side && y > frameMargins.top - height / 2 && y < height / 2 - frameMargins.bottom;
+      Math.abs(x) < width / 2 - frameMargins.side &&
+      y > frameMargins.top - height / 2 &&
+      y < height / 2 - frameMargins.bottom;
     const isOverlapping = occupied.some(
-      (other) => Math.abs(other.x - x) < namedMarkerSize.width && Math.abs(other.y - y) < namedMarkerSize.height,
+      (other) =>
+        Math.abs(other.x - x) < namedMarkerSize.width && Math.abs(other.y - y) < namedMarkerSize.height,
     );
     if (!isInView || isOverlapping) continue;
     occupied.push({ x, y });
@@ -39,7 +42,10 @@ export function frameLandmarks(center: Position, candidates: Position[], size: S
   let best = { camera: { ...fitCamera([center], size), center }, count: 0 };
   for (const zoom of candidateZooms) {
     const camera = { center, zoom };
-    const count = Math.min(sufficientLandmarkCount, selectLandmarks(candidates, [center], camera, size).length);
+    const count = Math.min(
+      sufficientLandmarkCount,
+      selectLandmarks(candidates, [center], camera, size).length,
+    );
     if (count > best.count) best = { camera, count };
   }
   return best.camera;

@@ -34,7 +34,13 @@ function buildBundledLayers({ jadeTint, inset, hairline, outline }: Palette): ob
       paint: { 'background-color': interpolateByZoom(6, jadeTint, cityZoom, inset) },
     },
     { id: 'land', type: 'fill', source: 'land', maxzoom: cityZoom, paint: { 'fill-color': inset } },
-    { id: 'coast', type: 'line', source: 'land', maxzoom: cityZoom, paint: { 'line-color': outline, 'line-opacity': interpolateByZoom(6, 0.4, cityZoom, 0) } },
+    {
+      id: 'coast',
+      type: 'line',
+      source: 'land',
+      maxzoom: cityZoom,
+      paint: { 'line-color': outline, 'line-opacity': interpolateByZoom(6, 0.4, cityZoom, 0) },
+    },
     { id: 'city-grid', type: 'line', source: 'cityGrid', minzoom: cityZoom, maxzoom: 12.5, paint: gridPaint },
     { id: 'street-grid', type: 'line', source: 'streetGrid', minzoom: 12.5, paint: gridPaint },
   ];

@@ -20,7 +20,10 @@ export interface MapViewport {
 }
 
 /** Tracks a map's camera, and refits it whenever `focusPositions` changes. The array must not be empty. */
-export function useMapViewport(focusPositions: Position[], computeCamera = (size: Size): MapCamera => fitCamera(focusPositions, size)): MapViewport {
+export function useMapViewport(
+  focusPositions: Position[],
+  computeCamera = (size: Size): MapCamera => fitCamera(focusPositions, size),
+): MapViewport {
   const [size, setSize] = useState<Size>();
   const [cameras, setCameras] = useState<Cameras>();
   const [fittedKey, setFittedKey] = useState<string>();

@@ -3,6 +3,5 @@ export { setReviewHidden } from './hide-review.ts';
 export { selectMemberReviews, selectReviewPage } from './list-reviews.ts';
 export { moveReviewsToVenue } from './move-reviews.ts';
 export { isRequestedVenue } from './readable-venue.ts';
-export { buildReviewJson } from './review-json.ts';
 export { reviewsFeature } from './routes.ts';
 export { refreshReviewStats } from './venue-stats.ts';
