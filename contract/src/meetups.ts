@@ -76,7 +76,6 @@ const meetupSuggestions = z.object({
   venues: z.array(z.object({ venue: venueSummary, reason: suggestionReason })),
   event: z.object({ event: eventSummary, reason: suggestionReason }).nullable(),
 });
-export type MeetupSuggestions = z.infer<typeof meetupSuggestions>;
 
 const meetupOutcome = z.enum(['good', 'problem', 'didNotMeet', 'skipped']);
 export type MeetupOutcome = z.infer<typeof meetupOutcome>;

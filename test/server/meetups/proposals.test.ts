@@ -118,6 +118,13 @@ describe('answering', () => {
     await expectRefusal(acceptTestProposal(haoran, proposal), 'not_found');
   });
 
+  test('is rejected while moderation hides the proposal', async () => {
+    const { haoran, proposal } = await createPendingProposal();
+    await world.sql`update messages set status = 'hidden' where id = ${proposal.id}`;
+
+    await expectRefusal(acceptTestProposal(haoran, proposal), 'not_found');
+  });
+
   test('both ways at once applies exactly one answer', async () => {
     const { emma, haoran, match, venue } = await createPendingProposal();
     for (let attempt = 0; attempt < 10; attempt++) {

@@ -3,7 +3,7 @@ import { countCharacters } from '@expat/contract/core/text';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import ImageIcon from 'lucide-react-native/icons/image';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { TextInput } from 'react-native';
 import { useIsOnline } from '../../data';
 import {
@@ -23,6 +23,7 @@ import { useStrings } from './strings';
 import { useMessageComposer } from './use-message-composer';
 
 const maxPhotosPerPick = 9;
+const maxInputHeight = 132;
 
 export function Composer({ matchId }: { matchId: string }): ReactNode {
   const t = useStrings();
@@ -31,6 +32,8 @@ export function Composer({ matchId }: { matchId: string }): ReactNode {
   const isOnline = useIsOnline();
   const pickMedia = usePickMedia();
   const { text, setText, submitText, submitContent } = useMessageComposer(matchId);
+  const [contentHeight, setContentHeight] = useState(0);
+  const minHeight = text ? Math.min(Math.max(contentHeight, touchTarget), maxInputHeight) : touchTarget;
   const length = countCharacters(text.trim());
 
   function pickPhotos(): void {
@@ -66,7 +69,8 @@ export function Composer({ matchId }: { matchId: string }): ReactNode {
           onChangeText={setText}
           readOnly={!isOnline}
           multiline
-          style={styles.input}
+          onContentSizeChange={({ nativeEvent }) => setContentHeight(nativeEvent.contentSize.height)}
+          style={[styles.input, { minHeight }]}
         />
         <IconButton
           icon={ArrowUp}
@@ -90,8 +94,7 @@ const useStyles = themedStyles((palette) => ({
   inputRow: { marginHorizontal: -space.sm },
   input: {
     flex: 1,
-    minHeight: touchTarget,
-    maxHeight: 132,
+    maxHeight: maxInputHeight,
     paddingHorizontal: space.lg,
     // iOS ignores paddingVertical on a multiline input.
     paddingTop: 11,

@@ -95,7 +95,9 @@ function InviteForm({ matchId, inviteeField, event, onChangeEvent }: InviteFormP
       <SelectionField label={t('event')} onChange={onChangeEvent}>
         <EventRow event={event} />
       </SelectionField>
-      <Text tone="muted">{t('inviteHint')}</Text>
+      <Text variant="detail" tone="muted">
+        {t('inviteHint')}
+      </Text>
       <Button
         label={t('sendInvite')}
         isBusy={inviteToEvent.isRunning}

@@ -1,9 +1,10 @@
 import type { MeetupPlan } from '@expat/contract/meetups';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { useFormat, useLocale } from '../../i18n';
 import { useNavigation } from '../../navigation';
-import { Avatar, Card, Column, Icon, Row, Text, Touchable } from '../../ui';
+import { Avatar, Column, Icon, space, Text, Touchable } from '../../ui';
 import { getVenueName } from '../venues';
 import { useStrings } from './strings';
 
@@ -13,24 +14,28 @@ export function MeetupRow({ proposal, member }: MeetupPlan): ReactNode {
   const locale = useLocale();
   const navigation = useNavigation();
   return (
-    <Touchable label={null} onPress={() => navigation.navigate('Meetup', { proposalId: proposal.id })}>
-      <Card>
-        <Row gap="md">
-          <Avatar member={member} size={52} />
-          <Column isFlexible>
-            <Text variant="title" numberOfLines={2}>
-              {t('meetupWith', { name: member.displayName })}
-            </Text>
-            <Text variant="detail" tone="muted">
-              {format.dateTime(proposal.at, proposal.timeZone)}
-            </Text>
-            <Text variant="detail" tone="muted" numberOfLines={1}>
-              {getVenueName(proposal.venue, locale)}
-            </Text>
-          </Column>
-          <Icon shape={ChevronRight} size={18} tone="muted" />
-        </Row>
-      </Card>
+    <Touchable
+      label={null}
+      onPress={() => navigation.navigate('Meetup', { proposalId: proposal.id })}
+      style={styles.row}
+    >
+      <Avatar member={member} size={52} />
+      <Column isFlexible>
+        <Text variant="title" numberOfLines={2}>
+          {t('meetupWith', { name: member.displayName })}
+        </Text>
+        <Text variant="detail" tone="muted">
+          {format.dateTime(proposal.at, proposal.timeZone)}
+        </Text>
+        <Text variant="detail" tone="muted" numberOfLines={1}>
+          {getVenueName(proposal.venue, locale)}
+        </Text>
+      </Column>
+      <Icon shape={ChevronRight} size={18} tone="muted" />
     </Touchable>
   );
 }
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: space.md, paddingVertical: space.md },
+});

@@ -1,3 +1,4 @@
+import type { EventSummary } from '@expat/contract/events';
 import { meetups, type SuggestionReason } from '@expat/contract/meetups';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import Ticket from 'lucide-react-native/icons/ticket';
@@ -8,7 +9,7 @@ import { useNavigation } from '../../navigation';
 import { Column, LoadFailure, RowsSkeleton, Section, Text } from '../../ui';
 import { EventRow } from '../events';
 import { formatCityName } from '../geo';
-import { VenueRow } from '../venues';
+import { getVenueName, VenueRow } from '../venues';
 import { IconLine } from './IconLine';
 import { useStrings } from './strings';
 import { formatTaste } from './taste-names';
@@ -28,6 +29,13 @@ export function MeetupSuggestions({ matchId, onSelectVenue }: MeetupSuggestionsP
     return 'cuisine' in reason
       ? t(reason.kind, { taste: formatTaste(reason.cuisine, locale) })
       : t(reason.kind);
+  }
+
+  /** Any reason but free seats is about the event's venue, so it names the venue. */
+  function formatEventReason({ venue }: EventSummary, reason: SuggestionReason): string {
+    return reason.kind === 'seatsForTwo'
+      ? t('seatsForTwo')
+      : `${getVenueName(venue, locale)} · ${formatReason(reason)}`;
   }
 
   if (!suggestions) {
@@ -55,7 +63,7 @@ export function MeetupSuggestions({ matchId, onSelectVenue }: MeetupSuggestionsP
           <IconLine
             icon={Ticket}
             tone="jade"
-            text={t('eventReason', { reason: formatReason(eventSuggestion.reason) })}
+            text={formatEventReason(eventSuggestion.event, eventSuggestion.reason)}
           />
           <EventRow
             event={eventSuggestion.event}

@@ -66,20 +66,24 @@ function PlanSections({ plans, tickets }: { plans: MeetupPlan[]; tickets: Ticket
     <>
       {schedule.length > 0 && (
         <Section title={t('comingUp')}>
-          {schedule.map((item) =>
-            item.kind === 'ticket' ? (
-              <TicketRow key={item.id} ticket={item.ticket} />
-            ) : (
-              <MeetupRow key={item.id} {...item.plan} />
-            ),
-          )}
+          <RowGroup>
+            {schedule.map((item) =>
+              item.kind === 'ticket' ? (
+                <TicketRow key={item.id} ticket={item.ticket} />
+              ) : (
+                <MeetupRow key={item.id} {...item.plan} />
+              ),
+            )}
+          </RowGroup>
         </Section>
       )}
       {pendingPlans.length > 0 && (
         <Section title={t('pending')}>
-          {pendingPlans.map((plan) => (
-            <MeetupRow key={plan.proposal.id} {...plan} />
-          ))}
+          <RowGroup>
+            {pendingPlans.map((plan) => (
+              <MeetupRow key={plan.proposal.id} {...plan} />
+            ))}
+          </RowGroup>
         </Section>
       )}
     </>

@@ -23,8 +23,7 @@ export const useStrings = defineStrings('meetups', {
   editorPick: { en: 'Editors’ pick', zh: '编辑推荐' },
   wellRated: { en: 'Well rated by members', zh: '用户评分高' },
   cafe: { en: 'A café is an easy first meeting', zh: '初次见面，咖啡馆更轻松' },
-  seatsForTwo: { en: 'Coming up, with seats for two', zh: '即将开始，名额还够你们俩' },
-  eventReason: { en: 'Event · {{reason}}', zh: '活动 · {{reason}}' },
+  seatsForTwo: { en: 'An event with seats for two', zh: '近期活动，名额还够你们俩' },
   noSuggestions: { en: 'No places to suggest in {{city}} yet.', zh: '{{city}}暂时还没有可推荐的地点。' },
 
   proposedByYou: { en: 'You proposed a meet-up', zh: '你发出了见面邀请' },

@@ -11,6 +11,7 @@ import { Refusal } from '../../platform/refusal.ts';
 import { buildProposalJson, selectOpenChats } from '../chat/index.ts';
 import { memberSummaryJson } from '../profiles/index.ts';
 import { visibleTo } from '../visibility/index.ts';
+import { isProposalVisible } from './proposal-visibility.ts';
 
 /** A meet-up that started at or before the returned time is over at `now`. */
 export function getFinishedCutoff(now: Date): Date {
@@ -43,8 +44,8 @@ function selectUpcomingMeetups(sql: Sql, memberId: string, now: Date): Fragment 
     select p.id, p.at, chat.other_id
     from (${selectOpenChats(sql, memberId)}) chat
     join meet_proposals p using (match_id)
-    join messages on messages.id = p.id and messages.status = 'visible'
     where p.at > ${getFinishedCutoff(now)} and (p.state = 'accepted' or p.state = 'pending' and p.at > ${now})
+      and ${isProposalVisible(sql)}
     order by p.state = 'pending', p.at limit ${literal(sql, transportLimits.pageRows)}`;
 }
 

@@ -5,6 +5,7 @@ import type { Job } from '../../platform/jobs.ts';
 import { runTransaction } from '../../platform/transaction.ts';
 import { notifyMembers } from '../notifications/index.ts';
 import { getFinishedCutoff, isOpenForFeedback } from './plans.ts';
+import { isProposalVisible } from './proposal-visibility.ts';
 
 const reminderLeadHours = 2;
 
@@ -25,7 +26,7 @@ async function sendReminders(ctx: Context, tx: Transaction): Promise<void> {
     where m.id = p.match_id and p.state = 'accepted' and p.next_notification = 'meetupReminder'
       and p.at <= ${reminderCutoff}
     returning p.match_id, p.venue_id, m.user_a, m.user_b,
-      m.state = 'active' and p.at > ${now} and not exists (
+      m.state = 'active' and p.at > ${now} and ${isProposalVisible(tx)} and not exists (
         select from users where id in (m.user_a, m.user_b) and suspended_at is not null) as is_relevant`;
 
   for (const { matchId, venueId, userA, userB } of dueMeetups.filter((meetup) => meetup.isRelevant)) {

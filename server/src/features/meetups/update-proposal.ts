@@ -8,6 +8,7 @@ import { found, Refusal } from '../../platform/refusal.ts';
 import { runTransaction } from '../../platform/transaction.ts';
 import { buildProposalJson, selectOpenChats } from '../chat/index.ts';
 import { notifyMembers } from '../notifications/index.ts';
+import { isProposalVisible } from './proposal-visibility.ts';
 
 type StoredState = Exclude<MeetProposal['state'], 'expired'>;
 type TargetState = Exclude<StoredState, 'pending'>;
@@ -42,7 +43,7 @@ async function lockProposal(tx: Transaction, proposalId: string, memberId: strin
     await tx<ProposalRow[]>`
       select p.match_id, p.proposer_id, p.venue_id, p.at, p.state, chat.other_id
       from meet_proposals p join (${selectOpenChats(tx, memberId)}) chat using (match_id)
-      where p.id = ${proposalId}
+      where p.id = ${proposalId} and ${isProposalVisible(tx)}
       for no key update of p`,
   );
 }
