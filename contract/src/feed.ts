@@ -110,7 +110,7 @@ export const feed = {
   getPost: endpoint({
     method: 'GET',
     path: '/posts/:postId',
-    summary: 'A post with a page of its comments, newest first',
+    summary: 'A post with a page of its comments, oldest first',
     access: 'member',
     input: z.object({ postId: id, ...paging }),
     output: pageOf(authoredText).extend({ post, isFollowingAuthor: z.boolean() }),

@@ -30,7 +30,7 @@ export function selectPostWithComments(
   viewer: Viewer,
 ): Fragment {
   const { sql } = ctx;
-  const keyset = byTime(sql, ['c.created_at', 'c.id'], cursor);
+  const keyset = byTime(sql, ['c.created_at', 'c.id'], cursor, 'oldestFirst');
   const comments = sql`
     select ${keyset.cursor} as cursor, json_build_object(
       'id', c.id, 'author', ${memberSummaryJson(sql, 'c.author_id')}, 'text', c.text,
