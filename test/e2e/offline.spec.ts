@@ -1,9 +1,12 @@
 import { feed } from '@expat/contract/feed';
-import { getTotalPoints } from '../support/feed.ts';
+import { venues } from '@expat/contract/venues';
+import { createTestChat, sendTestMessage } from '../support/chat.ts';
+import { createTestPost, getTotalPoints } from '../support/feed.ts';
+import { getButton } from '../support/locators.ts';
 import { createTestImageFile } from '../support/media.ts';
 import { expect, test } from '../support/phones.ts';
+import { createTestVenue } from '../support/venues.ts';
 
-const getButton = (scope, name) => scope.getByRole('button', { name, exact: true });
 const getOfflineBanner = (phone) => phone.getByRole('status').filter({ hasText: /^Offline$/ });
 const listPosts = async (member) => (await member.call(feed.listByMember, { memberId: member.id })).items;
 
@@ -104,4 +107,35 @@ test('a network that hangs counts as offline, and the post waits', async ({ worl
 
   await expect(phone.getByText('1 draft is waiting to be sent.')).toBeVisible();
   await expect(getOfflineBanner(phone)).toBeVisible();
+});
+
+test('after a cold start with no network, Discover, the feed, saved places and a chat open from the cache', async ({ world, openPhone }) => {
+  const { emma, haoran, match } = await createTestChat(world);
+  const venue = await createTestVenue(world, { nameEn: 'Plane Tree Coffee' });
+  await emma.call(venues.saveVenue, { venueId: venue.id });
+  await createTestPost(emma, { text: 'Cached post' });
+  await sendTestMessage(haoran, match, 'Cached message');
+  const phone = await openPhone({ member: emma });
+  const expectText = (text) => expect(phone.getByText(text).filter({ visible: true }).first()).toBeVisible();
+
+  async function visitTabs() {
+    await expectText('Plane Tree Coffee');
+    await phone.getByRole('tab', { name: 'Feed' }).click();
+    await expectText('Cached post');
+    await phone.getByRole('tab', { name: 'Chats' }).click();
+    await phone.getByText('Cached message').click();
+    await getButton(phone, 'Back').waitFor();
+    await expectText('Cached message');
+  }
+
+  await visitTabs();
+  await phone.setOffline(true);
+  await phone.goto('/');
+
+  await expect(getOfflineBanner(phone)).toBeVisible();
+  await visitTabs();
+  await expectText('Chat is unavailable until you’re back online.');
+  await phone.goto('/saved');
+  await expect(getOfflineBanner(phone)).toBeVisible();
+  await expectText('Plane Tree Coffee');
 });

@@ -1,21 +1,13 @@
 import { feed } from '@expat/contract/feed';
 import * as fc from 'fast-check';
 import { beforeEach, describe, expect, test } from 'vitest';
-import {
-  createTestComment,
-  createTestFollow,
-  createTestPost,
-  insertTestBlock,
-  insertTestPosts,
-  likeTestPost,
-} from '../../support/feed.ts';
+import { createTestComment, createTestFollow, createTestMembers, createTestPost, insertTestBlock, insertTestPosts, likeTestPost } from '../../support/feed.ts';
 import { expectRefusal, useWorld } from '../../support/use-world.ts';
 import { cities } from '../../support/world.ts';
 
 const world = useWorld();
 beforeEach(async () => void (await world.sql`delete from users`));
 
-const createMembers = (count) => Promise.all(Array.from({ length: count }, () => world.member()));
 const getIds = (items) => items.map(({ id }) => id);
 
 async function readAllPages(viewer, endpoint, input = {}, afterPage = async () => {}) {
@@ -32,7 +24,7 @@ async function readAllPages(viewer, endpoint, input = {}, afterPage = async () =
 
 describe('Following', () => {
   test('lists exactly the visible posts of the viewer and their followees, newest first', async () => {
-    const [viewer, followee, stranger] = await createMembers(3);
+    const [viewer, followee, stranger] = await createTestMembers(world, 3);
     await createTestFollow(viewer, followee);
     // Long runs by the stranger exhaust the scanned window, so both query strategies are exercised.
     const run = fc.record({
@@ -60,7 +52,7 @@ describe('Following', () => {
   });
 
   test('paging while others post neither skips nor repeats, even within one millisecond', async () => {
-    const [viewer, followee] = await createMembers(2);
+    const [viewer, followee] = await createTestMembers(world, 2);
     await createTestFollow(viewer, followee);
     const posts = await insertTestPosts(world, followee, 30, { createdAt: world.clock.now() });
 
@@ -86,7 +78,7 @@ describe('Following', () => {
   });
 
   test('stops suggesting experts after five follows', async () => {
-    const [viewer, ...followees] = await createMembers(6);
+    const [viewer, ...followees] = await createTestMembers(world, 6);
     await world.member({ isExpert: true });
     await Promise.all(followees.map((followee) => createTestFollow(viewer, followee)));
 
@@ -96,7 +88,7 @@ describe('Following', () => {
 
 describe('Trending', () => {
   test('counts distinct members, not interactions', async () => {
-    const [author, first, second] = await createMembers(3);
+    const [author, first, second] = await createTestMembers(world, 3);
     const [byOne, byTwo] = await insertTestPosts(world, author, 2);
     await Promise.all([likeTestPost(first, byTwo), createTestComment(second, byTwo)]);
     await Promise.all([
@@ -109,7 +101,7 @@ describe('Trending', () => {
   });
 
   test('weighs one like today above two likes three days ago', async () => {
-    const [author, first, second] = await createMembers(3);
+    const [author, first, second] = await createTestMembers(world, 3);
     const [likedEarlier, likedToday] = await insertTestPosts(world, author, 2);
     await Promise.all([likeTestPost(first, likedEarlier), likeTestPost(second, likedEarlier)]);
     world.clock.advance({ days: 3 });
@@ -127,7 +119,7 @@ describe('Trending', () => {
   });
 
   test('a post with one like stops trending after a week', async () => {
-    const [author, reader] = await createMembers(2);
+    const [author, reader] = await createTestMembers(world, 2);
     await likeTestPost(reader, await createTestPost(author));
 
     expect(await readAllPages(reader, feed.listTrending)).toMatchObject([{ isTrending: true }]);
@@ -136,7 +128,7 @@ describe('Trending', () => {
   });
 
   test('filters by city, following an edit of the post’s city', async () => {
-    const [author, reader] = await createMembers(2);
+    const [author, reader] = await createTestMembers(world, 2);
     const [moved, local] = [await createTestPost(author), await createTestPost(author)];
     await likeTestPost(reader, moved);
     await author.call(feed.updatePost, { ...moved, postId: moved.id, cityId: cities.london });
@@ -151,7 +143,7 @@ describe('Trending', () => {
   });
 
   test('omits hidden posts and posts across a block', async () => {
-    const [viewer, blocked, author] = await createMembers(3);
+    const [viewer, blocked, author] = await createTestMembers(world, 3);
     const [blockedPost] = await insertTestPosts(world, blocked, 2);
     const [hiddenPost] = await insertTestPosts(world, author, 2);
     await Promise.all([likeTestPost(viewer, blockedPost), likeTestPost(viewer, hiddenPost)]);
@@ -162,7 +154,7 @@ describe('Trending', () => {
   });
 
   test('paging while others post and like neither skips nor repeats', async () => {
-    const [viewer, author, ...readers] = await createMembers(4);
+    const [viewer, author, ...readers] = await createTestMembers(world, 4);
     const posts = await insertTestPosts(world, author, 24);
     for (const post of posts.slice(0, 10)) await likeTestPost(viewer, post);
     const postsToPromote = [posts[0], posts[23], posts[1], posts[20]];

@@ -2,18 +2,11 @@ import { feed } from '@expat/contract/feed';
 import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { setCommentHidden } from '../../../server/src/features/feed/index.ts';
-import {
-  createTestComment,
-  createTestPost,
-  getTestPost,
-  insertTestBlock,
-  likeTestPost,
-} from '../../support/feed.ts';
+import { createTestComment, createTestMembers, createTestPost, getTestPost, insertTestBlock, likeTestPost } from '../../support/feed.ts';
 import { expectRefusal, useWorld } from '../../support/use-world.ts';
 
 const world = useWorld();
 
-const createMembers = (count) => Promise.all(Array.from({ length: count }, () => world.member()));
 const listComments = async (viewer, post) => (await viewer.call(feed.getPost, { postId: post.id })).items;
 
 async function expectExactTrendScore(post) {
@@ -24,7 +17,7 @@ async function expectExactTrendScore(post) {
 }
 
 test('a repeated like counts once', async () => {
-  const [author, reader] = await createMembers(2);
+  const [author, reader] = await createTestMembers(world, 2);
   const post = await createTestPost(author);
 
   await Promise.all([likeTestPost(reader, post), likeTestPost(reader, post)]);
@@ -34,7 +27,7 @@ test('a repeated like counts once', async () => {
 });
 
 test('a like can be removed', async () => {
-  const [author, reader] = await createMembers(2);
+  const [author, reader] = await createTestMembers(world, 2);
   const post = await createTestPost(author);
   await likeTestPost(reader, post);
 
@@ -44,7 +37,7 @@ test('a like can be removed', async () => {
 });
 
 test('concurrent likes, unlikes and comments leave exact counts and an exact trend score', async () => {
-  const [author, ...readers] = await createMembers(21);
+  const [author, ...readers] = await createTestMembers(world, 21);
   const post = await createTestPost(author);
 
   await Promise.all(
@@ -59,7 +52,7 @@ test('concurrent likes, unlikes and comments leave exact counts and an exact tre
 });
 
 test('the incremental trend score equals a recomputation after any sequence of interactions', async () => {
-  const members = await createMembers(4);
+  const members = await createTestMembers(world, 4);
   const step = fc.record({ memberIndex: fc.nat(3), isLike: fc.boolean(), hours: fc.nat(12) });
 
   await fc.assert(
@@ -76,7 +69,7 @@ test('the incremental trend score equals a recomputation after any sequence of i
 });
 
 test('a retried comment is stored and notified once', async () => {
-  const [author, reader] = await createMembers(2);
+  const [author, reader] = await createTestMembers(world, 2);
   const post = await createTestPost(author);
   const comment = await createTestComment(reader, post);
 
@@ -89,7 +82,7 @@ test('a retried comment is stored and notified once', async () => {
 });
 
 test('only its author can edit a comment', async () => {
-  const [author, reader] = await createMembers(2);
+  const [author, reader] = await createTestMembers(world, 2);
   const post = await createTestPost(author);
   const { id: commentId } = await createTestComment(reader, post);
 
@@ -100,7 +93,7 @@ test('only its author can edit a comment', async () => {
 });
 
 test('a comment can be deleted by its author or the post’s author, and by nobody else', async () => {
-  const [author, reader, stranger] = await createMembers(3);
+  const [author, reader, stranger] = await createTestMembers(world, 3);
   const post = await createTestPost(author);
   const [first, second] = [await createTestComment(reader, post), await createTestComment(reader, post)];
 
@@ -115,7 +108,7 @@ test('a comment can be deleted by its author or the post’s author, and by nobo
 });
 
 test('a hidden comment is uncounted and visible only to its author', async () => {
-  const [author, reader] = await createMembers(2);
+  const [author, reader] = await createTestMembers(world, 2);
   const post = await createTestPost(author);
   const comment = await createTestComment(reader, post);
 
@@ -129,7 +122,7 @@ test('a hidden comment is uncounted and visible only to its author', async () =>
 });
 
 test('a blocked member cannot read, like or comment on a post', async () => {
-  const [author, reader] = await createMembers(2);
+  const [author, reader] = await createTestMembers(world, 2);
   const post = await createTestPost(author);
   await insertTestBlock(world, author, reader);
 
@@ -140,7 +133,7 @@ test('a blocked member cannot read, like or comment on a post', async () => {
 });
 
 test('comments are hidden across a block in both directions', async () => {
-  const [author, blocker, blocked] = await createMembers(3);
+  const [author, blocker, blocked] = await createTestMembers(world, 3);
   const post = await createTestPost(author);
   await Promise.all([createTestComment(blocker, post), createTestComment(blocked, post)]);
   await insertTestBlock(world, blocker, blocked);
@@ -150,7 +143,7 @@ test('comments are hidden across a block in both directions', async () => {
 });
 
 test('deleting an account removes its likes and comments from the counts', async () => {
-  const [author, reader] = await createMembers(2);
+  const [author, reader] = await createTestMembers(world, 2);
   const post = await createTestPost(author);
   await likeTestPost(author, await createTestPost(reader));
   await likeTestPost(reader, post);

@@ -2,19 +2,18 @@ import { follows, maxFollowingCount } from '@expat/contract/follows';
 import { expect, test } from 'vitest';
 import { removeFollowsBetween } from '../../../server/src/features/follows/index.ts';
 import { lockPair } from '../../../server/src/platform/db/locks.ts';
-import { createTestFollow, insertTestBlock } from '../../support/feed.ts';
+import { createTestFollow, createTestMembers, insertTestBlock } from '../../support/feed.ts';
 import { expectRefusal, useWorld } from '../../support/use-world.ts';
 
 const world = useWorld();
 
-const createMembers = (count) => Promise.all(Array.from({ length: count }, () => world.member()));
 const listFollows = async (viewer, member, side) =>
   (await viewer.call(follows.listFollows, { memberId: member.id, side })).items;
 const unfollow = (follower, followee) =>
   follower.call(follows.setFollowing, { memberId: followee.id, isFollowing: false });
 
 test('a repeated follow appears once in both members’ lists', async () => {
-  const [follower, followee] = await createMembers(2);
+  const [follower, followee] = await createTestMembers(world, 2);
 
   await Promise.all([createTestFollow(follower, followee), createTestFollow(follower, followee)]);
 
@@ -27,7 +26,7 @@ test('a repeated follow appears once in both members’ lists', async () => {
 });
 
 test('an unfollow and a deleted account each lower the follower count', async () => {
-  const [followee, staying, leaving, deleted] = await createMembers(4);
+  const [followee, staying, leaving, deleted] = await createTestMembers(world, 4);
   await Promise.all([staying, leaving, deleted].map((follower) => createTestFollow(follower, followee)));
 
   await unfollow(leaving, followee);
@@ -37,7 +36,7 @@ test('an unfollow and a deleted account each lower the follower count', async ()
 });
 
 test('following again after an unfollow sends no second notification', async () => {
-  const [follower, followee] = await createMembers(2);
+  const [follower, followee] = await createTestMembers(world, 2);
 
   await createTestFollow(follower, followee);
   await unfollow(follower, followee);
@@ -53,7 +52,7 @@ test('a member cannot follow themselves', async () => {
 });
 
 test('a block prevents following and hides each member from the other’s lists', async () => {
-  const [blocker, blocked, mutual] = await createMembers(3);
+  const [blocker, blocked, mutual] = await createTestMembers(world, 3);
   await createTestFollow(blocker, mutual);
   await insertTestBlock(world, blocker, blocked);
 
@@ -63,7 +62,7 @@ test('a block prevents following and hides each member from the other’s lists'
 });
 
 test('a follow that arrives during a block’s transaction is rejected', async () => {
-  const [blocker, blocked] = await createMembers(2);
+  const [blocker, blocked] = await createTestMembers(world, 2);
   let errorCode;
 
   await world.sql.begin(async (tx) => {
@@ -85,7 +84,7 @@ test('a follow that arrives during a block’s transaction is rejected', async (
 });
 
 test('a follow past the limit is rejected', async () => {
-  const [follower, last, excess] = await createMembers(3);
+  const [follower, last, excess] = await createTestMembers(world, 3);
   await world.sql`
     with followees as (
       insert into users (address, created_at, last_active_at)

@@ -5,7 +5,7 @@ import * as fc from 'fast-check';
 import { beforeEach, expect, test } from 'vitest';
 import { awardPoints, restorePoints, revokePoints } from '../../../server/src/features/points/index.ts';
 import { recordWinnersJob } from '../../../server/src/features/points/record-winners.ts';
-import { createTestPost, getTotalPoints, insertTestBlock } from '../../support/feed.ts';
+import { createTestMembers, createTestPost, getTotalPoints, insertTestBlock } from '../../support/feed.ts';
 import { useWorld } from '../../support/use-world.ts';
 
 const world = useWorld();
@@ -18,7 +18,6 @@ beforeEach(async () => {
   world.clock.freeze('2030-01-15T12:00:00+08:00');
 });
 
-const createMembers = (count) => Promise.all(Array.from({ length: count }, () => world.member()));
 const getLeaderboard = (viewer) => viewer.call(points.getLeaderboard, {});
 const getMemberIds = (entries) => entries.map(({ member }) => member.id);
 const applyToLedger = (operation, source) => world.sql.begin((tx) => operation(world.ctx, tx, source));
@@ -57,7 +56,7 @@ test('the leaderboard resets at 00:00 on the 1st in Asia/Shanghai without a job,
 });
 
 test('a tie goes to whoever reached the total first', async () => {
-  const [startedFirst, finishedFirst] = await createMembers(2);
+  const [startedFirst, finishedFirst] = await createTestMembers(world, 2);
   for (const member of [startedFirst, finishedFirst, finishedFirst, startedFirst])
     await earnPoints(member, 'review');
 
@@ -68,7 +67,7 @@ test('a tie goes to whoever reached the total first', async () => {
 });
 
 test('revoking the latest entry restores the earlier tie-break time', async () => {
-  const [first, second] = await createMembers(2);
+  const [first, second] = await createTestMembers(world, 2);
   await earnPoints(first, 'review');
   await earnPoints(second, 'review');
 
@@ -129,7 +128,7 @@ test('both totals equal the active entries after any sequence of awards, revocat
 });
 
 test('the list holds 50 members, and a member below it gets their own rank', async () => {
-  const members = await createMembers(53);
+  const members = await createTestMembers(world, 53);
   for (const member of members) await earnPoints(member, 'post');
 
   const { entries, own } = await getLeaderboard(members[52]);
@@ -139,7 +138,7 @@ test('the list holds 50 members, and a member below it gets their own rank', asy
 });
 
 test('blocked and suspended members are omitted without leaving a gap in the ranks', async () => {
-  const [viewer, blockedAhead, blockedBehind] = await createMembers(3);
+  const [viewer, blockedAhead, blockedBehind] = await createTestMembers(world, 3);
   const suspended = await world.member({ suspendedAt: new Date() });
   for (const member of [blockedAhead, suspended, viewer, blockedBehind]) await earnPoints(member, 'post');
   await insertTestBlock(world, blockedAhead, viewer);
@@ -152,7 +151,7 @@ test('blocked and suspended members are omitted without leaving a gap in the ran
 });
 
 test('the job records last month’s top three once', async () => {
-  const members = await createMembers(4);
+  const members = await createTestMembers(world, 4);
   const sources = [];
   for (const member of members) sources.push(await earnPoints(member, 'story'));
   world.clock.freeze(startOfFebruary);

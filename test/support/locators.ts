@@ -1,0 +1,4 @@
+/** The button whose whole accessible name is `name`, within a page or a locator. */
+export function getButton(scope, name) {
+  return scope.getByRole('button', { name, exact: true });
+}
