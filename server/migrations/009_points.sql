@@ -1,5 +1,4 @@
 alter table users add points integer not null default 0;
-create index users_suspended_for_ranking on users (id) where suspended_at is not null;
 
 -- One entry per source. A revoked entry is kept inactive, so that the source retains its first month.
 create table point_entries (

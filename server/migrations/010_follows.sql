@@ -8,8 +8,6 @@ create table follows (
 create index on follows (follower_id, created_at, followee_id);
 create index on follows (followee_id, created_at, follower_id);
 
-create index users_experts on users (id) where is_expert;
-
 create table follower_counts (
   member_id uuid primary key references users on delete cascade,
   follower_count integer not null

@@ -11,7 +11,6 @@ import { expect, test } from '../support/phones.ts';
 import { createTestVenue } from '../support/venues.ts';
 import { cities } from '../support/world.ts';
 
-
 test('a new member follows a suggested expert, then likes and comments on their post', async ({
   world,
   openPhone,

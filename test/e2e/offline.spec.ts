@@ -109,7 +109,10 @@ test('a network that hangs counts as offline, and the post waits', async ({ worl
   await expect(getOfflineBanner(phone)).toBeVisible();
 });
 
-test('after a cold start with no network, Discover, the feed, saved places and a chat open from the cache', async ({ world, openPhone }) => {
+test('after a cold start with no network, Discover, the feed, saved places and a chat open from the cache', async ({
+  world,
+  openPhone,
+}) => {
   const { emma, haoran, match } = await createTestChat(world);
   const venue = await createTestVenue(world, { nameEn: 'Plane Tree Coffee' });
   await emma.call(venues.saveVenue, { venueId: venue.id });

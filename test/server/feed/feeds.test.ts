@@ -1,7 +1,15 @@
 import { feed } from '@expat/contract/feed';
 import * as fc from 'fast-check';
 import { beforeEach, describe, expect, test } from 'vitest';
-import { createTestComment, createTestFollow, createTestMembers, createTestPost, insertTestBlock, insertTestPosts, likeTestPost } from '../../support/feed.ts';
+import {
+  createTestComment,
+  createTestFollow,
+  createTestMembers,
+  createTestPost,
+  insertTestBlock,
+  insertTestPosts,
+  likeTestPost,
+} from '../../support/feed.ts';
 import { expectRefusal, useWorld } from '../../support/use-world.ts';
 import { cities } from '../../support/world.ts';
 

@@ -2,7 +2,14 @@ import { feed } from '@expat/contract/feed';
 import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { setCommentHidden } from '../../../server/src/features/feed/index.ts';
-import { createTestComment, createTestMembers, createTestPost, getTestPost, insertTestBlock, likeTestPost } from '../../support/feed.ts';
+import {
+  createTestComment,
+  createTestMembers,
+  createTestPost,
+  getTestPost,
+  insertTestBlock,
+  likeTestPost,
+} from '../../support/feed.ts';
 import { expectRefusal, useWorld } from '../../support/use-world.ts';
 
 const world = useWorld();

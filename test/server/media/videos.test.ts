@@ -69,3 +69,11 @@ test.each([
     'video_unreadable',
   );
 });
+
+test('a video whose header declares an impossible size is rejected', async () => {
+  const bytes = await readFile(getMediaFixturePath('with-location.mov'));
+  // The horizontal spacing of the pixel aspect ratio box.
+  bytes.writeUInt32BE(2 ** 31, bytes.indexOf('pasp') + 4);
+
+  await expectRefusal(member.call(media.uploadVideo, { id: randomUUID() }, bytes), 'video_unreadable');
+});

@@ -7,7 +7,7 @@ import type { Sql } from '../../platform/db/connection.ts';
 import { Refusal } from '../../platform/refusal.ts';
 import { getMediaDirectory, getTemporaryRoot, type MediaKey } from './paths.ts';
 import { receiveFile } from './receive-file.ts';
-import { workerPools } from './workers/pools.ts';
+import { assertQueueCapacity, runMediaTask } from './workers/pools.ts';
 import type { MediaMetadata } from './workers/task.ts';
 
 interface Upload extends MediaKey {
@@ -20,7 +20,6 @@ const rateRules = {
   video: { name: 'video-uploads', points: 60, seconds: 3600 },
 };
 
-const maxQueuedTaskCount = 200;
 const unattachedRetentionMs = 7 * 24 * 3600 * 1000;
 
 function getRetentionDeadline({ clock }: Context): Date {
@@ -73,8 +72,7 @@ export async function storeUpload(ctx: Context, upload: Upload, request: Incomin
   }
 
   const { maxBytes, errorCode } = uploadSizeLimits[upload.kind];
-  const pool = workerPools[upload.kind];
-  if (pool.queueSize >= maxQueuedTaskCount) throw new Refusal('unavailable');
+  assertQueueCapacity(upload.kind);
   await ctx.limits.consume(rateRules[upload.kind], upload.ownerId);
 
   const temporaryRoot = getTemporaryRoot(ctx.settings);
@@ -86,7 +84,7 @@ export async function storeUpload(ctx: Context, upload: Upload, request: Incomin
     await receiveFile(request, inputPath, { maxBytes, error: new Refusal(errorCode, mediaLimits) });
     await mkdir(outputDirectory);
 
-    const result = await pool.run({ inputPath, outputDirectory });
+    const result = await runMediaTask(upload.kind, { inputPath, outputDirectory });
     if ('errorCode' in result) throw new Refusal(result.errorCode, mediaLimits);
     await publishUpload(ctx, upload, result, outputDirectory);
   } finally {

@@ -1,10 +1,12 @@
 import { join } from 'node:path';
-import { isVideoTooLong } from '@expat/contract/media';
+import { isVideoTooLong, uploadSizeLimits } from '@expat/contract/media';
 import {
   Conversion,
   FilePathSource,
   FilePathTarget,
   Input,
+  Logging,
+  LogLevel,
   MP4,
   Mp4OutputFormat,
   Output,
@@ -14,12 +16,22 @@ import { videoFileName } from '../paths.ts';
 import { isContainerTruncated } from './container.ts';
 import type { MediaTask, MediaTaskResult } from './task.ts';
 
+const maxEdgePixels = 16_384;
 const bufferBytes = 2 ** 20;
+const maxOutputBytes = uploadSizeLimits.video.maxBytes * 1.1;
+
+// Its warnings about corrupt uploads would be unstructured lines in the server's log.
+Logging.level = LogLevel.Silent;
 
 /** Copies the primary video and audio tracks into a new MP4. Tags and timed-metadata tracks are dropped. */
 async function remuxVideo(input: Input, outputPath: string): Promise<MediaTaskResult> {
   const track = await input.getPrimaryVideoTrack();
   if (!track) return { errorCode: 'video_unreadable' };
+
+  const width = Math.round(await track.getDisplayWidth());
+  const height = Math.round(await track.getDisplayHeight());
+  if (![width, height].every((edge) => edge >= 1 && edge <= maxEdgePixels))
+    return { errorCode: 'video_unreadable' };
 
   // Computed from the samples, because the duration in the header can be wrong.
   const seconds = await input.computeDuration();
@@ -36,20 +48,18 @@ async function remuxVideo(input: Input, outputPath: string): Promise<MediaTaskRe
     tracks: 'primary',
     copy: { mode: 'forced', shiftTolerance: Infinity },
     tags: {},
-    showWarnings: false,
   });
   if (seconds <= 0 || !conversion.utilizedTracks.includes(track)) {
     await output.cancel();
     return { errorCode: 'video_unreadable' };
   }
+  // A corrupt index can reference the same samples repeatedly. Cancelling makes `execute` reject.
+  output.target.on('write', ({ end }) => {
+    if (end > maxOutputBytes) void conversion.cancel();
+  });
   await conversion.execute();
 
-  return {
-    width: Math.round(await track.getDisplayWidth()),
-    height: Math.round(await track.getDisplayHeight()),
-    placeholder: null,
-    seconds: Math.round(seconds * 1000) / 1000,
-  };
+  return { width, height, placeholder: null, seconds: Math.round(seconds * 1000) / 1000 };
 }
 
 export default async function convertVideo({
