@@ -30,6 +30,7 @@ export async function resolveVenueIds(tx: Transaction, venues: ImportedVenue[]):
     names: [venue.fields.nameEn, venue.fields.nameZh, venue.fields.nameLocal].filter(Boolean),
     position: `(${venue.fields.lng},${venue.fields.lat})`,
   }));
+  const margin = tx`point(${sameVenueDegrees}::float8, ${sameVenueDegrees}::float8)`;
   const rows = await tx<{ id: string }[]>`
     select coalesce(
       (select v.id from venues v where v.id = k.id),
@@ -39,10 +40,10 @@ export async function resolveVenueIds(tx: Transaction, venues: ImportedVenue[]):
             else point(v.lng, v.lat) <-> k.position < ${sameObjectDegrees} end
         limit 1),
       (select v.id from venues v
-        where not k.has_own_id and point(v.lng, v.lat) <@ circle(k.position, ${sameVenueDegrees})
+        where not k.has_own_id and point(v.lng, v.lat) <@ box(k.position - ${margin}, k.position + ${margin})
           and (v.osm_id is null or k.osm_id is null) and array[v.name_en, v.name_zh, v.name_local] && k.names
           and (select i.id from imported_venues i where i.id = v.id) is null
-        order by point(v.lng, v.lat) <-> k.position limit 1),
+        limit 1),
       k.id) as id
     from json_to_recordset(${tx.json(keys)}::json)
       as k (id uuid, has_own_id boolean, osm_id text, names text[], position point)`;
