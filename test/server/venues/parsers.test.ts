@@ -43,12 +43,12 @@ test.each([
   });
 });
 
-test('splitting a name keeps every letter and digit, in order', () => {
+test('splitting a name keeps every letter and digit, in order', async () => {
   const name = fc.string({
     unit: fc.constantFrom('Harbour', 'a', '麦当劳', '店', 'カ', '7', ' ', '-', '(', ')'),
   });
   const removePunctuation = (text) => text.replace(/[^\p{L}\p{N}]/gu, '');
-  fc.assert(
+  await fc.assert(
     fc.property(name, (text) => {
       expect(removePunctuation(splitBilingualText(text).join(''))).toBe(removePunctuation(text));
     }),
@@ -73,8 +73,8 @@ test.each(['31.2.3', '0x1F', '31 23', '121.4E', '-31S', '31°75′', 'Infinity']
   },
 );
 
-test('a coordinate parses the same with a decimal comma', () => {
-  fc.assert(
+test('a coordinate parses the same with a decimal comma', async () => {
+  await fc.assert(
     fc.property(fc.double({ min: -180, max: 180, noNaN: true }), (degrees) => {
       expect(parseCoordinate(String(degrees).replace('.', ','), 'lng')).toBeCloseTo(degrees, 12);
     }),
@@ -82,8 +82,8 @@ test('a coordinate parses the same with a decimal comma', () => {
   );
 });
 
-test('escaping a formula is reversible', () => {
-  fc.assert(
+test('escaping a formula is reversible', async () => {
+  await fc.assert(
     fc.property(fc.string({ unit: fc.constantFrom(..."'=+-@＝a1") }), (text) => {
       expect(unescapeFormula(escapeFormula(text))).toBe(text);
     }),
@@ -91,12 +91,12 @@ test('escaping a formula is reversible', () => {
   );
 });
 
-test('the host shown for an accepted partner link is the one that a browser opens', () => {
+test('the host shown for an accepted partner link is the one that a browser opens', async () => {
   const tail = fc.string({
     unit: fc.constantFrom('a.example', '.', '@', '\\', '/', ':', '80', '?', '#'),
     maxLength: 4,
   });
-  fc.assert(
+  await fc.assert(
     fc.property(tail, (text) => {
       const link = partnerLink.safeParse({ kind: 'hotel', url: `https://trip.example${text}` }).data;
       fc.pre(link !== undefined);

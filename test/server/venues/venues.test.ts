@@ -87,13 +87,19 @@ test('concurrent saves stop at the limit', async () => {
   const rows = await world.sql`
     insert into venues (id, name_en, city_id, lat, lng, category, source, created_at)
     select gen_random_uuid(), 'Filler', ${cities.london}, 51.5, 0, 'bar', 'import', ${world.clock.now()}
-    from generate_series(1, ${venueLimits.savedCount + 9}::int) returning id`;
+    from generate_series(1, ${venueLimits.savedCount + 2}::int) returning id`;
   const ids = rows.map(({ id }) => id);
-  await world.sql`insert into saved_venues select ${member.id}, unnest(${ids.slice(10)}::uuid[]), ${world.clock.now()}`;
+  await world.sql`insert into saved_venues select ${member.id}, unnest(${ids.slice(3)}::uuid[]), ${world.clock.now()}`;
 
-  const responses = await Promise.all(
-    ids.slice(0, 10).map((venueId) => member.send(venues.saveVenue, { venueId })),
-  );
+  // The table lock delays every insert until all three requests are in progress.
+  const { requests } = await world.sql.begin(async (tx) => {
+    await tx`lock table saved_venues in share mode`;
+    const requests = ids.slice(0, 3).map((venueId) => member.send(venues.saveVenue, { venueId }));
+    const listWaitingLocks = () => tx`
+      select from pg_locks join pg_database d on d.oid = database where not granted and datname = current_database()`;
+    await expect.poll(listWaitingLocks, { timeout: 20_000 }).toHaveLength(3);
+    return { requests };
+  });
 
-  expect(responses.map(({ status }) => status).sort()).toEqual([200, ...Array(9).fill(409)]);
+  expect((await Promise.all(requests)).map(({ status }) => status).sort()).toEqual([200, 409, 409]);
 });

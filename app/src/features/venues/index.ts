@@ -1,4 +1,4 @@
-export { categoryIcons, categoryTones } from './category-styles';
+export { categoryIcons } from './category-styles';
 export { CityScopeChip } from './CityScopeChip';
 export { DataCredits } from './DataCredits';
 export { venuesFeature } from './feature';
