@@ -37,9 +37,7 @@ function createIdleCache<Database>(load: () => Promise<Database>): () => Promise
 }
 
 async function loadDbIp(family: 4 | 6): Promise<Reader<Response & DbIpRecord>> {
-  return new Reader(
-    await readFile(dbIpPaths[family]),
-  );
+  return new Reader(await readFile(dbIpPaths[family]));
 }
 
 const ip2RegionCaches = {
