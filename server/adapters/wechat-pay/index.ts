@@ -18,8 +18,6 @@ export { wechatPaySettings } from './settings.ts';
 
 const refundsPath = '/v3/refund/domestic/refunds';
 const createdOrder = z.object({ prepay_id: z.string() });
-/** After these statuses the request had no effect, and repeating it unchanged will not help. */
-const rejectionStatuses = [400, 403, 404];
 
 function buildOrderPath(paymentId: string): string {
   return `/v3/pay/transactions/out-trade-no/${formatMerchantNumber(paymentId)}`;
@@ -36,11 +34,25 @@ function loadPublicKeys(settings: WechatPaySettings): Map<string, KeyObject> {
   return keys;
 }
 
-async function resolveRefundStatus(attemptId: string, response: Promise<unknown>): Promise<RefundStatus> {
+/** The request had no effect, and repeating it unchanged will not help. */
+function isRejection({ status }: WechatPayError): boolean {
+  return status === 400 || status === 403 || status === 404;
+}
+
+/** Any other error of a query says nothing about the refund, which may still pay out. */
+function isUnknownRefund({ code }: WechatPayError): boolean {
+  return code === 'RESOURCE_NOT_EXISTS';
+}
+
+async function resolveRefundStatus(
+  attemptId: string,
+  response: Promise<unknown>,
+  isFailure: (error: WechatPayError) => boolean,
+): Promise<RefundStatus> {
   try {
     return parseRefundResponse(await response);
   } catch (error) {
-    if (!(error instanceof WechatPayError && rejectionStatuses.includes(error.status ?? 0))) throw error;
+    if (!(error instanceof WechatPayError && isFailure(error))) throw error;
     return { attemptId, state: 'failed', errorCode: error.code };
   }
 }
@@ -96,14 +108,12 @@ export function createWechatPayProvider(settings: WechatPaySettings): PaymentPro
         notify_url: settings.WECHAT_PAY_NOTIFY_URL,
         amount: { refund: amountFen, total: amountFen, currency: 'CNY' },
       });
-      return resolveRefundStatus(attemptId, response);
+      return resolveRefundStatus(attemptId, response, isRejection);
     },
 
     queryRefund(attemptId) {
-      return resolveRefundStatus(
-        attemptId,
-        sendRequest('GET', `${refundsPath}/${formatMerchantNumber(attemptId)}`),
-      );
+      const response = sendRequest('GET', `${refundsPath}/${formatMerchantNumber(attemptId)}`);
+      return resolveRefundStatus(attemptId, response, isUnknownRefund);
     },
 
     parseNotification(headers, body) {

@@ -113,6 +113,11 @@ describe('refunds', () => {
     expect(await provider.createRefund(refund)).toMatchObject({ state: 'failed', errorCode: 'NOT_ENOUGH' });
   });
 
+  test('a refused query does not report the refund as failed', async () => {
+    setBehaviour({ beforeOperation: () => Promise.reject(new ApiError(403, 'NO_AUTH', 'No permission')) });
+    await expect(provider.queryRefund(randomUUID())).rejects.toMatchObject({ code: 'NO_AUTH' });
+  });
+
   test('a refund with an unknown outcome rejects', async () => {
     const refund = { ...(await createPaidOrder()), attemptId: randomUUID() };
     setBehaviour({ api: 'error' });

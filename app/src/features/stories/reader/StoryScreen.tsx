@@ -3,7 +3,7 @@ import EyeOff from 'lucide-react-native/icons/eye-off';
 import HandCoins from 'lucide-react-native/icons/hand-coins';
 import Pencil from 'lucide-react-native/icons/pencil';
 import type { ReactNode } from 'react';
-import { useAccount, useApiQuery } from '../../../data';
+import { useApiQuery } from '../../../data';
 import { useCommonStrings, useFormat } from '../../../i18n';
 import { type ScreenProps, useNavigation } from '../../../navigation';
 import { Button, CardSkeleton, Loaded, Notice, Row, Screen, StaleNotice, Text } from '../../../ui';
@@ -20,7 +20,6 @@ function Byline({ story }: { story: Story }): ReactNode {
   const t = useStrings();
   const format = useFormat();
   const { author, publishedAt } = story;
-  const isAuthor = useAccount().id === author.id;
   const facts = [
     publishedAt && format.ago(publishedAt),
     t('readingTime', { minutes: story.readingMinutes }),
@@ -30,7 +29,7 @@ function Byline({ story }: { story: Story }): ReactNode {
     <MemberRow
       member={author}
       detail={facts.filter(Boolean).join(' · ')}
-      trailing={!isAuthor && <FollowButton memberId={author.id} isFollowing={story.isFollowingAuthor} />}
+      trailing={<FollowButton memberId={author.id} isFollowing={story.isFollowingAuthor} />}
     />
   );
 }
