@@ -154,7 +154,7 @@ describe('tips', () => {
       await tx`delete from users where id = ${author.id}`;
       return { notification };
     });
-    await notification;
+    expect((await notification).status).toBe(204);
     await world.runJobs();
     expect((await getWallet(payer, 'sent')).items).toMatchObject([{ state: 'refunded' }]);
   });

@@ -3,6 +3,7 @@ import EyeOff from 'lucide-react-native/icons/eye-off';
 import HandCoins from 'lucide-react-native/icons/hand-coins';
 import Pencil from 'lucide-react-native/icons/pencil';
 import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useApiQuery } from '../../../data';
 import { useCommonStrings, useFormat } from '../../../i18n';
 import { type ScreenProps, useNavigation } from '../../../navigation';
@@ -26,11 +27,12 @@ function Byline({ story }: { story: Story }): ReactNode {
     publishedAt && story.editedAt && t('edited'),
   ];
   return (
-    <MemberRow
-      member={author}
-      detail={facts.filter(Boolean).join(' · ')}
-      trailing={<FollowButton memberId={author.id} isFollowing={story.isFollowingAuthor} />}
-    />
+    <Row wraps>
+      <View style={styles.author}>
+        <MemberRow member={author} detail={facts.filter(Boolean).join(' · ')} />
+      </View>
+      <FollowButton memberId={author.id} isFollowing={story.isFollowingAuthor} />
+    </Row>
   );
 }
 
@@ -107,3 +109,6 @@ export function StoryScreen({ route, navigation }: ScreenProps<'Story'>): ReactN
     </Screen>
   );
 }
+
+// On a narrow phone, Follow moves to its own line instead of truncating the name.
+const styles = StyleSheet.create({ author: { flexGrow: 1, flexBasis: 200 } });
