@@ -12,6 +12,8 @@ const actionNames = {
 } as const;
 const blockTags = { heading: 'h2', quote: 'blockquote' };
 const maxPreviewPixels = 1000;
+/** Toggling a list leaves the caret at the start of the paragraph. */
+const moveCaretToEndScript = "getSelection().modify('move', 'forward', 'paragraphboundary')";
 
 /** The library's own heading and quote actions only apply their format, and never remove it. */
 function buildToggleBlockScript(tag: string): string {
@@ -52,10 +54,14 @@ function buildPageScript(label: string, css: string): string {
 function createHandle(sendAction: SendAction): RichTextHandle {
   return {
     toggleFormat(format) {
-      if (format !== 'heading' && format !== 'quote') return sendAction(actionNames[format], 'result');
-      // Inserting no text restores the caret, and makes the page report its formats shortly afterwards.
-      sendAction('text', 'result', '');
-      sendAction('content', 'command', buildToggleBlockScript(blockTags[format]));
+      if (format === 'heading' || format === 'quote') {
+        // Inserting no text restores the caret, and makes the page report its formats shortly afterwards.
+        sendAction('text', 'result', '');
+        sendAction('content', 'command', buildToggleBlockScript(blockTags[format]));
+      } else {
+        sendAction(actionNames[format], 'result');
+        if (format !== 'bold') sendAction('content', 'command', moveCaretToEndScript);
+      }
     },
     insertHtml: (html) => sendAction('html', 'result', html),
     insertLink: (title, url) => sendAction('link', 'result', { title, url }),

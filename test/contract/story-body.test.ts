@@ -122,21 +122,21 @@ describe('properties', () => {
   const allowedMarkup =
     /<\/?(p|h2|h3|b|i|ul|ol|li|blockquote)>|<br>|<\/(a|video)>|<a href="https?:[^"<>]+">|<(img|video) data-media-id="[0-9a-f-]{36}">/g;
 
-  test('output contains only allowed markup', () => {
-    fc.assert(
+  test('output contains only allowed markup', async () => {
+    await fc.assert(
       fc.property(html, (input) => !/[<>"]/.test(sanitiseHtml(input).replace(allowedMarkup, ''))),
       propertyOptions,
     );
   });
 
-  test('canonical HTML parses back to the same blocks', () => {
-    fc.assert(
+  test('canonical HTML parses back to the same blocks', async () => {
+    await fc.assert(
       fc.property(html, (input) => void expect(parseBody(sanitiseHtml(input))).toEqual(parseBody(input))),
       propertyOptions,
     );
   });
 
-  test('every word survives any nesting of formatting tags', () => {
+  test('every word survives any nesting of formatting tags', async () => {
     const formattingTag = fc.constantFrom(
       '<p>',
       '</p>',
@@ -150,7 +150,7 @@ describe('properties', () => {
       '<td>',
     );
     const parts = fc.array(fc.tuple(formattingTag, fc.stringMatching(/^[a-z茶饭]{1,5}$/)), { maxLength: 30 });
-    fc.assert(
+    await fc.assert(
       fc.property(parts, (pairs) => {
         const visibleText = parseBody(pairs.flat().join('')).map(getBlockText).join('');
         expect(visibleText.replaceAll('\n', '')).toBe(pairs.map(([, word]) => word).join(''));
@@ -159,8 +159,8 @@ describe('properties', () => {
     );
   });
 
-  test('countUtf8Bytes agrees with Buffer', () => {
-    fc.assert(
+  test('countUtf8Bytes agrees with Buffer', async () => {
+    await fc.assert(
       fc.property(
         fc.string({ unit: 'binary' }),
         (value) => countUtf8Bytes(value) === Buffer.byteLength(value),

@@ -15,7 +15,7 @@ test.each(['0', '0.99', '500.01', '-5', '5.005', ''])('%j is not a tip', (typedA
   expect(parseTip(typedAmount)).toBeUndefined();
 });
 
-test('every spelling of every amount from ¥1 to ¥500 gives its exact fen', () => {
+test('every spelling of every amount from ¥1 to ¥500 gives its exact fen', async () => {
   const spelling = fc.record({
     fen: fc.integer({ min: 100, max: 50_000 }),
     prefix: fc.constantFrom('', '¥', '￥ '),
@@ -24,7 +24,7 @@ test('every spelling of every amount from ¥1 to ¥500 gives its exact fen', () 
     hasTrailingZeros: fc.boolean(),
     isFullWidth: fc.boolean(),
   });
-  fc.assert(
+  await fc.assert(
     fc.property(spelling, ({ fen, prefix, suffix, separator, hasTrailingZeros, isFullWidth }) => {
       const digits = (hasTrailingZeros ? (fen / 100).toFixed(2) : String(fen / 100)).replace('.', separator);
       expect(parseTip(prefix + (isFullWidth ? convertToFullWidth(digits) : digits) + suffix)).toBe(fen);

@@ -73,7 +73,7 @@ test('a story with Chinese text, a photo and a video is published, tipped, withd
     await expect(getEditor(authorPhone).locator('img')).toHaveAttribute('src', /^blob:/);
     await getButton(authorPhone, 'Insert a video').click();
     await authorPhone.pickFiles(getMediaFixturePath('with-location.mov'));
-    await expect(getEditor(authorPhone).locator('video')).toBeVisible();
+    await expect(getEditor(authorPhone).getByRole('img', { name: 'Video' })).toBeVisible();
     await getButton(authorPhone, 'Next').click();
     await expect(getButton(authorPhone, 'Play video')).toBeVisible();
     await getButton(authorPhone, 'Publish').click();
@@ -164,7 +164,7 @@ test('unsafe markup and foreign media reach neither the reader nor the editor', 
   await openEditor(phone);
   await expect(getEditor(phone).locator('img')).not.toHaveJSProperty('naturalWidth', 0);
   expect((await getEditor(phone).innerHTML()).replace(/ src="[^"]+"/, '')).toBe(
-    `<p>Safe words</p><p><img data-media-id="${ownPhoto.id}"></p><p><br></p>`,
+    `<p>Safe words</p><p><img data-media-id="${ownPhoto.id}" data-media-type="photo" alt="Photo"></p><p><br></p>`,
   );
 });
 

@@ -1,6 +1,6 @@
 import { Parser } from 'htmlparser2';
 import { id } from '../core/fields.ts';
-import { type Block, bodyLimits, linkUrl, type Span, type TextBlock } from './blocks.ts';
+import { type Block, bodyLimits, linkUrl, type MediaBlock, type Span, type TextBlock } from './blocks.ts';
 import { mergeFragments, normaliseText } from './spans.ts';
 
 /** Thrown for HTML that would take excessive time or memory to process. */
@@ -50,6 +50,14 @@ function buildScope(parent: Scope, tag: string, { style = '', href }: Record<str
   return scope;
 }
 
+/** The editor shows a video as `<img data-media-type="video">`. */
+function parseMediaElement(tag: string, attributes: Record<string, string>): MediaBlock | undefined {
+  if (tag !== 'img' && tag !== 'video') return undefined;
+  const mediaId = id.safeParse(attributes['data-media-id']).data;
+  const isVideo = tag === 'video' || attributes['data-media-type'] === 'video';
+  return mediaId ? { type: isVideo ? 'video' : 'photo', mediaId } : undefined;
+}
+
 function buildSpan({ isBold, isItalic, href }: Scope, text: string): Span {
   return { text, ...(isBold && { isBold }), ...(isItalic && { isItalic }), ...(href && { href }) };
 }
@@ -86,10 +94,9 @@ export function parseBody(html: string): Block[] {
     onopentag(tag, attributes) {
       const parent = getScope();
       if (!parent.isIgnored) {
-        const mediaId =
-          tag === 'img' || tag === 'video' ? id.safeParse(attributes['data-media-id']).data : undefined;
-        if (mediaId || blockTags.test(tag)) flushBlock();
-        if (mediaId) blocks.push({ type: tag === 'img' ? 'photo' : 'video', mediaId });
+        const mediaBlock = parseMediaElement(tag, attributes);
+        if (mediaBlock || blockTags.test(tag)) flushBlock();
+        if (mediaBlock) blocks.push(mediaBlock);
         if (tag === 'br') addLineBreak();
       }
       if (scopes.push(buildScope(parent, tag, attributes)) > bodyLimits.nestingDepth) {

@@ -22,12 +22,12 @@ function serialiseSpan({ text, isBold, isItalic, href }: Span): string {
   return href ? `<a href="${escapeHtml(href)}">${html}</a>` : html;
 }
 
-function serialiseMedia({ type, mediaId }: MediaBlock): string {
+function serialiseMediaElement({ type, mediaId }: MediaBlock): string {
   return type === 'photo' ? `<img data-media-id="${mediaId}">` : `<video data-media-id="${mediaId}"></video>`;
 }
 
 /** Builds the canonical HTML of `blocks`, which `parseBody` turns back into the same blocks. */
-export function serialiseBody(blocks: Block[]): string {
+export function serialiseBody(blocks: Block[], serialiseMedia = serialiseMediaElement): string {
   return blocks
     .map((block, index) => {
       if (isMediaBlock(block)) return `<p>${serialiseMedia(block)}</p>`;

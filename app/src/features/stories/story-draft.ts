@@ -46,10 +46,6 @@ export function buildStoryDraft(story: Story): StoryDraft {
   };
 }
 
-export function sanitiseHtml(bodyHtml: string): string {
-  return serialiseBody(sanitiseBody(bodyHtml).blocks);
-}
-
 /** The reads that change when a story is saved or deleted. */
 export const storyQueries = [
   stories.getStory,
@@ -75,7 +71,7 @@ export const storyDraftKind: DraftKind<StoryDraft> = {
     const content = {
       title,
       publish,
-      bodyHtml: sanitiseHtml(bodyHtml),
+      bodyHtml: serialiseBody(sanitiseBody(bodyHtml).blocks),
       coverId: cover?.id ?? null,
       venueIds: venues.map((venue) => venue.id),
     };

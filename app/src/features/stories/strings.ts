@@ -25,6 +25,8 @@ export const useStrings = defineStrings('stories', {
 
   readingTime: { en: '{{minutes}} min read', zh: '阅读约 {{minutes}} 分钟' },
   edited: { en: 'Edited', zh: '已编辑' },
+  photo: { en: 'Photo', zh: '照片' },
+  video: { en: 'Video', zh: '视频' },
   openPhoto: { en: 'Open photo', zh: '查看照片' },
   taggedVenues: { en: 'Places in this story', zh: '文中提到的地点' },
   notice_draft: { en: 'This is a draft. Only you can see it.', zh: '这是一篇草稿，仅自己可见。' },

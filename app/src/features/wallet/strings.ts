@@ -34,7 +34,7 @@ export const useStrings = defineStrings('wallet', {
   history: { en: 'History', zh: '明细' },
   received: { en: 'Received', zh: '收到的打赏' },
   sent: { en: 'Sent', zh: '我的打赏' },
-  withdrawals: { en: 'Withdrawals', zh: '提现记录' },
+  withdrawals: { en: 'Payouts', zh: '提现记录' },
   empty_received: { en: 'No tips received yet', zh: '还没有收到打赏' },
   empty_sent: { en: 'No tips sent yet', zh: '你还没有打赏过' },
   empty_withdrawals: { en: 'No withdrawals yet', zh: '还没有提现记录' },

@@ -1,16 +1,17 @@
 import { countCharacters } from '@expat/contract/core/text';
 import { storyLimits } from '@expat/contract/stories';
+import { sanitiseBody } from '@expat/contract/story-body/sanitise';
 import { type ReactNode, type RefObject, useState } from 'react';
 import { useController, useFormState } from 'react-hook-form';
 import { Platform, StyleSheet, TextInput, useWindowDimensions } from 'react-native';
 import { useDevice } from '../../../ports/device';
 import type { RichTextHandle, TextFormat } from '../../../ports/rich-text';
 import { Column, Divider, ErrorLine, Row, space, Text, themedStyles, usePalette } from '../../../ui';
-import { sanitiseHtml } from '../story-draft';
 import { useStrings } from '../strings';
 import { buildEditorCss } from './editor-css';
+import { buildEditorHtml } from './editor-html';
 import { EditorToolbar } from './EditorToolbar';
-import { emptyParagraphHtml, type StoryForm, useInlineMedia } from './use-inline-media';
+import { type StoryForm, useInlineMedia } from './use-inline-media';
 
 const titleCounterThreshold = 60;
 
@@ -65,8 +66,7 @@ export function WritingPane({ form, editor, status }: WritingPaneProps): ReactNo
   const { fontScale } = useWindowDimensions();
   const { loadPhotos, insertMedia } = useInlineMedia(form, editor);
   const [activeFormats, setActiveFormats] = useState<TextFormat[]>([]);
-  // Without a paragraph to type in, the editor would wrap the first keystroke and interrupt pinyin input.
-  const [initialHtml] = useState(() => sanitiseHtml(form.getValues('bodyHtml')) + emptyParagraphHtml);
+  const [initialHtml] = useState(() => buildEditorHtml(sanitiseBody(form.getValues('bodyHtml')).blocks, t));
   const bodyError = useFormState({ control: form.control, name: 'bodyHtml' }).errors.bodyHtml?.message;
   // Android's WebView applies the system font scale by itself.
   const css = buildEditorCss(palette, t('bodyPlaceholder'), Platform.OS === 'android' ? 1 : fontScale);

@@ -36,7 +36,7 @@ export function buildEditorCss(palette: Palette, placeholder: string, fontScale:
       border-left: 3px solid ${palette.brand};
       color: ${palette.muted};
     }
-    #content img, #content video {
+    #content img {
       display: inline-block;
       width: 100%;
       max-width: none;
@@ -47,7 +47,7 @@ export function buildEditorCss(palette: Palette, placeholder: string, fontScale:
       border-radius: ${radius.field}px;
       background: ${palette.inset};
     }
-    #content video {
+    #content img[data-media-type="video"] {
       aspect-ratio: 16 / 9;
       background: ${palette.black} url("${buildPlayIconUrl(palette.white)}") center / 40px no-repeat;
     }`;

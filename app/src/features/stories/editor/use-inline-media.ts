@@ -1,7 +1,6 @@
 import { media } from '@expat/contract/media';
 import { bodyLimits, isMediaBlock, type MediaBlock } from '@expat/contract/story-body/blocks';
 import { sanitiseBody } from '@expat/contract/story-body/sanitise';
-import { serialiseBody } from '@expat/contract/story-body/serialise';
 import type { RefObject } from 'react';
 import type { UseFormReturn } from 'react-hook-form';
 import { type FormPhoto, isLocal, useServices } from '../../../data';
@@ -11,11 +10,10 @@ import type { RichTextHandle } from '../../../ports/rich-text';
 import { toast } from '../../../ui';
 import { usePickMedia } from '../../media';
 import type { StoryDraft } from '../story-draft';
+import { useStrings } from '../strings';
+import { buildEditorHtml } from './editor-html';
 
 export type StoryForm = UseFormReturn<StoryDraft, unknown, unknown>;
-
-/** Gives the caret a line of its own. */
-export const emptyParagraphHtml = '<p><br></p>';
 
 interface InlineMedia {
   /** Displays the photos that the body already refers to. */
@@ -25,6 +23,7 @@ interface InlineMedia {
 
 /** The editor's HTML refers to media by id only. This supplies the photos; a video is a tile, and plays in the preview. */
 export function useInlineMedia(form: StoryForm, editor: RefObject<RichTextHandle | null>): InlineMedia {
+  const t = useStrings();
   const errorText = useErrorText();
   const pickMedia = usePickMedia();
   const { api } = useServices();
@@ -61,7 +60,7 @@ export function useInlineMedia(form: StoryForm, editor: RefObject<RichTextHandle
       else form.setValue('videos', [...videos, ...items]);
 
       const blocks = items.map(({ id }) => ({ type: kind, mediaId: id }));
-      editor.current?.insertHtml(serialiseBody(blocks) + emptyParagraphHtml);
+      editor.current?.insertHtml(buildEditorHtml(blocks, t));
       if (kind === 'photo') void displayPhotos(items);
     });
   }
