@@ -25,15 +25,15 @@ test('times are written in UTC', () => {
   expect(buildICalendar(entry)).toContain('DTSTART:20270108T110000Z\r\nDTEND:20270108T130000Z\r\n');
 });
 
-test('any title survives escaping and line folding', () => {
-  fc.assert(
+test('any title survives escaping and line folding', async () => {
+  await fc.assert(
     fc.property(titles, (title) => parseSummary(buildICalendar({ ...entry, title })) === title),
     { seed: 2027 },
   );
 });
 
-test('no line exceeds 75 bytes', () => {
-  fc.assert(
+test('no line exceeds 75 bytes', async () => {
+  await fc.assert(
     fc.property(titles, (title) =>
       buildICalendar({ ...entry, title })
         .split('\r\n')
