@@ -1,10 +1,11 @@
 import { accounts } from '@expat/contract/accounts';
-import { deepLinkPrefix, notifications, type PushDevice, pushTitle } from '@expat/contract/notifications';
-import { NavigationContainerRefContext, useLinkTo } from '@react-navigation/native';
+import { notifications, type PushDevice, pushTitle } from '@expat/contract/notifications';
+import { NavigationContainerRefContext } from '@react-navigation/native';
 import { useContext, useEffect, useEffectEvent, useState } from 'react';
 import { useAction, useIsSocketReady, useServices, useSocketEvent } from '../../data';
 import type { PushNotification } from '../../ports/push';
 import { toast } from '../../ui';
+import { useOpenLink } from './use-open-link';
 import { usePush, usePushPermission } from './use-push-permission';
 import { useUnreadNotificationCount } from './use-unread-count';
 
@@ -19,14 +20,10 @@ function useDeviceRegistration(device: PushDevice | undefined): void {
 
 function usePushSubscription(): void {
   const push = usePush();
-  const linkTo = useLinkTo();
+  const openLink = useOpenLink();
   const navigationRef = useContext(NavigationContainerRefContext);
   const [device, setDevice] = useState<PushDevice>();
   useDeviceRegistration(device);
-
-  function openLink(link: string): void {
-    linkTo(link.replace(deepLinkPrefix, '/'));
-  }
 
   const onOpen = useEffectEvent(openLink);
   const onReceive = useEffectEvent(({ title, body, link }: PushNotification) => {

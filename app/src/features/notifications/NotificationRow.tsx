@@ -1,6 +1,5 @@
 import { type NotificationCategory, notificationTemplates } from '@expat/contract/labels/notifications';
 import { formatNotification, type Notification } from '@expat/contract/notifications';
-import { useLinkTo } from '@react-navigation/native';
 import AlarmClock from 'lucide-react-native/icons/alarm-clock';
 import Gift from 'lucide-react-native/icons/gift';
 import MapPin from 'lucide-react-native/icons/map-pin';
@@ -24,6 +23,7 @@ import {
   usePalette,
 } from '../../ui';
 import { useStrings } from './strings';
+import { useOpenLink } from './use-open-link';
 
 const avatarSize = 44;
 
@@ -59,7 +59,7 @@ export function NotificationRow({
   const t = useStrings();
   const locale = useLocale();
   const format = useFormat();
-  const linkTo = useLinkTo();
+  const openLink = useOpenLink();
   const { kind, actor, linkPath, createdAt } = notification;
 
   return (
@@ -74,7 +74,7 @@ export function NotificationRow({
         )
       }
       trailing={isNew && <View accessible role="img" aria-label={t('unread')} style={styles.unreadDot} />}
-      onPress={linkPath ? () => linkTo(`/${linkPath}`) : undefined}
+      onPress={linkPath ? () => openLink(linkPath) : undefined}
     />
   );
 }
