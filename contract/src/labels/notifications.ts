@@ -77,11 +77,6 @@ export const notificationTemplates = {
     en: 'Your payment arrived, and you have a seat at “{event}”.',
     zh: '已收到你的付款，「{event}」报名成功。',
   },
-  metTonight: {
-    category: 'matches',
-    en: 'Find the people you met at “{event}”.',
-    zh: '看看在「{event}」遇见的人吧。',
-  },
   latePaymentRefunded: {
     category: 'payments',
     en: 'Your payment for “{event}” arrived too late for a seat. We are refunding {amount}.',

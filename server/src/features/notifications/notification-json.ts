@@ -10,7 +10,6 @@ function buildLinkPath(sql: Sql): Fragment {
     limit 1)`;
   return sql`case
     when n.kind in ('eventReminder', 'ticketGranted', 'latePaymentSeated') then coalesce(${ticketPath}, ${eventPath})
-    when n.kind = 'metTonight' then ${eventPath} || '/met'
     when n.kind = 'meetupFollowUp' then 'plans'
     when n.kind = 'newFollower' then 'members/' || n.actor_id
     when n.kind in ('expertGranted', 'expertRemoved') then 'me'

@@ -17,8 +17,7 @@ type NotificationParams =
         | 'eventCancelled'
         | 'waitlistOffer'
         | 'ticketGranted'
-        | 'latePaymentSeated'
-        | 'metTonight';
+        | 'latePaymentSeated';
       eventId: string;
     }
   | { kind: 'latePaymentRefunded' | 'ticketRefunded'; eventId: string; amountFen: number }
