@@ -12,7 +12,7 @@ test('a third report auto-hides a post, and an editor keeps it', async ({ world,
   await reportByNewMembers(world, 'post', post.id, 2);
 
   const reporterPhone = await openPhone({ member: await world.member(), path: `/posts/${post.id}` });
-  await pressButton(reporterPhone, 'More');
+  await pressButton(reporterPhone, 'Post options');
   await pressButton(reporterPhone, 'Report');
   await pressButton(reporterPhone, 'Send report');
   await expect(reporterPhone.getByText('Choose a reason.')).toBeVisible();

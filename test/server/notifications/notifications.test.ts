@@ -168,7 +168,7 @@ describe('push content', () => {
     expect(await listAttempts(token)).toEqual([]);
   });
 
-  test('truncateToBytes returns a well-formed prefix within the limit', () => {
+  test('truncateToBytes returns a well-formed prefix within the limit', async () => {
     const property = fc.property(
       fc.string({ unit: 'grapheme' }),
       fc.integer({ min: 3, max: 40 }),
@@ -181,7 +181,7 @@ describe('push content', () => {
         );
       },
     );
-    fc.assert(property, { seed: 7 });
+    await fc.assert(property, { seed: 7 });
   });
 });
 

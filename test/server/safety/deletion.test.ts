@@ -94,6 +94,17 @@ describe('data export', () => {
   });
 });
 
+test('every foreign key that a deletion follows is indexed', async () => {
+  const unindexedKeys = await world.sql`
+    with recursive deleted (table_id) as (
+      select 'users'::regclass::oid
+      union
+      select conrelid from pg_constraint join deleted on confrelid = table_id where confdeltype = 'c')
+    select conname from pg_constraint join deleted on confrelid = table_id
+    where not exists (select from pg_index where indrelid = conrelid and indkey[0] = conkey[1])`;
+  expect([...unindexedKeys]).toEqual([]);
+});
+
 describe('before deletion', () => {
   test('the preview counts what is removed, kept and refunded', async () => {
     expect(await alice.call(privacy.previewDeletion, {})).toEqual({

@@ -26,10 +26,12 @@ export function buildMemberRecordJson(sql: Sql): Fragment {
       select count(*) from moderation_cases earlier where earlier.author_id = u.id and earlier.state = 'hidden'))`;
 }
 
-function buildSearchCondition(sql: Sql, query: string): Fragment {
+function selectMatchingUsers(sql: Sql, query: string): Fragment {
+  if (!query) return sql`select * from users`;
   const address = parseAddress(query);
-  if (address) return sql`u.address = ${address.value}`;
-  return query ? sql`strpos(lower(u.display_name), lower(${query})) > 0` : sql`true`;
+  if (address) return sql`select * from users where address = ${address.value}`;
+  // OFFSET 0 forces one sequential scan. Walking the created_at index instead reads a page per member.
+  return sql`select * from users where strpos(lower(display_name), lower(${query})) > 0 offset 0`;
 }
 
 export function selectMemberPage(
@@ -47,9 +49,8 @@ export function selectMemberPage(
     limit,
     sql`
       select ${buildMemberRecordJson(sql)} as item, ${keyset.cursor} as cursor
-      from users u
-      where u.display_name is not null and ${filterConditions[filter]} and ${buildSearchCondition(sql, query)}
-        and ${keyset.isPastCursor}
+      from (${selectMatchingUsers(sql, query)}) u
+      where u.display_name is not null and ${filterConditions[filter]} and ${keyset.isPastCursor}
       order by ${keyset.order}`,
   );
 }
