@@ -33,8 +33,9 @@ test('an editor creates an event, edits it and cancels it', async ({ world, open
   await phone.pickFiles(await createTestImageFile());
   await phone.getByRole('button', { name: /^Remove photo/ }).waitFor();
   await getButton(phone, 'Publish event').click();
+  await phone.getByRole('heading', { name: 'Tea tasting' }).waitFor();
 
-  await expect(phone.getByText('Fri 7 Mar, 7:30 pm (GMT+8)', { exact: true })).toBeVisible();
+  await expect(phone.getByText('Fri 7 Mar, 7:30 pm (GMT+8)').filter({ visible: true })).toBeVisible();
   const { items } = await editor.call(events.listUpcoming, { cityId: cities.shanghai });
   expect(items).toMatchObject([
     { title: { zh: '品茶会' }, priceFen: 1990, cover: { id: expect.any(String) } },
