@@ -24,8 +24,8 @@ test.each(['', '.', '-1', '1.234', '1e3', 'ten', '1.2.3', '9999999999'])(
   },
 );
 
-test('parseYuan is the inverse of formatMoney', () => {
-  fc.assert(
+test('parseYuan is the inverse of formatMoney', async () => {
+  await fc.assert(
     fc.property(fc.nat(), (fen) => parseYuan(formatMoney(fen)) === fen),
     { seed: 4 },
   );

@@ -13,9 +13,9 @@ const typingStyles = [
   toFullWidth,
 ];
 
-test('a short code parses to itself however each character is typed', () => {
+test('a short code parses to itself however each character is typed', async () => {
   const keystroke = fc.tuple(fc.constantFrom(...alphabet), fc.constantFrom(...typingStyles));
-  fc.assert(
+  await fc.assert(
     fc.property(fc.array(keystroke, { minLength: length, maxLength: length }), (keystrokes) => {
       const typedCode = keystrokes.map(([character, applyStyle]) => applyStyle(character)).join('');
       expect(parseShortCode(typedCode)).toBe(keystrokes.map(([character]) => character).join(''));
