@@ -140,14 +140,6 @@ export const tickets = {
     input: z.object({ ticketId: id }),
     output: noContent,
   }),
-  searchRecipients: endpoint({
-    method: 'GET',
-    path: '/ticket-recipients',
-    summary: 'Find a member for a complimentary ticket, by name or by exact sign-in address',
-    access: 'editor',
-    input: z.object({ search: line({ min: 1, max: 254 }) }),
-    output: z.array(memberSummary),
-  }),
   grantTicket: endpoint({
     method: 'POST',
     path: '/events/:eventId/complimentary-tickets',

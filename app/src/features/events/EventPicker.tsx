@@ -15,7 +15,7 @@ interface EventPickerSheetProps {
   footer?: ReactNode;
 }
 
-export function EventPickerSheet({ cityId, onPick, onClose, footer }: EventPickerSheetProps): ReactNode {
+function EventPickerSheet({ cityId, onPick, onClose, footer }: EventPickerSheetProps): ReactNode {
   const t = useStrings();
   const query = usePagedQuery(events.listUpcoming, { cityId }, { offline: true });
   return (

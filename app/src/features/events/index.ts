@@ -3,7 +3,7 @@ export { useEventStatus, usePriceText } from './event-status';
 export { EventCard } from './EventCard';
 export { EventChip } from './EventChip';
 export { EventDescription, EventOverview } from './EventOverview';
-export { EventPickerField, EventPickerSheet } from './EventPicker';
+export { EventPickerField } from './EventPicker';
 export { EventRow } from './EventRow';
 export { eventsFeature } from './feature';
 export { useLiveEvent } from './use-live-event';

@@ -19,7 +19,7 @@ export function fetchGuest(sql: Sql, ticketId: string): Promise<Guest> {
 }
 
 /** Whether the display name of the user aliased as `u` contains `search`, ignoring case, width and accents. */
-export function hasNameMatch(sql: Sql, search: string): Fragment {
+function hasNameMatch(sql: Sql, search: string): Fragment {
   const foldText = (text: Fragment): Fragment =>
     sql`lower(regexp_replace(normalize(${text}, nfkd), '[\u0300-\u036f]', '', 'g'))`;
   return sql`strpos(${foldText(sql`u.display_name`)}, ${foldText(sql`${search}::text`)}) > 0`;

@@ -5,7 +5,7 @@ import { action, read } from '../../platform/http/route.ts';
 import { cancelTicket } from './cancel-tickets.ts';
 import { checkInGuest, undoCheckIn } from './check-in.ts';
 import { cancelEvent, updateEvent } from './event-changes.ts';
-import { grantTicket, selectRecipients } from './grant-ticket.ts';
+import { grantTicket } from './grant-ticket.ts';
 import { selectGuestPage } from './guests.ts';
 import { releaseHoldsJob, sendRemindersJob } from './jobs.ts';
 import { joinEvent } from './join-event.ts';
@@ -26,7 +26,6 @@ export const ticketsFeature: Feature = {
     read(tickets.listGuests, selectGuestPage),
     action(tickets.checkIn, checkInGuest),
     action(tickets.undoCheckIn, undoCheckIn),
-    read(tickets.searchRecipients, selectRecipients),
     action(tickets.grantTicket, grantTicket),
   ],
   jobs: [releaseHoldsJob, sendRemindersJob],

@@ -1,9 +1,10 @@
+import { moderation } from '@expat/contract/moderation';
 import type { MemberSummary } from '@expat/contract/profiles';
 import { tickets } from '@expat/contract/tickets';
 import Gift from 'lucide-react-native/icons/gift';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { type ReactNode, useState } from 'react';
-import { newId, toFailure, useAction, useApiQuery } from '../../../data';
+import { newId, toFailure, useAction, usePagedQuery } from '../../../data';
 import { useErrorText } from '../../../i18n';
 import {
   Column,
@@ -27,9 +28,9 @@ function RecipientList({ eventId, search, onClose }: GrantTicketSheetProps & { s
   const t = useStrings();
   const errorText = useErrorText();
   const { confirm } = useDialogs();
-  const query = useApiQuery(
-    tickets.searchRecipients,
-    { search: useDebouncedValue(search) },
+  const query = usePagedQuery(
+    moderation.searchMembers,
+    { query: useDebouncedValue(search) },
     { keepPrevious: true },
   );
   const grantTicket = useAction(tickets.grantTicket, {
