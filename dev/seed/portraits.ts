@@ -16,6 +16,9 @@ const colorSchemes = [
   ['#B8CCDD', '#E7EEF0', '#F0A67C', '#F2B84B'],
   ['#DDA07C', '#F6DCC0', '#FBF0DA', '#7A9E6B'],
   ['#CDBBD9', '#F0E6EE', '#F3BE78', '#E78276'],
+  ['#C9D3A3', '#F0F2DA', '#EE9B6E', '#8A5A83'],
+  ['#A9D2D4', '#E3F2F0', '#F6D27F', '#C94F6D'],
+  ['#F0B98A', '#FCEBD5', '#FBF0DA', '#2F5D7C'],
 ] as const;
 
 export interface Appearance {

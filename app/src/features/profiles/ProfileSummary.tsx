@@ -13,6 +13,8 @@ export const statusAppearance = {
   dating: { icon: Heart, tone: 'plum' },
 } as const;
 
+const maxLargeNameLength = 12;
+
 const joinFacts = (facts: (string | false | null)[]): string => facts.filter(Boolean).join(' · ');
 
 /** Name, age, status, background and languages. */
@@ -35,7 +37,7 @@ export function ProfileSummary({ profile }: { profile: PublicProfile }): ReactNo
   return (
     <Column gap="xs">
       <Row wraps>
-        <Text variant="display" role="heading">
+        <Text variant={profile.displayName.length > maxLargeNameLength ? 'section' : 'display'} role="heading">
           {t('nameAndAge', { name: profile.displayName, age: profile.age })}
         </Text>
         {status !== 'hidden' && <Pill label={t(status)} {...statusAppearance[status]} />}

@@ -12,7 +12,7 @@ import { ReasonList } from './ReasonList';
 
 // On a short screen the photo is cropped, so that the name and the reasons are visible without scrolling.
 const summaryHeight = 200;
-const minPhotoHeight = 240;
+const minPhotoFraction = 0.58;
 
 /** Only the top card renders the part below the fold. */
 export function PersonCard({ card, isTop }: { card: StackCard; isTop: boolean }): ReactNode {
@@ -32,7 +32,7 @@ export function PersonCard({ card, isTop }: { card: StackCard; isTop: boolean })
         <View>
           <ProfilePhotos
             photos={isTop ? profile.photos : profile.photos.slice(0, 1)}
-            style={{ maxHeight: height && Math.max(minPhotoHeight, height - summaryHeight) }}
+            style={{ maxHeight: height && Math.max(height * minPhotoFraction, height - summaryHeight) }}
           />
           {trip && (
             <Row style={styles.trip}>
