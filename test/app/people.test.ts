@@ -18,8 +18,8 @@ test.each([
   expect(searchRegions(query, 'en')[0]).toBe(expectedCode);
 });
 
-test('a region is the first result for its own name in either language', () => {
-  fc.assert(
+test('a region is the first result for its own name in either language', async () => {
+  await fc.assert(
     fc.property(fc.constantFrom(...regionCode.options), fc.constantFrom('en', 'zh'), (code, locale) => {
       expect(searchRegions(regionNames[code][locale], locale)[0]).toBe(code);
     }),

@@ -5,8 +5,8 @@ import { expect, test } from 'vitest';
 
 const anyDate = fc.date({ min: new Date('2000-01-01'), max: new Date('2040-01-01'), noInvalidDate: true });
 
-test('with a truthful answer, the birth year rule agrees with the exact age', () => {
-  fc.assert(
+test('with a truthful answer, the birth year rule agrees with the exact age', async () => {
+  await fc.assert(
     fc.property(anyDate, fc.integer({ min: 16 * 365, max: 20 * 365 }), (birthDate, ageInDays) => {
       const birth = DateTime.fromJSDate(birthDate, { zone: 'UTC' });
       const now = birth.plus({ days: ageInDays });

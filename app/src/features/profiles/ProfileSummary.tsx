@@ -37,7 +37,10 @@ export function ProfileSummary({ profile }: { profile: PublicProfile }): ReactNo
   return (
     <Column gap="xs">
       <Row wraps>
-        <Text variant={profile.displayName.length > maxLargeNameLength ? 'section' : 'display'} role="heading">
+        <Text
+          variant={profile.displayName.length > maxLargeNameLength ? 'section' : 'display'}
+          role="heading"
+        >
           {t('nameAndAge', { name: profile.displayName, age: profile.age })}
         </Text>
         {status !== 'hidden' && <Pill label={t(status)} {...statusAppearance[status]} />}
