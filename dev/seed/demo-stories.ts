@@ -2,7 +2,7 @@ import type { CastName } from './cast.ts';
 import type { DemoVenueKey } from './demo-venues.ts';
 import type { SceneName } from './illustrations/index.ts';
 
-export type DemoPhoto = [scene: SceneName, variant: number];
+type DemoPhoto = [scene: SceneName, variant: number];
 
 export interface DemoStory {
   id: string;

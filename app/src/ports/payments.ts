@@ -1,7 +1,7 @@
 import type { CashierResult, LaunchParameters } from '@expat/contract/payments';
 
 /** `notConfigured` means that this build of the app has no WeChat app id. */
-export type WechatStatus = 'ready' | 'notInstalled' | 'notConfigured';
+type WechatStatus = 'ready' | 'notInstalled' | 'notConfigured';
 
 export interface Payments {
   getWechatStatus(): Promise<WechatStatus>;

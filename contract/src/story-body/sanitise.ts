@@ -2,7 +2,7 @@ import { type Block, bodyLimits, countUtf8Bytes, isMediaBlock } from './blocks.t
 import { BodyTooComplexError, parseBody } from './parse.ts';
 import { serialiseBody } from './serialise.ts';
 
-export interface SanitisedBody {
+interface SanitisedBody {
   blocks: Block[];
   errorCode?: 'story_too_long' | 'too_many_story_media';
 }

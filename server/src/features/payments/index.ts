@@ -1,3 +1,3 @@
-export type { Payment, PaymentHandler } from './handlers.ts';
+export type { PaymentHandler } from './handlers.ts';
 export { cancelPayments, createPayment, requestRefunds } from './requests.ts';
 export { createPaymentsFeature } from './routes.ts';
