@@ -22,8 +22,8 @@ const tabPaths: ScreenPath[] = [
 function readDeclaredScreens(): ScreenPath[] {
   const featureFiles = globSync(join(import.meta.dirname, '../app/src/features/*/feature.ts')).sort();
   return featureFiles.flatMap((file) =>
-    [...readFileSync(file, 'utf8').matchAll(/screen\(\s*'(\w+)',\s*\w+,\s*'([^']+)'/g)].map(
-      ([, name = '', path = '']) => ({ name, path }),
+    [...readFileSync(file, 'utf8').matchAll(/screen\(\s*'(\w+)',\s*\w+,\s*(['`])(.+?)\2/g)].map(
+      ([, name = '', , path = '']) => ({ name, path }),
     ),
   );
 }
@@ -39,6 +39,9 @@ async function selectPathParameters(sql: Sql): Promise<Record<string, string | n
         (select id from stories where state = 'published' order by tip_total_fen desc limit 1) as story_id,
         (select post_id from comments group by post_id order by count(*) desc limit 1) as post_id,
         (select match_id from messages where sender_id = emma.id group by match_id order by count(*) desc limit 1) as match_id,
+        (select id from meet_proposals where proposer_id = emma.id order by at desc limit 1) as proposal_id,
+        (select id from moderation_cases limit 1) as case_id,
+        'profile' as target_type, (select id from users where address = ${demoAddress('tom')}) as target_id,
         ticket.id as ticket_id, ticket.event_id,
         ${demoCities.shanghai}::text as city_id, 'list' as kind, 'followers' as side
       from users emma
@@ -59,6 +62,6 @@ export async function listScreenPaths(sql: Sql): Promise<ScreenPath[]> {
 
   return [...tabPaths, ...readDeclaredScreens()].map(({ name, path }) => ({
     name,
-    path: path.replace(/:(\w+)\??/g, getParameter),
+    path: path.replace(/:(\w+)[^/]*/g, getParameter),
   }));
 }
