@@ -46,9 +46,11 @@ describe.each(['ios', 'android'])('the %s release bundle', (platform) => {
     const app = launchApp({ session: editorSession });
     await expect.poll(app.getText).toContain('Trending');
 
-    for (const { name, path } of await listScreenPaths(world.sql)) {
+    for (const { name, path } of (await listScreenPaths(world.sql)).filter(({ path }) => path !== '')) {
+      const previousText = app.getText();
       await app.openLink(`expatsocial://${path}`);
 
+      await expect.poll(app.getText, { message: name }).not.toBe(previousText);
       expect.soft(app.findUnwrappedText(), name).toEqual([]);
       expect(app.errors, name).toEqual([]);
     }
