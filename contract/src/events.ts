@@ -26,7 +26,7 @@ export const eventRules = {
 
 export const eventKindLabels = {
   treat: { en: 'Treat', zh: '请客' },
-  connect: { en: 'Connect', zh: '交友' },
+  connect: { en: 'Connect', zh: '社交' },
   other: { en: 'Other', zh: '其他' },
 } satisfies Record<string, Bilingual>;
 const eventKind = idsOf(eventKindLabels);

@@ -6,10 +6,10 @@ export const demoChatLines = {
   },
   mediumSpice: {
     en: 'Medium, on a brave day. I’m still in training!',
-    zh: '胆子大的时候能吃中辣，还在练习中！',
+    zh: '状态好的时候能吃中辣，还在练！',
   },
   lastNightDinner: { en: 'This was my dinner last night.', zh: '这是我昨天的晚饭。' },
-  takeMeThere: { en: 'That looks amazing. You have to take me.', zh: '看起来太香了，你一定要带我去。' },
+  takeMeThere: { en: 'That looks amazing. You have to take me.', zh: '看着太香了，下次一定要带我去。' },
   tableBooked: {
     en: 'I’ve booked a table by the window. See you at the door.',
     zh: '我订了靠窗的位子，到时候门口见。',

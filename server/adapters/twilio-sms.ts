@@ -12,7 +12,7 @@ export const twilioSmsSettings = z.object({
 function formatMessageBody({ code, locale }: SmsCode): string {
   return locale === 'zh'
     ? `你的 Expat Social 验证码是 ${code}，${codeRules.validMinutes} 分钟内有效，请勿告诉他人。`
-    : `${code} is your Expat Social code. It works for ${codeRules.validMinutes} minutes. Never share it.`;
+    : `${code} is your Expat Social code. It expires in ${codeRules.validMinutes} minutes. Never share it.`;
 }
 
 export async function createTwilioSmsSender(

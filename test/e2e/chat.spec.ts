@@ -26,7 +26,7 @@ test('an English and a Chinese phone exchange text and a photo, with an unread c
   await expect(tabBadge).toHaveAccessibleName('1 条未读消息');
   await chinesePhone.getByRole('button', { name: /Emma.*Coffee on Sunday\?/ }).click();
   await sendText(chinesePhone, '好呀，这家怎么样');
-  await chinesePhone.getByRole('button', { name: '发送图片' }).click();
+  await chinesePhone.getByRole('button', { name: '发送照片' }).click();
   await chinesePhone.pickFiles([await createTestImageFile()]);
 
   await expect(getHistory(englishPhone).getByText('好呀，这家怎么样')).toBeVisible();
@@ -35,7 +35,7 @@ test('an English and a Chinese phone exchange text and a photo, with an unread c
     64,
   );
   await chinesePhone.getByRole('button', { name: '返回' }).click();
-  await expect(chinesePhone.getByText('你：[图片]')).toBeVisible();
+  await expect(chinesePhone.getByText('你：[照片]')).toBeVisible();
   await expect(tabBadge).toHaveCount(0);
 });
 

@@ -87,14 +87,14 @@ test('a review edit made offline is sent on reconnecting, and the review can the
   await phone.pickFiles([await createTestImageFile()]);
   await expect(phone.getByRole('button', { name: 'Photo 1 of 1' })).toBeVisible();
   await phone.getByRole('checkbox', { name: 'Foreign cards' }).click();
-  await phone.getByLabel('Spend per head').fill('８５');
+  await phone.getByLabel('Spend per person').fill('８５');
   await pressButton(phone, 'Save');
   await expect(phone.getByRole('heading', { name: 'Plane Tree Coffee' })).toBeVisible();
   await expect(phone.getByText('1 draft is waiting to be sent.')).toBeVisible();
 
   await phone.setOffline(false);
   const review = phone.getByTestId('review');
-  await expect(review).toContainText(/Edited.*¥85 a head.*Foreign cards/);
+  await expect(review).toContainText(/Edited.*¥85 per person.*Foreign cards/);
   await expect(phone.getByRole('button', { name: 'Gallery photo 1 of 1' })).toBeVisible();
 
   await pressButton(review, 'More');

@@ -83,7 +83,7 @@ test('without the camera, the door works by typed code, name search and a free t
   }
 
   await getButton(door, 'Give a free ticket').click();
-  await door.getByRole('searchbox', { name: 'Name, e-mail or phone number' }).fill('kof');
+  await door.getByRole('searchbox', { name: 'Name, email or phone number' }).fill('kof');
   await door.getByRole('button', { name: 'Kofi' }).click();
   await getButton(door, 'Give ticket').click();
   await expect(door.getByText('1 of 2 checked in')).toBeVisible();

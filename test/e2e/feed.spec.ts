@@ -98,7 +98,7 @@ test('181 seconds of video is refused with the draft kept, and a shorter video p
   await phone.pickFiles(getMediaFixturePath('with-location.mov'));
   await getButton(phone, 'Remove video').waitFor();
   await getButton(phone, 'Post').click();
-  await expect(phone.getByText('Nothing is waiting')).toBeVisible();
+  await expect(phone.getByText('No drafts')).toBeVisible();
 
   await phone.goto('/feed');
   await getButton(phone, 'Play video').click();

@@ -16,7 +16,7 @@ test('an editor publishes a guide, and a Chinese reader opens it from Discover',
   await editorPhone.getByLabel('Title in Chinese').fill('慢悠悠的周日');
   await editorPhone.getByLabel('Text in English').fill('# Morning\nTea first, then coffee.');
   await pressButton(editorPhone, 'Publish');
-  await expect(editorPhone.getByText('This is needed.')).toBeVisible();
+  await expect(editorPhone.getByText('This is required.')).toBeVisible();
   await editorPhone.getByLabel('Text in Chinese').fill('# 上午\n先喝茶，再喝咖啡。');
 
   for (const name of [/^Plane Tree Coffee/, /^Half Day Teahouse/]) {

@@ -49,7 +49,7 @@ test('a suggested place is proposed, accepted, pinned and shared in both languag
   await englishPhone.getByRole('button', { name: 'Send proposal' }).click();
 
   await expect(chinesePhone.getByTestId('proposal-card')).toContainText(
-    /18:30.*已由编辑核实.*1 条第三方点评/,
+    /18:30.*已由编辑核实.*1 条其他用户的点评/,
   );
   await chinesePhone.getByRole('button', { name: '接受' }).click();
   await expect(englishPhone.getByRole('button', { name: /^Meet-up · .*6:30 pm Pepper House/ })).toBeVisible();
@@ -100,7 +100,7 @@ test('an event invitation shows live on both phones who has a ticket', async ({ 
   await expect(englishPhone.getByRole('heading', { name: 'Coming up in Shanghai' })).toBeVisible();
   await englishPhone.getByRole('button', { name: /Dumpling night/ }).click();
   await englishPhone.getByRole('button', { name: 'Send invitation' }).click();
-  await expect(englishPhone.getByText('浩然 has no ticket')).toBeVisible();
+  await expect(englishPhone.getByText('浩然 doesn’t have a ticket')).toBeVisible();
   await expect(chinesePhone.getByText('Emma 已有门票')).toBeVisible();
 
   await joinTestEvent(pair.haoran, event);
@@ -159,11 +159,11 @@ test('the private question after a meet-up leads to a review or a report', async
   const englishPhone = await openChat(pair.emma);
   const chinesePhone = await openChat(pair.haoran);
 
-  await englishPhone.getByRole('button', { name: 'Something was wrong' }).click();
+  await englishPhone.getByRole('button', { name: 'There was a problem' }).click();
   await englishPhone.getByRole('button', { name: 'Report 浩然' }).click();
   await expect(englishPhone).toHaveURL(new RegExp(`report.*${pair.haoran.id}`, 'i'));
 
   await chinesePhone.getByRole('button', { name: '很愉快' }).click();
-  await chinesePhone.getByRole('button', { name: '点评「花椒小馆」' }).click();
+  await chinesePhone.getByRole('button', { name: '点评“花椒小馆”' }).click();
   await expect(chinesePhone).toHaveURL(new RegExp(`venues/${venue.id}/review`));
 });

@@ -7,7 +7,7 @@ test('a member signs in with a mailed code, after a wrong one, and stays signed 
   await world.member({ address: 'emma@test.example' });
   const phone = await openPhone();
 
-  await phone.getByLabel('E-mail address').fill(' Emma@Test.example');
+  await phone.getByLabel('Email address').fill(' Emma@Test.example');
   await phone.getByRole('button', { name: 'Send code' }).click();
   await expect(phone.getByText('Sent to emma@test.example')).toBeVisible();
   const code = world.lastCode('emma@test.example');
@@ -33,7 +33,7 @@ test('signing in by phone in Chinese offers a retry while the server is out of r
 
   await phone.setOffline(true);
   await phone.getByRole('button', { name: '获取验证码' }).click();
-  await expect(phone.getByText('连接不上服务器')).toBeVisible();
+  await expect(phone.getByText('无法连接服务器')).toBeVisible();
   await phone.setOffline(false);
   await phone.getByRole('button', { name: '重试' }).click();
 

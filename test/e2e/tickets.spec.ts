@@ -67,7 +67,7 @@ test('acceptance 7: an abandoned payment releases the ticket and its seat after 
   await getButton(phone, 'Join').click();
   await answerCashier(phone, 'walkAway');
   await expect(getButton(phone, 'Resume payment')).toBeEnabled();
-  await expect(phone.getByRole('timer')).toHaveText(/Your seat is held for \d+:\d\d/);
+  await expect(phone.getByRole('timer')).toHaveText(/Your seat is held for another \d+:\d\d/);
   await expect(getText(phone, '1 of 1 seats taken')).toBeVisible();
   const { myTicket } = await getTestEvent(member, event);
 
@@ -148,7 +148,7 @@ test('a refund offers the seat to a waitlisted member, who pays for it', async (
   await getButton(holderPhone.getByRole('dialog'), 'Refund ¥68').click();
   await expect(getText(holderPhone, 'Refunded')).toBeVisible();
 
-  await expect(waitingPhone.getByRole('timer')).toContainText('有空位了');
+  await expect(waitingPhone.getByRole('timer')).toContainText('有名额了');
   await getButton(waitingPhone, '支付 ¥68 参加').click();
   await answerCashier(waitingPhone, 'pay');
   await expect(waitingPhone.getByRole('img', { name: '门票二维码' })).toBeVisible();

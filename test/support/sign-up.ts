@@ -7,7 +7,7 @@ export function pressButton(phone, name) {
 
 /** From the Welcome screen to the first step of profile setup, on an English phone. */
 async function signUp(world, phone, address) {
-  await phone.getByLabel('E-mail address').fill(address);
+  await phone.getByLabel('Email address').fill(address);
   await pressButton(phone, 'Send code');
   await expect(phone.getByText(`Sent to ${address}`)).toBeVisible();
   await phone.getByLabel('6-digit code').fill(world.lastCode(address));

@@ -18,24 +18,27 @@ export function addErrorWording(wording: Record<string, Bilingual>): void {
 }
 
 addErrorWording({
-  offline: { en: 'Can’t reach the server. Check your connection.', zh: '连接不上服务器，请检查网络。' },
+  offline: { en: 'Can’t reach the server. Check your connection.', zh: '无法连接服务器，请检查网络。' },
   file_missing: {
     en: 'A photo or video is no longer on this phone. Remove it and try again.',
     zh: '有照片或视频已不在手机上，请移除后重试。',
   },
   invalid_input: {
-    en: 'Something in that wasn’t accepted. Check it and try again.',
+    en: 'Something you entered isn’t valid. Check it and try again.',
     zh: '填写的内容有误，请检查后重试。',
   },
   signed_out: { en: 'You’ve been signed out. Sign in again.', zh: '登录已失效，请重新登录。' },
   profile_required: { en: 'Finish your profile first.', zh: '请先完善个人资料。' },
   forbidden: { en: 'You don’t have permission to do that.', zh: '你没有权限进行此操作。' },
   not_found: { en: 'This is no longer available.', zh: '内容不存在或已无法查看。' },
-  id_taken: { en: 'That couldn’t be saved. Start it again.', zh: '保存失败，请重新创建。' },
-  too_large: { en: 'That’s too large to send.', zh: '内容太大，无法发送。' },
+  id_taken: { en: 'That couldn’t be saved. Try creating it again.', zh: '保存失败，请重新创建。' },
+  too_large: {
+    en: 'That’s too large to send. Make it smaller and try again.',
+    zh: '内容过大，请精简后再发送。',
+  },
   rate_limited: { en: 'That’s a lot at once. Try again in {{wait}}.', zh: '操作太频繁，请 {{wait}}后再试。' },
   internal: { en: 'Something went wrong on our side. Try again.', zh: '出了点问题，请重试。' },
-  not_configured: { en: 'This service isn’t available here.', zh: '暂未开通此服务。' },
+  not_configured: { en: 'This service isn’t available yet.', zh: '暂未开通此服务。' },
   unavailable: { en: 'The server is busy. Try again in a moment.', zh: '服务器繁忙，请稍后再试。' },
 } satisfies Record<keyof typeof commonErrors | 'offline' | 'file_missing', Bilingual>);
 

@@ -3,14 +3,14 @@ import type { z } from 'zod';
 import { defineStrings } from './strings';
 
 const useStrings = defineStrings('validation', {
-  required: { en: 'This is needed.', zh: '此项必填。' },
+  required: { en: 'This is required.', zh: '此项必填。' },
   malformed: { en: 'This doesn’t look right.', zh: '格式不正确。' },
   tooShort: { en: 'Write at least {{limit}} characters.', zh: '请至少写 {{limit}} 个字。' },
   tooLong: { en: 'Keep it to {{limit}} characters.', zh: '不能超过 {{limit}} 个字。' },
   tooFew: { en: 'Choose at least {{limit}}.', zh: '请至少选择 {{limit}} 项。' },
   tooMany: { en: 'Choose at most {{limit}}.', zh: '最多选择 {{limit}} 项。' },
-  tooLow: { en: 'The least is {{limit}}.', zh: '不能小于 {{limit}}。' },
-  tooHigh: { en: 'The most is {{limit}}.', zh: '不能大于 {{limit}}。' },
+  tooLow: { en: 'Enter {{limit}} or more.', zh: '不能小于 {{limit}}。' },
+  tooHigh: { en: 'Enter {{limit}} or less.', zh: '不能大于 {{limit}}。' },
 });
 
 const boundKeys = {

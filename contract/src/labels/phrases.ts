@@ -17,7 +17,7 @@ export const phraseLabels = {
   favourite_place: {
     group: 'greeting',
     en: 'What’s your favourite place in town?',
-    zh: '你最喜欢城里的哪个地方？',
+    zh: '这座城市你最喜欢哪里？',
   },
   weekend_hobbies: { group: 'greeting', en: 'What do you like to do at weekends?', zh: '你周末喜欢做什么？' },
   language_exchange: {
@@ -54,7 +54,7 @@ export const phraseLabels = {
     zh: '我找不到地方，可以发张照片吗？',
   },
 
-  you_order: { group: 'dining', en: 'Could you order for us?', zh: '可以请你来点菜吗？' },
+  you_order: { group: 'dining', en: 'Could you order for us?', zh: '你来点菜好吗？' },
   see_prices: { group: 'dining', en: 'Can we see the prices first?', zh: '可以先看一下价格吗？' },
   not_spicy: { group: 'dining', en: 'Not too spicy for me, please.', zh: '我不太能吃辣。' },
   vegetarian: { group: 'dining', en: 'I don’t eat meat or seafood.', zh: '我不吃肉，也不吃海鲜。' },

@@ -4,14 +4,14 @@ import { defineStrings, type ErrorWording } from '../../i18n';
 export const useStrings = defineStrings('accounts', {
   tagline: { en: 'Good places, and people to share them with.', zh: '发现好去处，遇见同路人。' },
   signInWith: { en: 'Sign in with', zh: '登录方式' },
-  email: { en: 'E-mail', zh: '邮箱' },
+  email: { en: 'Email', zh: '邮箱' },
   phone: { en: 'Phone', zh: '手机号' },
-  emailAddress: { en: 'E-mail address', zh: '邮箱地址' },
+  emailAddress: { en: 'Email address', zh: '邮箱地址' },
   phoneNumber: { en: 'Phone number', zh: '手机号码' },
-  phoneHint: { en: 'For numbers that start with {{codes}}.', zh: '支持 {{codes}} 号码。' },
+  phoneHint: { en: 'For numbers that start with {{codes}}.', zh: '支持以 {{codes}} 开头的号码。' },
   sendCode: { en: 'Send code', zh: '获取验证码' },
   newHere: {
-    en: 'New here? The same code makes your account. You must be 18 or older.',
+    en: 'New here? Signing in creates your account. You must be 18 or older.',
     zh: '未注册将自动创建账号。仅限年满 18 周岁的用户使用。',
   },
   consent: { en: 'By continuing you accept:', zh: '继续即表示你已阅读并同意：' },
@@ -20,7 +20,7 @@ export const useStrings = defineStrings('accounts', {
   enterCode: { en: 'Enter your code', zh: '输入验证码' },
   code: { en: '6-digit code', zh: '6 位验证码' },
   codeSentTo: {
-    en: 'Sent to {{address}}. It works for {{minutes}} minutes.',
+    en: 'Sent to {{address}}. It expires in {{minutes}} minutes.',
     zh: '已发送至 {{address}}，{{minutes}} 分钟内有效。',
   },
   resend: { en: 'Send a new code', zh: '重新获取验证码' },
@@ -31,8 +31,8 @@ export const useStrings = defineStrings('accounts', {
   signOutEverywhere: { en: 'Sign out on every device?', zh: '确定退出所有设备？' },
   unsentWarning: {
     en: {
-      one: 'One draft on this phone has not been sent. Signing out deletes it.',
-      other: '{{count}} drafts on this phone have not been sent. Signing out deletes them.',
+      one: '1 draft on this phone hasn’t been sent. Signing out deletes it.',
+      other: '{{count}} drafts on this phone haven’t been sent. Signing out deletes them.',
     },
     zh: '本机还有 {{count}} 条草稿未发送，退出后将被删除。',
   },
@@ -40,11 +40,11 @@ export const useStrings = defineStrings('accounts', {
 
 export const errors: ErrorWording<typeof accountsContract> = {
   invalid_address: {
-    en: 'That isn’t an e-mail address or a mobile number.',
+    en: 'Enter a valid email address or mobile number.',
     zh: '请输入正确的邮箱地址或手机号码。',
   },
   sms_unavailable: {
-    en: 'We can’t text that number right now. Use e-mail instead.',
+    en: 'We can’t text that number right now. Use email instead.',
     zh: '暂时无法向该号码发送短信，请改用邮箱。',
   },
   wrong_code: { en: 'Wrong code or password', zh: '验证码或密码错误' },

@@ -5,8 +5,11 @@ export const useStrings = defineStrings('calendar', {
   accessDenied: { en: 'Calendar access is off', zh: '未开启日历权限' },
   howToAllow: {
     en: 'To turn it on, open your phone’s Settings, choose Expat Social and allow it there.',
-    zh: '请在手机“设置”中找到 Expat Social 并开启权限。',
+    zh: '请在手机“设置”中找到“Expat 社交”并开启权限。',
   },
   openSettings: { en: 'Open Settings', zh: '前往设置' },
-  openFailed: { en: 'No calendar app could open this.', zh: '没有找到可用的日历应用。' },
+  openFailed: {
+    en: 'No calendar app could open this. Install one and try again.',
+    zh: '没有找到可用的日历应用，请安装后重试。',
+  },
 });

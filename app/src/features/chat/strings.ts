@@ -6,10 +6,10 @@ export const useStrings = defineStrings('chat', {
   noMatches: { en: 'No matches yet', zh: '还没有配对' },
   noMatchesDetail: {
     en: 'When you and someone like each other, you can chat here.',
-    zh: '和别人互相喜欢后，就能在这里聊天。',
+    zh: '互相喜欢即可配对，配对后就能在这里聊天。',
   },
   findPeople: { en: 'Find people', zh: '去认识新朋友' },
-  noConversations: { en: 'Pick a new match and say hello', zh: '选一位新配对，打个招呼吧' },
+  noConversations: { en: 'Pick a new match and say hello', zh: '和刚配对的人打个招呼吧' },
   sayHello: { en: 'Say hello', zh: '打个招呼吧' },
   unreadCount: {
     en: { one: '1 unread message', other: '{{count}} unread messages' },
@@ -17,7 +17,7 @@ export const useStrings = defineStrings('chat', {
   },
   ownPreview: { en: 'You: {{preview}}', zh: '你：{{preview}}' },
   draftPreview: { en: 'Draft: {{preview}}', zh: '[草稿] {{preview}}' },
-  imagePreview: { en: 'Photo', zh: '[图片]' },
+  imagePreview: { en: 'Photo', zh: '[照片]' },
   meetProposalPreview: { en: 'Meet-up proposal', zh: '[见面邀请]' },
   eventInvitePreview: { en: 'Event invitation', zh: '[活动邀请]' },
   hiddenPreview: { en: 'This message was hidden after a report.', zh: '这条消息因被举报已隐藏。' },
@@ -38,7 +38,7 @@ export const useStrings = defineStrings('chat', {
 
   messageField: { en: 'Message', zh: '发消息' },
   send: { en: 'Send', zh: '发送' },
-  sendPhoto: { en: 'Send a photo', zh: '发送图片' },
+  sendPhoto: { en: 'Send a photo', zh: '发送照片' },
   tooLong: {
     en: 'Too long: {{length}} of {{limit}} characters.',
     zh: '消息太长：已输入 {{length}} 字，最多 {{limit}} 字。',
@@ -50,13 +50,13 @@ export const useStrings = defineStrings('chat', {
   phraseGroups: { en: 'Situation', zh: '场景' },
   phrasesHint: {
     en: 'Tap one to send it. You each read it in your own language.',
-    zh: '点一下即可发送，双方都会看到自己的语言。',
+    zh: '点一下即可发送，内容会按你们各自的语言显示。',
   },
 
-  viewPhoto: { en: 'View photo', zh: '查看图片' },
+  viewPhoto: { en: 'View photo', zh: '查看照片' },
   copyOrShare: { en: 'Copy or share', zh: '复制或分享' },
   reportMessage: { en: 'Report message', zh: '举报这条消息' },
   sending: { en: 'Sending', zh: '发送中' },
-  notSent: { en: 'Not sent', zh: '未发送' },
+  notSent: { en: 'Not sent', zh: '发送失败' },
   willRetry: { en: 'It will be sent automatically.', zh: '稍后将自动重发。' },
 });

@@ -6,7 +6,7 @@ export const useStrings = defineStrings('curation', {
   submitVenue: { en: 'Add place', zh: '提交' },
   submitAndReview: { en: 'Add and write a review', zh: '提交并写点评' },
   venueAdded: { en: 'Place added', zh: '地点已添加' },
-  needsConnection: { en: 'Connect to continue', zh: '联网后可继续' },
+  needsConnection: { en: 'Reconnect to continue', zh: '联网后可继续' },
   checkFields: { en: 'Check the marked fields.', zh: '请检查标出的内容。' },
   name: { en: 'Name', zh: '名称' },
   nameHint: { en: 'As on its sign, in any language.', zh: '以招牌为准，任何语言均可。' },
@@ -15,7 +15,7 @@ export const useStrings = defineStrings('curation', {
   nameZh: { en: 'Chinese name', zh: '中文名' },
   nameLocal: { en: 'Local name', zh: '当地语言名称' },
   nameLocalHint: { en: 'Only when it’s neither English nor Chinese.', zh: '仅在招牌不是中文或英文时填写。' },
-  oneNameNeeded: { en: 'Give at least one name.', zh: '请至少填写一个名称。' },
+  oneNameNeeded: { en: 'Enter at least one name.', zh: '请至少填写一个名称。' },
   city: { en: 'City', zh: '城市' },
   position: { en: 'Position', zh: '位置' },
   category: { en: 'Category', zh: '分类' },
@@ -35,12 +35,12 @@ export const useStrings = defineStrings('curation', {
   },
   notDuplicate: { en: 'No, it’s a new place', zh: '都不是，继续添加' },
   communityNotice: {
-    en: 'It shows as “Community added” until an editor has checked it.',
+    en: 'It shows as “Community added” until an editor verifies it.',
     zh: '编辑核实前，该地点会标记为“用户添加”。',
   },
   queue: { en: 'Places to verify', zh: '待核实地点' },
   emptyQueue: { en: 'Nothing to verify', zh: '没有待核实的地点' },
-  emptyQueueHint: { en: 'Places that members add wait here.', zh: '用户添加的地点会出现在这里。' },
+  emptyQueueHint: { en: 'Places that members add appear here.', zh: '用户添加的地点会出现在这里。' },
   findVenueToEdit: { en: 'Find a place to edit', zh: '查找要编辑的地点' },
   addedBy: { en: 'Added by {{name}} · {{time}}', zh: '{{name}} 添加 · {{time}}' },
   verify: { en: 'Verify', zh: '核实通过' },
@@ -51,13 +51,13 @@ export const useStrings = defineStrings('curation', {
   closedNotice: { en: 'Marked as permanently closed.', zh: '已标记为停业。' },
   hiddenNotice: {
     en: 'Hidden after reports. Restore it in Moderation.',
-    zh: '因被举报已隐藏，可在审核中恢复。',
+    zh: '因被举报已隐藏，可在“内容管理”中恢复。',
   },
   close: { en: 'Mark as permanently closed', zh: '标记为已停业' },
   closeQuestion: { en: 'Mark {{name}} as closed?', zh: '将“{{name}}”标记为已停业？' },
   closeWarning: {
-    en: 'It leaves search and Discover. Its page and reviews stay, and you can reopen it.',
-    zh: '它将不再出现在搜索和发现页，详情页和点评会保留，之后可恢复营业。',
+    en: 'It will no longer appear in search or Discover. Its page and reviews stay, and you can reopen it.',
+    zh: '该地点将不再出现在搜索结果和“发现”中，详情页和点评会保留，之后可恢复营业。',
   },
   confirmClose: { en: 'Mark as closed', zh: '确认停业' },
   closed: { en: 'Marked as closed', zh: '已标记为停业' },
@@ -77,7 +77,7 @@ export const useStrings = defineStrings('curation', {
 export const errors: ErrorWording<typeof curationContract> = {
   invalid_merge_target: {
     en: 'Choose a different place that is still listed.',
-    zh: '请选择另一个仍在收录中的地点。',
+    zh: '请另选一个未下架的地点。',
   },
   venue_has_upcoming_events: {
     en: 'Events are still planned here. Move or cancel them first.',

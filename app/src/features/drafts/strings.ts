@@ -2,7 +2,7 @@ import { defineStrings } from '../../i18n';
 
 export const useStrings = defineStrings('drafts', {
   title: { en: 'Drafts', zh: '草稿箱' },
-  empty: { en: 'Nothing is waiting', zh: '草稿箱是空的' },
+  empty: { en: 'No drafts', zh: '草稿箱是空的' },
   emptyDetail: {
     en: 'What you write is saved here until it’s sent.',
     zh: '还没发出的内容会自动保存在这里。',
@@ -13,7 +13,7 @@ export const useStrings = defineStrings('drafts', {
   waiting: { en: 'Waiting to send', zh: '等待发送' },
   refused: { en: 'Not sent', zh: '发送失败' },
   waitsForConnection: { en: 'It will be sent when you’re back online.', zh: '恢复网络后将自动发送。' },
-  waitsForRetry: { en: 'It will be tried again shortly.', zh: '稍后将自动重试。' },
+  waitsForRetry: { en: 'We’ll try again shortly.', zh: '稍后将自动重试。' },
   waitsInQueue: { en: 'It will be sent after the one before it.', zh: '上一条发送完成后将自动发送。' },
   savedForLater: {
     en: 'Saved as a draft. It will be sent automatically.',
@@ -24,7 +24,7 @@ export const useStrings = defineStrings('drafts', {
   sendNow: { en: 'Send now', zh: '立即发送' },
   continueWriting: { en: 'Continue', zh: '继续编辑' },
   deleteDraft: { en: 'Delete this draft?', zh: '删除这条草稿？' },
-  deleteWarning: { en: 'What you wrote in it will be gone for good.', zh: '删除后无法恢复。' },
+  deleteWarning: { en: 'This can’t be undone.', zh: '删除后无法恢复。' },
   waitingCount: {
     en: { one: '1 draft is waiting to be sent.', other: '{{count}} drafts are waiting to be sent.' },
     zh: '有 {{count}} 条草稿等待发送。',

@@ -7,7 +7,7 @@ export const useStrings = defineStrings('events', {
   chooseCity: { en: 'Choose a city', zh: '选择城市' },
   chooseCityPrompt: { en: 'Choose a city to see what’s on', zh: '选择城市，看看有什么活动' },
   noEvents: { en: 'Nothing is planned here yet', zh: '这里暂时还没有活动' },
-  noEventsOfKind: { en: 'No events of this kind are coming up', zh: '近期没有这类活动' },
+  noEventsOfKind: { en: 'No events of this type are coming up', zh: '近期没有这类活动' },
   tryAnotherCity: { en: 'Try another city', zh: '换个城市看看' },
   showAllEvents: { en: 'Show all events', zh: '查看全部活动' },
   myTickets: { en: 'My tickets', zh: '我的门票' },
@@ -47,17 +47,17 @@ export const useStrings = defineStrings('events', {
   titleZh: { en: 'Title in Chinese', zh: '中文标题' },
   descriptionEn: { en: 'Description in English', zh: '英文介绍' },
   descriptionZh: { en: 'Description in Chinese', zh: '中文介绍' },
-  kind: { en: 'Kind', zh: '类型' },
+  kind: { en: 'Type', zh: '类型' },
   venue: { en: 'Place', zh: '地点' },
   startsAt: { en: 'Starts', zh: '开始时间' },
-  startsAtHint: { en: 'In the local time of the place.', zh: '按活动地点的当地时间。' },
+  startsAtHint: { en: 'Use the place’s local time.', zh: '按活动地点的当地时间。' },
   moveHint: {
-    en: 'In the local time of the place. Guests are told if the time or place changes.',
+    en: 'Use the place’s local time. Guests are notified if the time or place changes.',
     zh: '按活动地点的当地时间。修改时间或地点会通知所有报名者。',
   },
   price: { en: 'Price (¥)', zh: '票价（元）' },
   priceHint: { en: '0 for a free event.', zh: '免费活动填 0。' },
-  priceRange: { en: 'Enter an amount from ¥0 to {{max}}.', zh: '请输入 ¥0 至 {{max}} 的金额。' },
+  priceRange: { en: 'Enter an amount from ¥0 to {{max}}.', zh: '请输入 ¥0 至 {{max}} 之间的金额。' },
   capacity: { en: 'Seats', zh: '名额' },
   noPaymentProvider: {
     en: 'WeChat Pay isn’t set up on this server, so only free events can be joined.',
@@ -70,7 +70,7 @@ export const useStrings = defineStrings('events', {
   cancelEvent: { en: 'Cancel event', zh: '取消活动' },
   cancelEventQuestion: { en: 'Cancel this event?', zh: '确定取消这场活动？' },
   cancelEventWarning: {
-    en: 'Everyone who joined is told and refunded in full. This can’t be undone.',
+    en: 'Everyone who joined will be notified and refunded in full. This can’t be undone.',
     zh: '所有报名者都会收到通知并获得全额退款，此操作无法撤销。',
   },
   keepEvent: { en: 'Keep event', zh: '保留活动' },
@@ -89,7 +89,7 @@ export const errors: ErrorWording<typeof eventsContract> = {
     zh: '已有人购票。修改时间或地点后，活动须至少在 {{hours}} 小时后开始，以便他们申请退款。',
   },
   capacity_below_seats_taken: {
-    en: 'It can’t be fewer than the {{seatsTaken}} already taken.',
+    en: 'You can’t have fewer seats than the {{seatsTaken}} already taken.',
     zh: '名额不能少于已报名的 {{seatsTaken}} 人。',
   },
 };

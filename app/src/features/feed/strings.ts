@@ -19,8 +19,8 @@ export const useStrings = defineStrings('feed', {
 
   post: { en: 'Post', zh: '动态详情' },
   edited: { en: 'Edited', zh: '已编辑' },
-  readMore: { en: 'Read more', zh: '全文' },
-  hidden: { en: 'Hidden after reports. Only you can see it.', zh: '此内容因被举报已隐藏，仅你自己可见。' },
+  readMore: { en: 'Read more', zh: '展开全文' },
+  hidden: { en: 'Hidden after reports. Only you can see it.', zh: '此内容因被举报已隐藏，仅自己可见。' },
   like: { en: 'Like', zh: '赞' },
   likeCount: { en: { one: '1 like', other: '{{count}} likes' }, zh: '{{count}} 个赞' },
   comment: { en: 'Comment', zh: '评论' },
@@ -30,7 +30,7 @@ export const useStrings = defineStrings('feed', {
   deletePost: { en: 'Delete this post?', zh: '删除这条动态？' },
   deletePostWarning: {
     en: 'Its likes, comments and points go with it.',
-    zh: '它的赞、评论和对应积分也会一并删除。',
+    zh: '赞和评论会一并删除，获得的积分也会扣除。',
   },
   postDeleted: { en: 'Post deleted', zh: '动态已删除' },
 
@@ -55,7 +55,7 @@ export const useStrings = defineStrings('feed', {
   removeVideo: { en: 'Remove video', zh: '移除视频' },
   mediaHint: {
     en: 'Up to 9 photos, or one video of up to 3 minutes.',
-    zh: '最多 9 张照片，或 1 个 3 分钟以内的视频。',
+    zh: '最多 9 张照片，或一段 3 分钟以内的视频。',
   },
   city: { en: 'City', zh: '城市' },
   cityRequired: { en: 'Choose the city this is about.', zh: '请选择相关的城市。' },
@@ -69,10 +69,10 @@ export const useStrings = defineStrings('feed', {
 export const errors: ErrorWording<typeof feedContract> = {
   post_venue_unavailable: {
     en: 'The place you tagged is no longer listed. Remove it and post again.',
-    zh: '你标记的地点已下架，请移除后重新发布。',
+    zh: '所选地点已下架，请移除后重新发布。',
   },
   post_text_hidden: {
-    en: 'A post of yours with these words was hidden after reports, so it can’t be posted again.',
+    en: 'A post of yours with the same text was hidden after reports, so it can’t be posted again.',
     zh: '相同内容的动态因被举报已隐藏，不能再次发布。',
   },
 };

@@ -15,7 +15,10 @@ export const useStrings = defineStrings('geo', {
     en: 'Location is off for this app. Tap to turn it on in Settings.',
     zh: '未开启定位权限，点此前往设置开启。',
   },
-  locationUnavailable: { en: 'Your phone couldn’t tell where it is.', zh: '暂时无法获取你的位置。' },
+  locationUnavailable: {
+    en: 'We couldn’t get your location. Try again in a moment.',
+    zh: '暂时无法获取你的位置，请稍后再试。',
+  },
   cityUnknown: {
     en: 'We couldn’t find your city. Choose it below.',
     zh: '无法确定你所在的城市，请手动选择。',

@@ -8,7 +8,7 @@ export const useStrings = defineStrings('maps', {
   goToMyLocation: { en: 'Go to my location', zh: '回到我的位置' },
   yourLocation: { en: 'Your location', zh: '你的位置' },
   scale: { en: 'Scale: {{distance}}', zh: '比例尺：{{distance}}' },
-  clusterSize: { en: '{{count}} places here', zh: '这里有 {{count}} 个地点' },
+  clusterSize: { en: { one: '1 place here', other: '{{count}} places here' }, zh: '这里有 {{count}} 个地点' },
   mapUnavailable: { en: 'The map couldn’t load, so here’s the list.', zh: '地图加载失败，已改为列表显示。' },
 
   pickOnMap: { en: 'Pick on the map', zh: '在地图上选点' },

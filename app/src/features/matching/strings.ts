@@ -2,20 +2,23 @@ import type { matchingContract } from '@expat/contract/matching';
 import { defineStrings, type ErrorWording } from '../../i18n';
 
 export const errors: ErrorWording<typeof matchingContract> = {
-  status_hidden: { en: 'You’re hidden, so you can’t like anyone.', zh: '你正在隐身，暂时不能喜欢别人。' },
+  status_hidden: { en: 'You’re hidden, so you can’t like anyone.', zh: '你正在隐身，暂时无法使用“喜欢”。' },
   profile_withheld: {
-    en: 'You can’t like anyone while moderation hides your profile.',
-    zh: '你的资料已被隐藏，暂时不能喜欢别人。',
+    en: 'You can’t like anyone while your profile is hidden after reports.',
+    zh: '你的资料因被举报已隐藏，暂时无法使用“喜欢”。',
   },
-  met_tonight_closed: { en: 'Met tonight has closed for this event.', zh: '这场活动的「今晚相遇」已结束。' },
+  met_tonight_closed: { en: 'Met tonight has closed for this event.', zh: '这场活动的“今晚相遇”已结束。' },
   too_many_trips: {
-    en: 'You can have {{maxTrips}} trips. Delete one first.',
+    en: 'You can have up to {{maxTrips}} trips. Delete one first.',
     zh: '最多添加 {{maxTrips}} 个行程，请先删除一个。',
   },
   trip_dates_reversed: { en: 'The last day can’t be before the first.', zh: '结束日期不能早于开始日期。' },
-  trip_in_past: { en: 'Those dates are already over in that city.', zh: '这些日期在当地已经过去了。' },
+  trip_in_past: {
+    en: 'Those dates have already passed in that city. Choose later ones.',
+    zh: '按当地时间，所选日期已过，请重新选择。',
+  },
   trip_too_long: {
-    en: 'A trip can last {{maxTripDays}} days. For a longer stay, change your home city.',
+    en: 'A trip can last up to {{maxTripDays}} days. For a longer stay, change your home city.',
     zh: '行程最长 {{maxTripDays}} 天。如果要长住，请修改常住城市。',
   },
   trip_too_distant: {
@@ -31,7 +34,7 @@ export const useStrings = defineStrings('matching', {
   undoPass: { en: 'Undo pass', zh: '撤回跳过' },
   viewProfile: { en: 'View full profile', zh: '查看完整资料' },
   changeStatus: { en: 'Change', zh: '修改' },
-  empty: { en: 'No one new for now', zh: '暂时没有新的人了' },
+  empty: { en: 'No one new for now', zh: '暂时没有新的推荐' },
   emptyDetail: {
     en: 'You’ve seen everyone who fits your filters. Widen them, or come back later.',
     zh: '符合条件的人都看过了，可以放宽筛选，或稍后再来。',
@@ -56,7 +59,7 @@ export const useStrings = defineStrings('matching', {
 
   interests: { en: 'You both enjoy: {{names}}', zh: '你们都喜欢{{names}}' },
   tastes: { en: 'Same taste: {{names}}', zh: '你们都爱{{names}}' },
-  countries: { en: 'Both been to {{names}}', zh: '你们都去过{{names}}' },
+  countries: { en: 'You’ve both been to {{names}}', zh: '你们都去过{{names}}' },
   speaksWhatYouLearn: { en: 'Can help with your {{names}}', zh: '可以陪你练{{names}}' },
   learnsWhatYouSpeak: { en: 'You can help with their {{names}}', zh: '你可以陪对方练{{names}}' },
   languages: { en: 'You both speak {{names}}', zh: '你们都会说{{names}}' },
@@ -81,12 +84,12 @@ export const useStrings = defineStrings('matching', {
   noGuests: { en: 'No more guests for now', zh: '暂时没有更多人了' },
   noGuestsDetail: { en: 'Others can opt in until {{time}}.', zh: '其他人在 {{time}} 前都可以加入。' },
   refresh: { en: 'Refresh', zh: '刷新' },
-  goToPeople: { en: 'Go to People', zh: '去「遇见」看看' },
+  goToPeople: { en: 'Go to People', zh: '去“遇见”看看' },
 
   trips: { en: 'Trips', zh: '行程' },
   tripsDetail: {
     en: 'People in that city see you as visiting, with your dates. Its Discover page is kept for offline use.',
-    zh: '当地的人会看到你即将到访及行程日期，该城市的「发现」页也可以离线查看。',
+    zh: '当地的人会看到你即将到访及行程日期，该城市的“发现”页也可以离线查看。',
   },
   noTrips: { en: 'Going somewhere?', zh: '准备去哪儿？' },
   addTrip: { en: 'Add a trip', zh: '添加行程' },

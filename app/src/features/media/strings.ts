@@ -10,8 +10,8 @@ export const useStrings = defineStrings('media', {
   cameraDenied: { en: 'Camera access is off', zh: '未开启相机权限' },
   libraryDenied: { en: 'Photo access is off', zh: '未开启相册权限' },
   howToAllow: {
-    en: 'To turn it on, open your phone’s Settings, choose Expat Social and allow it there. You can also carry on without.',
-    zh: '请在手机“设置”中找到 Expat Social 并开启权限。也可以不添加，直接继续。',
+    en: 'To turn it on, open your phone’s Settings, choose Expat Social and allow it there. You can also continue without a photo or video.',
+    zh: '请在手机“设置”中找到“Expat 社交”并开启权限。也可以不添加，直接继续。',
   },
   openSettings: { en: 'Open Settings', zh: '前往设置' },
   continueWithout: { en: 'Continue without', zh: '暂不添加' },

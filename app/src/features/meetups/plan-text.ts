@@ -9,7 +9,7 @@ type PlanTemplate = (fields: { name: string; time: string; location: string }) =
 // Not in strings.ts, because the shared text uses both languages at once.
 const planTemplates: Record<Locale, PlanTemplate> = {
   en: ({ name, time, location }) =>
-    `I’m meeting ${name}, from Expat Social.\nWhen: ${time}\nWhere: ${location}`,
+    `I’m meeting ${name}, who I know from Expat Social.\nWhen: ${time}\nWhere: ${location}`,
   zh: ({ name, time, location }) =>
     `我要和在 Expat Social 认识的 ${name} 见面。\n时间：${time}\n地点：${location}`,
 };

@@ -9,7 +9,7 @@ export const useStrings = defineStrings('notifications', {
     zh: '配对、见面回复、打赏和活动消息都会显示在这里。',
   },
   updateRequired: { en: 'Update the app to open this.', zh: '请更新应用后查看。' },
-  findPeople: { en: 'Meet people', zh: '去认识新朋友' },
+  findPeople: { en: 'Find people', zh: '去认识新朋友' },
   settings: { en: 'Notification settings', zh: '通知设置' },
   categories: { en: 'Push notifications', zh: '推送通知' },
   categoriesDetail: {
@@ -21,6 +21,6 @@ export const useStrings = defineStrings('notifications', {
   previewsDetail: { en: 'Show who wrote and what they said.', zh: '在通知中显示发送人和消息内容。' },
   permissionOff: { en: 'Notifications are off on this phone.', zh: '这台手机还没有开启通知。' },
   turnOn: { en: 'Turn on', zh: '去开启' },
-  pushUnavailable: { en: 'Push notifications aren’t available here', zh: '暂未开通推送通知' },
+  pushUnavailable: { en: 'Push notifications aren’t available yet', zh: '暂未开通推送通知' },
   pushUnavailableDetail: { en: 'Everything still appears in the app.', zh: '所有通知仍可在应用内查看。' },
 });

@@ -2,7 +2,7 @@ import { defineStrings } from '../../i18n';
 
 export const useStrings = defineStrings('points', {
   title: { en: 'Leaderboard', zh: '排行榜' },
-  resetsAt: { en: 'Top 50 · Resets {{date}}', zh: '前 50 名 · {{date}}重新计分' },
+  resetsAt: { en: 'Top 50 · Resets {{date}}', zh: '前 50 名 · {{date}} 重新计分' },
   pointCount: { en: { one: '1 point', other: '{{count}} points' }, zh: '{{count}} 积分' },
   rank: { en: 'Rank {{rank}}', zh: '第 {{rank}} 名' },
   ownRank: { en: 'Your rank', zh: '我的排名' },
@@ -16,7 +16,7 @@ export const useStrings = defineStrings('points', {
   review: { en: 'Review a place', zh: '点评一个地点' },
   post: { en: 'Write a post', zh: '发布动态' },
   rules: {
-    en: 'The leaderboard starts again on the 1st of each month at midnight, Shanghai time. In a tie, whoever got there first ranks higher. Points go if what earned them is deleted or hidden.',
+    en: 'The leaderboard starts again on the 1st of each month at midnight, Shanghai time. In a tie, whoever got there first ranks higher. You lose the points for anything that is deleted or hidden.',
     zh: '排行榜于每月 1 日 0 点（北京时间）重新计分。积分相同时，先达到的排名靠前。内容被删除或隐藏后，对应积分会被扣除。',
   },
 });

@@ -4,8 +4,8 @@ import { defineStrings, type ErrorWording } from '../../i18n';
 export const useStrings = defineStrings('privacy', {
   title: { en: 'Delete account', zh: '注销账号' },
   irreversible: {
-    en: 'This cannot be undone. If you sign in with {{address}} again, you start from nothing.',
-    zh: '注销后无法恢复。再次使用 {{address}} 登录将得到一个全新的账号。',
+    en: 'This can’t be undone. If you sign in with {{address}} again, you’ll start from scratch.',
+    zh: '注销后无法恢复。再次使用 {{address}} 登录会创建一个新账号。',
   },
   removed: { en: 'What is deleted', zh: '将被删除' },
   profile: { en: 'Profile, photos and videos', zh: '个人资料、照片和视频' },
@@ -20,13 +20,13 @@ export const useStrings = defineStrings('privacy', {
   tickets: { en: 'Tickets for upcoming events', zh: '未开始活动的门票' },
   refundable: { en: '{{amount}} will be refunded.', zh: '{{amount}} 将原路退回。' },
   nonRefundable: {
-    en: '{{amount}} in tickets is past the refund deadline and will not be returned.',
+    en: '{{amount}} in tickets is past the refund deadline and won’t be refunded.',
     zh: '有 {{amount}} 的门票已过退款期限，无法退回。',
   },
   kept: { en: 'What stays', zh: '将被保留' },
   reviews: { en: 'Reviews', zh: '点评' },
   reviewsDetail: {
-    en: 'Without your name or photos. Delete any that you don’t want to stay first.',
+    en: 'Without your name or photos. If you don’t want one to stay, delete it first.',
     zh: '不再显示你的昵称和照片。如不想保留，请先自行删除。',
   },
   records: { en: 'Payment records', zh: '支付记录' },

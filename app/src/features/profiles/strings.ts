@@ -13,14 +13,17 @@ export const useStrings = defineStrings('profiles', {
   hasErrors: { en: 'Check the marked fields.', zh: '请检查标出的内容。' },
   waiting: { en: 'Your profile is saved on this phone', zh: '资料已保存在手机上' },
   waitingDetail: {
-    en: 'It will be sent as soon as the server can be reached.',
-    zh: '连上服务器后将自动提交。',
+    en: 'It will be sent when you’re back online.',
+    zh: '恢复网络后将自动提交。',
   },
 
   basics: { en: 'About you', zh: '关于你' },
   basicsDetail: { en: 'This is what people see first.', zh: '这是别人对你的第一印象。' },
   background: { en: 'Your background', zh: '你的背景' },
-  backgroundDetail: { en: 'Find people nearby whom you can talk to.', zh: '帮你找到同城、聊得来的人。' },
+  backgroundDetail: {
+    en: 'Helps you find people in your city to talk to.',
+    zh: '帮你找到同城、聊得来的人。',
+  },
   favourites: { en: 'What you enjoy', zh: '你的喜好' },
   favouritesDetail: { en: 'People who share these come first.', zh: '志趣相投的人会优先推荐给你。' },
   meeting: { en: 'Meeting people', zh: '认识新朋友' },
@@ -34,7 +37,7 @@ export const useStrings = defineStrings('profiles', {
   birthYearHint: { en: 'Others see only your age.', zh: '其他人只会看到你的年龄。' },
   birthYearInvalid: { en: 'Enter a four-digit year, such as 1995.', zh: '请输入四位数的年份，如 1995。' },
   underAge: errors.under_age,
-  birthdayQuestion: { en: 'Have you had your 18th birthday?', zh: '你已经过了 18 岁生日吗？' },
+  birthdayQuestion: { en: 'Have you had your 18th birthday?', zh: '你满 18 周岁了吗？' },
   yes: { en: 'Yes', zh: '是的' },
   notYet: { en: 'Not yet', zh: '还没有' },
   gender: { en: 'Gender', zh: '性别' },
@@ -48,7 +51,7 @@ export const useStrings = defineStrings('profiles', {
     zh: '你现在生活的城市，同城的人可以看到你。',
   },
   nationality: { en: 'Nationality', zh: '国籍（国家和地区）' },
-  residency: { en: 'In this city I am', zh: '我在这座城市' },
+  residency: { en: 'In this city I am', zh: '居住情况' },
   local: { en: 'Local', zh: '本地人' },
   living: { en: 'Living here', zh: '在此生活' },
   visiting: { en: 'Visiting', zh: '短期到访' },
@@ -68,7 +71,7 @@ export const useStrings = defineStrings('profiles', {
   hidden: { en: 'Hidden', zh: '隐身' },
   hiddenHint: {
     en: 'You don’t appear in People and can’t like anyone. Your chats and writing stay.',
-    zh: '你不会出现在「遇见」中，也不能喜欢别人。聊天和已发布的内容不受影响。',
+    zh: '你不会出现在“遇见”中，也无法使用“喜欢”。聊天和已发布的内容不受影响。',
   },
   gendersShown: { en: 'For dating, show me', zh: '约会时想认识' },
   gendersShownHint: {

@@ -17,13 +17,13 @@ export const useStrings = defineStrings('reviews', {
   checkedIn: { en: 'Checked in here', zh: '曾在此签到' },
   treat: { en: 'Attended a treat here', zh: '参加过这里的请客活动' },
   oneYuanTreat: { en: 'Attended a ¥1 treat here', zh: '参加过这里的 ¥1 请客活动' },
-  perHead: { en: '{{amount}} a head', zh: '人均 {{amount}}' },
+  perHead: { en: '{{amount}} per person', zh: '人均 {{amount}}' },
   hiddenNotice: {
     en: 'Hidden after reports. Only you can see it.',
-    zh: '这条点评因被举报已隐藏，仅你自己可见。',
+    zh: '这条点评因被举报已隐藏，仅自己可见。',
   },
   readMore: { en: 'Read more', zh: '展开全文' },
-  reviewOptions: { en: 'Review options', zh: '点评操作' },
+  reviewOptions: { en: 'Review options', zh: '点评选项' },
   deleteTitle: { en: 'Delete this review?', zh: '删除这条点评？' },
   deleteMessage: {
     en: 'Its photos and its {{points}} points go with it.',
@@ -40,13 +40,13 @@ export const useStrings = defineStrings('reviews', {
   allLanguages: { en: 'All', zh: '全部' },
 
   writeReview: { en: 'Write a review', zh: '写点评' },
-  editReview: { en: 'Edit your review', zh: '修改点评' },
+  editReview: { en: 'Edit your review', zh: '编辑点评' },
   rating: { en: 'Your rating', zh: '你的评分' },
   ratingRequired: { en: 'Choose 1 to 5 stars.', zh: '请选择 1 到 5 星。' },
   rating0: { en: 'Tap a star', zh: '点亮星星来评分' },
   rating1: { en: 'Bad', zh: '很差' },
   rating2: { en: 'Disappointing', zh: '较差' },
-  rating3: { en: 'Fine', zh: '一般' },
+  rating3: { en: 'Average', zh: '一般' },
   rating4: { en: 'Good', zh: '不错' },
   rating5: { en: 'Excellent', zh: '超赞' },
   body: { en: 'Your review', zh: '点评内容' },
@@ -57,18 +57,18 @@ export const useStrings = defineStrings('reviews', {
   bodyHint: { en: 'At least {{min}} characters.', zh: '至少 {{min}} 个字。' },
   photos: { en: 'Photos', zh: '照片' },
   tags: { en: 'Good to know', zh: '实用信息' },
-  tagsHint: { en: 'Everyone reads these in their own language.', zh: '这些标签会以每个人的语言显示。' },
-  spend: { en: 'Spend per head (¥)', zh: '人均消费（元）' },
+  tagsHint: { en: 'Everyone reads these in their own language.', zh: '标签会按读者使用的语言显示。' },
+  spend: { en: 'Spend per person (¥)', zh: '人均消费（元）' },
   spendHint: { en: 'In Chinese yuan. A rough figure is fine.', zh: '按人民币填写，大概金额即可。' },
   spendInvalid: {
     en: 'Enter an amount from {{min}} to {{max}}.',
-    zh: '请输入 {{min}} 到 {{max}} 之间的金额。',
+    zh: '请输入 {{min}} 至 {{max}} 之间的金额。',
   },
   marks: { en: 'Shown with your review', zh: '点评将带有以下标记' },
   marksHint: { en: 'Added automatically, without a date.', zh: '由系统自动添加，不显示日期。' },
   replacesEarlier: {
-    en: 'This replaces any earlier review of yours here, and is marked if you checked in at an event here.',
-    zh: '这条会替换你之前对该地点的点评；如果你在这里的活动签到过，点评会带上标记。',
+    en: 'This replaces any earlier review you wrote of this place. If you checked in at an event here, the review says so.',
+    zh: '这条点评会替换你之前对该地点的点评；如果你在这里的活动签到过，点评会带上标记。',
   },
   post: { en: 'Post review', zh: '发布点评' },
   posted: { en: 'Review posted. +{{points}} points', zh: '点评已发布，积分 +{{points}}' },
@@ -77,7 +77,7 @@ export const useStrings = defineStrings('reviews', {
 
 export const errors: ErrorWording<typeof reviewsContract> = {
   reviews_closed: {
-    en: 'This place has closed, so it takes no more reviews.',
+    en: 'This place has closed, so it can’t be reviewed.',
     zh: '该地点已停业，无法再点评。',
   },
 };

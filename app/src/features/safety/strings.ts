@@ -5,7 +5,7 @@ export const useStrings = defineStrings('safety', {
   block: { en: 'Block', zh: '拉黑' },
   blockTitle: { en: 'Block {{name}}?', zh: '确定拉黑 {{name}}？' },
   blockMessage: {
-    en: 'You will no longer see each other anywhere in the app. Any match, follow or meet-up between you ends. They are not told.',
+    en: 'You’ll no longer see each other anywhere in the app. Any match, follow or meet-up between you ends. They won’t be notified.',
     zh: '拉黑后你们将互相不可见，配对、关注和见面安排都会结束。对方不会收到通知。',
   },
   blocked: { en: 'Blocked. You can undo this in Settings.', zh: '已拉黑，可在“设置”中解除。' },
@@ -14,17 +14,17 @@ export const useStrings = defineStrings('safety', {
   noBlocks: { en: 'You haven’t blocked anyone', zh: '黑名单是空的' },
   noBlocksDetail: {
     en: 'You can block someone from their profile or your chat.',
-    zh: '你可以在对方的主页或聊天中拉黑对方。',
+    zh: '如需拉黑某人，可在其主页或聊天中操作。',
   },
   unblock: { en: 'Unblock', zh: '解除拉黑' },
   unblockTitle: { en: 'Unblock {{name}}?', zh: '确定将 {{name}} 移出黑名单？' },
   unblockMessage: {
-    en: 'You will be able to see each other again. Your match and follows do not come back.',
+    en: 'You’ll be able to see each other again. Your match and follows won’t be restored.',
     zh: '解除后你们可以再次看到对方，但之前的配对和关注不会恢复。',
   },
   unblocked: { en: 'Unblocked', zh: '已解除拉黑' },
   reportTitle: { en: 'Report this {{target}}', zh: '举报{{target}}' },
-  reason: { en: 'What is wrong?', zh: '请选择举报原因' },
+  reason: { en: 'What’s the problem?', zh: '请选择举报原因' },
   reasonRequired: { en: 'Choose a reason.', zh: '请先选择一个原因。' },
   anonymous: {
     en: 'Only our editors see your report. Nobody else learns who sent it.',
@@ -43,7 +43,7 @@ export const useStrings = defineStrings('safety', {
   sendReport: { en: 'Send report', zh: '提交举报' },
   reportSent: { en: 'Thank you for telling us', zh: '举报已提交' },
   reportSentDetail: {
-    en: 'An editor will check it. You will find the outcome in your notifications.',
+    en: 'An editor will check it. We’ll notify you of the outcome.',
     zh: '编辑会尽快审核，有结果后会通知你。',
   },
   blockAuthor: { en: 'Block {{name}}', zh: '拉黑 {{name}}' },

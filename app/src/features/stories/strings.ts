@@ -10,12 +10,12 @@ export const useStrings = defineStrings('stories', {
   draftsView: { en: 'Drafts', zh: '草稿' },
   noStories: { en: 'No stories yet', zh: '还没有故事' },
   noStoriesDetail: {
-    en: 'Tell of a trip, a meal or an ordinary day, with photos and video.',
+    en: 'Write about a trip, a meal or an ordinary day, with photos and video.',
     zh: '用文字、照片和视频，记录一段旅程或平常的一天。',
   },
   noDrafts: { en: 'No saved drafts', zh: '没有已保存的草稿' },
   noDraftsDetail: {
-    en: 'A draft that you save can be continued on any phone.',
+    en: 'Save a draft to continue it on any phone.',
     zh: '存草稿后，换一台手机也能接着写。',
   },
   untitled: { en: 'Untitled', zh: '无标题' },
@@ -31,7 +31,7 @@ export const useStrings = defineStrings('stories', {
   taggedVenues: { en: 'Places in this story', zh: '文中提到的地点' },
   notice_draft: { en: 'This is a draft. Only you can see it.', zh: '这是一篇草稿，仅自己可见。' },
   notice_hidden: {
-    en: 'This story was reported and hidden. Only you can see it.',
+    en: 'Hidden after reports. Only you can see it.',
     zh: '这篇故事因被举报已隐藏，仅自己可见。',
   },
   tipPrompt: { en: 'Enjoyed it? Thank the author.', zh: '喜欢这篇故事？请作者喝杯茶。' },
@@ -49,10 +49,13 @@ export const useStrings = defineStrings('stories', {
   openInBrowser: { en: 'Open in browser', zh: '在浏览器中打开' },
   deleteStory: { en: 'Delete this story?', zh: '删除这篇故事？' },
   deleteWarning: {
-    en: 'Its text, photos and videos go for good, along with its points. You keep any tips.',
-    zh: '文字、照片和视频将永久删除，所得积分将被收回，已收到的打赏不受影响。',
+    en: 'Its text, photos and videos will be deleted for good, along with its points. You keep any tips.',
+    zh: '文字、照片和视频将永久删除，获得的积分也会扣除，已收到的打赏不受影响。',
   },
-  deleteDraftWarning: { en: 'Its text, photos and videos go for good.', zh: '文字、照片和视频将永久删除。' },
+  deleteDraftWarning: {
+    en: 'Its text, photos and videos will be deleted for good.',
+    zh: '文字、照片和视频将永久删除。',
+  },
   deleted: { en: 'Story deleted', zh: '故事已删除' },
 
   title: { en: 'Title', zh: '标题' },
@@ -86,8 +89,8 @@ export const useStrings = defineStrings('stories', {
   addLink: { en: 'Add link', zh: '添加链接' },
   cover: { en: 'Cover', zh: '封面' },
   coverHint: {
-    en: 'Without one, the first photo is used in lists.',
-    zh: '不设置时，列表中会使用第一张照片。',
+    en: 'Without one, the first photo is used.',
+    zh: '不设置则使用第一张照片。',
   },
   venues: { en: 'Places', zh: '相关地点' },
   tagVenue: { en: 'Tag a place', zh: '添加地点' },
@@ -95,7 +98,7 @@ export const useStrings = defineStrings('stories', {
   removeVenue: { en: 'Remove {{name}}', zh: '移除{{name}}' },
   sendingEarlierEdit: { en: 'Your last changes haven’t been sent yet', zh: '上次的修改还未发送' },
   sendingEarlierEditDetail: {
-    en: 'You can edit this story again once they arrive.',
+    en: 'You can edit this story again once they’ve been sent.',
     zh: '发送完成后即可继续编辑。',
   },
 });
@@ -108,7 +111,7 @@ export const errors: ErrorWording<typeof storiesContract> = {
   story_too_long: { en: 'This story is too long. Split it into two.', zh: '故事太长了，请分成两篇发布。' },
   too_many_story_media: {
     en: `A story can hold up to ${bodyLimits.mediaCount} photos and videos.`,
-    zh: `一篇故事最多插入 ${bodyLimits.mediaCount} 个照片或视频。`,
+    zh: `一篇故事中，照片和视频合计不能超过 ${bodyLimits.mediaCount} 个。`,
   },
   story_media_missing: {
     en: 'A photo or video in this story is no longer available. Remove it and try again.',

@@ -36,7 +36,7 @@ export const useStrings = defineStrings('venues', {
   partnerKind: { en: 'What it’s for', zh: '用途' },
   partnerUrl: { en: 'Web address', zh: '网址' },
   invalidPartnerUrl: {
-    en: 'Paste a whole link that starts with https://',
+    en: 'Paste the full link, starting with https://',
     zh: '请粘贴以 https:// 开头的完整链接。',
   },
   dataCredits: { en: 'Data sources', zh: '数据来源' },

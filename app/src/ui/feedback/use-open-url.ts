@@ -3,7 +3,7 @@ import { useDevice } from '../../ports/device';
 import { toast } from './toast';
 
 const useStrings = defineStrings('links', {
-  cannotOpen: { en: 'No app on this phone can open that.', zh: '手机上没有可以打开它的应用。' },
+  cannotOpen: { en: 'No app on this phone can open that.', zh: '手机上没有能打开此链接的应用。' },
 });
 
 /** Returns a function that opens a URL in another app, and shows a toast if none handles it. */

@@ -9,7 +9,7 @@ export const codeMail: Record<CodePurpose, Record<Locale, (code: string) => Omit
   signIn: {
     en: (code) => ({
       subject: `${code} is your Expat Social code`,
-      text: `Your sign-in code is ${code}. It works once, for ${minutes} minutes.\n\nIf you did not ask for it, you can ignore this message.`,
+      text: `Your sign-in code is ${code}. It can be used once and expires in ${minutes} minutes.\n\nIf you didn’t ask for it, you can ignore this message.`,
     }),
     zh: (code) => ({
       subject: `${code} 是你的 Expat Social 验证码`,
@@ -19,7 +19,7 @@ export const codeMail: Record<CodePurpose, Record<Locale, (code: string) => Omit
   confirm: {
     en: (code) => ({
       subject: `${code} confirms your Expat Social request`,
-      text: `Enter ${code} to confirm a withdrawal or the deletion of your account. It works once, for ${minutes} minutes.\n\nNever share this code. If you did not ask for it, open Settings and sign out everywhere.`,
+      text: `Enter ${code} to confirm a withdrawal or the deletion of your account. It can be used once and expires in ${minutes} minutes.\n\nNever share this code. If you didn’t ask for it, open Settings and sign out everywhere.`,
     }),
     zh: (code) => ({
       subject: `${code} 是你的 Expat Social 操作验证码`,

@@ -41,7 +41,7 @@ const hiddenMessageBody = { en: 'You have a new message.', zh: '你收到一条�
 const messageKindPreviews = {
   text: hiddenMessageBody,
   phrase: hiddenMessageBody,
-  image: { en: 'Sent a photo', zh: '[图片]' },
+  image: { en: 'Sent a photo', zh: '[照片]' },
   meetProposal: { en: 'Proposed a meet-up', zh: '[见面邀请]' },
   eventInvite: { en: 'Invited you to an event', zh: '[活动邀请]' },
 };

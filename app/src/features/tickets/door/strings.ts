@@ -6,7 +6,7 @@ export const useStrings = defineStrings('door', {
   search: { en: 'Name or ticket code', zh: '搜索昵称或输入票码' },
   checkCode: { en: 'Check code {{code}}', zh: '核验票码 {{code}}' },
   noGuests: { en: 'Nobody has a ticket yet', zh: '还没有人报名' },
-  noMatches: { en: 'No guest matches', zh: '没有找到这位来宾' },
+  noMatches: { en: 'No guests found', zh: '没有找到这位来宾' },
   checkIn: { en: 'Check in', zh: '签到' },
   undo: { en: 'Undo', zh: '撤销' },
   undone: { en: 'Check-in undone', zh: '已撤销签到' },
@@ -21,7 +21,7 @@ export const useStrings = defineStrings('door', {
     en: 'The camera didn’t start. Type a code or a name.',
     zh: '相机无法启动，请输入票码或昵称。',
   },
-  openSettings: { en: 'Settings', zh: '去设置' },
+  openSettings: { en: 'Settings', zh: '前往设置' },
 
   ready: { en: 'Ready to scan', zh: '等待扫码' },
   readyDetail: { en: 'Point the camera at a ticket.', zh: '请将相机对准门票二维码。' },
@@ -40,13 +40,13 @@ export const useStrings = defineStrings('door', {
   },
 
   grantTicket: { en: 'Give a free ticket', zh: '赠送门票' },
-  searchMembers: { en: 'Name, e-mail or phone number', zh: '昵称、邮箱或手机号' },
+  searchMembers: { en: 'Name, email or phone number', zh: '昵称、邮箱或手机号' },
   grantExplanation: { en: 'Find the guest’s account', zh: '查找来宾的账号' },
   grantDetail: {
     en: 'For guests without WeChat Pay. The ticket takes a seat.',
     zh: '适用于没有微信支付的来宾，赠票会占用一个名额。',
   },
-  noMembers: { en: 'No member matches', zh: '没有找到该用户' },
+  noMembers: { en: 'No members found', zh: '没有找到用户' },
   grantQuestion: { en: 'Give {{name}} a free ticket?', zh: '确定赠送门票给 {{name}}？' },
   grant: { en: 'Give ticket', zh: '确认赠送' },
   grantNeedsSeat: {
