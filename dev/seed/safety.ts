@@ -6,6 +6,7 @@ import { feed } from '@expat/contract/feed';
 import type { ReportReason } from '@expat/contract/labels/reports';
 import { matching } from '@expat/contract/matching';
 import { moderation } from '@expat/contract/moderation';
+import { notifications } from '@expat/contract/notifications';
 import { profiles } from '@expat/contract/profiles';
 import { reviews } from '@expat/contract/reviews';
 import { safety } from '@expat/contract/safety';
@@ -142,4 +143,9 @@ export async function seedSafety(demo: Demo): Promise<void> {
   demo.goBack({ minutes: 40 });
   const venue: Target = { targetType: 'venue', targetId: demoVenues.cornerPanBuns.id };
   await sendReport(demo.members.jiaqi, venue, 'fake', '店已经搬到马路对面了，地址需要更新。');
+
+  const until = new Date(Date.now() - 24 * 3600 * 1000).toISOString();
+  await Promise.all(
+    Object.values(demo.members).map((member) => member.call(notifications.markRead, { until })),
+  );
 }

@@ -24,8 +24,8 @@ test('a member exports their data, claims a small balance and deletes the accoun
   await expect(phone.getByRole('heading', { name: 'What is deleted' })).toBeVisible();
   await phone.getByRole('button', { name: 'Next' }).click();
   await expect(phone.getByRole('heading', { name: 'Your balance of ¥12' })).toBeVisible();
-  await phone.getByRole('textbox').first().fill('Emma Clarke');
-  await phone.getByRole('textbox').last().fill('emma_in_shanghai');
+  await phone.getByLabel('Name on the account').fill('Emma Clarke');
+  await phone.getByLabel('WeChat ID or phone number').fill('emma_in_shanghai');
   await phone.getByRole('button', { name: 'Send me a code' }).click();
   await expect(phone.getByLabel('6-digit code')).toBeVisible();
   await phone.getByLabel('6-digit code').fill(world.lastCode(member.address));
