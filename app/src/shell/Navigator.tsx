@@ -1,5 +1,6 @@
 import { DefaultTheme, type LinkingOptions, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useStore } from 'jotai';
 import { type ComponentType, type ReactNode, useContext, useMemo } from 'react';
 import { AccountContext } from '../data/account';
 import { WelcomeScreen } from '../features/accounts';
@@ -7,13 +8,16 @@ import { ProfileSetupScreen } from '../features/profiles';
 import type { RouteParams } from '../navigation/routes';
 import { useMotionMs, usePalette, useScheme } from '../ui';
 import { DialogHost } from '../ui/overlays/DialogHost';
+import { subscribeToDeepLinks } from './deep-links';
 import { features } from './features';
 import { Tabs } from './Tabs';
 
 const Stack = createNativeStackNavigator();
 const screens = features.flatMap((feature) => feature.screens ?? []);
 
-const linking: LinkingOptions<RouteParams & Record<'Welcome' | 'ProfileSetup', undefined>> = {
+type AppLinking = LinkingOptions<RouteParams & Record<'Welcome' | 'ProfileSetup', undefined>>;
+
+const linkRoutes: AppLinking = {
   prefixes: ['expatsocial://'],
   config: {
     initialRouteName: 'Tabs',
@@ -26,6 +30,19 @@ const linking: LinkingOptions<RouteParams & Record<'Welcome' | 'ProfileSetup', u
   },
 };
 
+/** Links, including the one that launched the app, are delivered only once their screens exist. */
+function useLinking(hasMemberScreens: boolean): AppLinking {
+  const store = useStore();
+  return useMemo(
+    () => ({
+      ...linkRoutes,
+      getInitialURL: () => null,
+      subscribe: (listener) => (hasMemberScreens ? subscribeToDeepLinks(store, listener) : undefined),
+    }),
+    [store, hasMemberScreens],
+  );
+}
+
 const memberScreens = (
   <>
     <Stack.Screen name="Tabs" component={Tabs} />
@@ -37,6 +54,7 @@ const memberScreens = (
 
 export function Navigator(): ReactNode {
   const account = useContext(AccountContext);
+  const linking = useLinking(account?.hasProfile ?? false);
   const { background } = usePalette();
   const dark = useScheme() === 'dark';
   const theme = useMemo(

@@ -10,11 +10,13 @@ import { migrateStorage } from '../data/storage-schema';
 import { addErrorWording } from '../i18n/errors';
 import { localeAtom } from '../i18n/locale';
 import type { Device } from '../ports/device';
+import { captureDeepLinks } from './deep-links';
 import { features } from './features';
 
 /** Reads what the phone has stored and starts watching the connection. It needs no network. */
 export async function startRuntime(device: Device): Promise<Runtime> {
   const store = createStore();
+  captureDeepLinks(store).catch((error) => device.errorReporter.report(error));
   await migrateStorage(device.storage);
   await Promise.all([
     persistPreferences(device, store),

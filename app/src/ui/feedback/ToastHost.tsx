@@ -1,7 +1,7 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Info from 'lucide-react-native/icons/info';
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
 import { Icon } from '../content/Icon';
@@ -9,7 +9,7 @@ import { Text } from '../content/Text';
 import { Touchable } from '../controls/Touchable';
 import { themedStyles } from '../theme/styles';
 import { gutter, radius, space } from '../theme/tokens';
-import type { ToastKind } from './toast';
+import { showLatestToast, type ToastKind } from './toast';
 
 const icons = { success: CircleCheck, error: CircleAlert, info: Info };
 // Below the header, whose buttons must stay within reach.
@@ -40,6 +40,10 @@ const renderToast = (params: ToastParams): ReactNode => <ToastCard {...params} /
 const config: ToastConfig = { success: renderToast, error: renderToast, info: renderToast };
 
 export function ToastHost(): ReactNode {
+  // A toast raised just before a modal closes moves to the host underneath.
+  useEffect(() => {
+    return () => showLatestToast();
+  }, []);
   return <Toast config={config} topOffset={useSafeAreaInsets().top + topOffset} />;
 }
 

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import { createContext, type ReactNode, useContext } from 'react';
 import { StyleSheet } from 'react-native';
@@ -7,6 +8,7 @@ import { Text } from '../content/Text';
 import { IconButton } from '../controls/IconButton';
 import { gutter, space } from '../theme/tokens';
 import { Row } from './stacks';
+import { useHardwareBack } from './use-hardware-back';
 
 /** What ends the header of every tab. Screens outside the tabs get null. */
 export const TabAccessoryContext = createContext<ReactNode>(null);
@@ -14,7 +16,7 @@ export const TabAccessoryContext = createContext<ReactNode>(null);
 export interface HeaderProps {
   title?: ReactNode;
   actions?: ReactNode;
-  /** Replaces going back, as between the steps of a form. Null leaves the button out. */
+  /** Replaces going back, for Android's back button too. Null omits the header's button. */
   onBack?: (() => void) | null;
 }
 
@@ -23,6 +25,7 @@ export function Header({ title, actions, onBack }: HeaderProps): ReactNode {
   const navigation = useNavigation();
   const tabAccessory = useContext(TabAccessoryContext);
   const hasBack = !tabAccessory && onBack !== null;
+  useHardwareBack(useIsFocused() ? onBack : null);
 
   return (
     <Row gap="none" style={[styles.header, hasBack && styles.withBack]}>
@@ -31,7 +34,7 @@ export function Header({ title, actions, onBack }: HeaderProps): ReactNode {
       )}
       <Row isFlexible>
         {typeof title === 'string' ? (
-          <Text variant={tabAccessory ? 'display' : 'title'} role="heading" numberOfLines={1}>
+          <Text variant={tabAccessory ? 'display' : 'title'} role="heading" numberOfLines={1} maxFontSizeMultiplier={1.4}>
             {title}
           </Text>
         ) : (

@@ -1,11 +1,12 @@
-import { createContext, type ReactNode, useEffect, useMemo, useState } from 'react';
-import { BackHandler, Keyboard, Platform, StyleSheet, View } from 'react-native';
+import { createContext, type ReactNode, useMemo, useState } from 'react';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { useProvided } from '../../data/use-provided';
 import { useCommonStrings } from '../../i18n/common';
 import type { IconShape } from '../content/Icon';
 import { Text } from '../content/Text';
 import { Button } from '../controls/Button';
 import { ListRow } from '../controls/ListRow';
+import { useHardwareBack } from '../layout/use-hardware-back';
 import { Panel } from './Panel';
 
 interface Question {
@@ -47,14 +48,7 @@ function Dialog({ dialog, onClose }: { dialog: Question | Menu; onClose: () => v
     act();
   };
 
-  useEffect(() => {
-    if (Platform.OS !== 'android') return;
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      onClose();
-      return true;
-    });
-    return () => subscription.remove();
-  }, [onClose]);
+  useHardwareBack(onClose);
 
   if ('items' in dialog) {
     return (
@@ -102,7 +96,8 @@ export function DialogHost({ children }: { children: ReactNode }): ReactNode {
 
   return (
     <DialogContext value={dialogs}>
-      <View aria-hidden={dialog !== null} style={styles.fill}>
+      {/* If this view were flattened, toggling aria-hidden would detach and reattach every native child. */}
+      <View collapsable={false} aria-hidden={dialog !== null} style={styles.fill}>
         {children}
       </View>
       {dialog && (

@@ -1,24 +1,12 @@
 import type { ReactNode } from 'react';
-import { Modal } from 'react-native';
-import { ToastHost } from '../feedback/ToastHost';
-import { DialogHost } from './DialogHost';
 import { Panel, type PanelProps } from './Panel';
+import { QueuedModal } from './QueuedModal';
 
-/** Open for as long as it is rendered. iOS shows one at a time, unless the second is a child of the first. */
+/** Open for as long as it is rendered. To open over another sheet, it must be a child of that sheet. */
 export function Sheet(panel: PanelProps): ReactNode {
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={panel.title}
-      onRequestClose={panel.onClose}
-    >
-      {/* A modal covers the app's own dialogs and toasts, so it brings its own. */}
-      <DialogHost>
-        <Panel {...panel} />
-      </DialogHost>
-      <ToastHost />
-    </Modal>
+    <QueuedModal label={panel.title} onClose={panel.onClose}>
+      <Panel {...panel} />
+    </QueuedModal>
   );
 }
