@@ -8,7 +8,9 @@ const uriOf = (name: string): string => `file://${pathOf(name)}`;
 export const files: Files = {
   async keep(sourceUri, name) {
     await mkdir(folder);
-    await copyFile(sourceUri, pathOf(name));
+    // The library strips `file://` without decoding, and iOS keeps a picked video's name, such as "外滩 1.mov".
+    const source = sourceUri.startsWith('file://') ? decodeURIComponent(sourceUri) : sourceUri;
+    await copyFile(source, pathOf(name));
   },
   async list() {
     await mkdir(folder);

@@ -15,7 +15,11 @@ export async function persistSession(
   { secureStorage, storage, errorReporter }: Device,
   store: Store,
 ): Promise<void> {
-  const stored = await secureStorage.read();
+  // Android can lose its keystore key. Starting signed out lets the next sign-in replace the unreadable entry.
+  const stored = await secureStorage.read().catch((error) => {
+    errorReporter.report(error);
+    return null;
+  });
   store.set(sessionAtom, stored ? (JSON.parse(stored) as Session) : null);
 
   async function save(session: Session | null): Promise<void> {

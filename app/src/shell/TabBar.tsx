@@ -5,7 +5,7 @@ import Newspaper from 'lucide-react-native/icons/newspaper';
 import Ticket from 'lucide-react-native/icons/ticket';
 import UsersRound from 'lucide-react-native/icons/users-round';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import { defineStrings } from '../i18n';
 import type { TabName } from '../navigation/routes';
 import { Icon, space, Text, themedStyles, Touchable } from '../ui';
@@ -27,6 +27,9 @@ const icons = {
   Chats: MessageCircle,
 };
 
+// React Native maps `tab` to no iOS trait, so VoiceOver would read the tabs as plain text.
+const tabRole = Platform.OS === 'ios' ? 'button' : 'tab';
+
 function TabButton({
   name,
   isSelected,
@@ -41,7 +44,7 @@ function TabButton({
   const tone = isSelected ? 'brand' : 'muted';
   const Badge = features.find(({ tabBadges }) => tabBadges?.[name])?.tabBadges?.[name];
   return (
-    <Touchable label={null} role="tab" aria-selected={isSelected} onPress={onPress} style={styles.tab}>
+    <Touchable label={null} role={tabRole} aria-selected={isSelected} onPress={onPress} style={styles.tab}>
       <Icon shape={icons[name]} size={24} tone={tone} />
       <Text
         tone={tone}

@@ -6,7 +6,7 @@ import {
   type TextStyle,
 } from 'react-native';
 import { usePalette } from '../theme/styles';
-import { type TextVariant, type Tone, typeScale } from '../theme/tokens';
+import { maxFontScale, type TextVariant, type Tone, typeScale } from '../theme/tokens';
 
 interface TextProps extends NativeTextProps {
   variant?: TextVariant;
@@ -34,6 +34,7 @@ export function Text({
   const size = sizes[`${variant} ${hasHan(props.children) ? 'han' : 'latin'}`];
   return (
     <NativeText
+      maxFontSizeMultiplier={maxFontScale}
       {...props}
       style={[size, { color }, isStrong && styles.strong, isCentred && styles.centred, style]}
     />

@@ -18,7 +18,8 @@ export function SwitchRow({ title, detail, value, onChange }: SwitchRowProps): R
       detail={detail}
       trailing={
         <Switch
-          aria-label={title}
+          // Unlike View, the native Switch does not translate aria-label.
+          accessibilityLabel={title}
           value={value}
           onValueChange={onChange}
           thumbColor={white}

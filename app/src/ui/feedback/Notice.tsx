@@ -7,6 +7,7 @@ import { Button } from '../controls/Button';
 import { Row } from '../layout/stacks';
 import { usePalette } from '../theme/styles';
 import { type Accent, radius, space, tintOf, touchTarget } from '../theme/tokens';
+import { useIosAnnouncement } from './use-ios-announcement';
 
 interface NoticeProps {
   text: string;
@@ -17,9 +18,12 @@ interface NoticeProps {
 }
 
 export function Notice({ text, tone = 'gold', icon = CircleAlert, action }: NoticeProps): ReactNode {
+  const isError = tone === 'brand';
+  useIosAnnouncement(isError ? text : null);
   return (
     <Row
-      role={tone === 'brand' ? 'alert' : undefined}
+      role={isError ? 'alert' : undefined}
+      aria-live={isError ? 'polite' : undefined}
       style={[styles.notice, { backgroundColor: usePalette()[tintOf(tone)] }]}
     >
       <Icon shape={icon} size={18} tone={tone} />

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useCommonStrings } from '../../i18n/common';
 import { Icon } from '../content/Icon';
 import { Text } from '../content/Text';
+import { useIosAnnouncement } from '../feedback/use-ios-announcement';
 import { Column, Row } from '../layout/stacks';
 
 export interface FieldProps {
@@ -13,6 +14,7 @@ export interface FieldProps {
 }
 
 export function ErrorLine({ text }: { text: string }): ReactNode {
+  useIosAnnouncement(text);
   return (
     <Row gap="xs" role="alert" aria-live="polite">
       <Icon shape={CircleAlert} size={15} tone="brand" />

@@ -8,7 +8,7 @@ import { Text } from '../content/Text';
 import { IconButton } from '../controls/IconButton';
 import { Touchable } from '../controls/Touchable';
 import { themedStyles, usePalette } from '../theme/styles';
-import { radius, space } from '../theme/tokens';
+import { maxFontScale, radius, space } from '../theme/tokens';
 
 interface SearchFieldProps {
   label: string;
@@ -28,6 +28,7 @@ export function SearchField({ label, value, onChange, autoFocus }: SearchFieldPr
         aria-label={label}
         placeholder={label}
         placeholderTextColor={usePalette().muted}
+        maxFontSizeMultiplier={maxFontScale}
         value={value}
         onChangeText={onChange}
         autoFocus={autoFocus}

@@ -3,7 +3,7 @@ import { type ComponentProps, type ReactNode, useState } from 'react';
 import { TextInput } from 'react-native';
 import { Text } from '../content/Text';
 import { themedStyles, usePalette } from '../theme/styles';
-import { radius, space } from '../theme/tokens';
+import { maxFontScale, radius, space } from '../theme/tokens';
 import { Field, type FieldProps } from './Field';
 
 export type TextFieldProps = FieldProps &
@@ -38,6 +38,9 @@ export function TextField({
       <TextInput
         aria-label={label}
         placeholderTextColor={muted}
+        maxFontSizeMultiplier={maxFontScale}
+        // A multiline field grows with its text. iOS scrolls the form to the caret only if the field cannot scroll.
+        scrollEnabled={false}
         {...input}
         onFocus={() => setFocused(true)}
         onBlur={(event) => {

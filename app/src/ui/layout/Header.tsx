@@ -34,7 +34,12 @@ export function Header({ title, actions, onBack }: HeaderProps): ReactNode {
       )}
       <Row isFlexible>
         {typeof title === 'string' ? (
-          <Text variant={tabAccessory ? 'display' : 'title'} role="heading" numberOfLines={1} maxFontSizeMultiplier={1.4}>
+          <Text
+            variant={tabAccessory ? 'display' : 'title'}
+            role="heading"
+            numberOfLines={1}
+            maxFontSizeMultiplier={1.4}
+          >
             {title}
           </Text>
         ) : (

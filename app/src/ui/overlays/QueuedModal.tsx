@@ -38,7 +38,13 @@ export function QueuedModal({ label, onClose, children }: QueuedModalProps): Rea
   if (!useIsFirstInQueue()) return null;
 
   return (
-    <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={label} onRequestClose={onClose}>
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={label}
+      onRequestClose={onClose}
+    >
       <QueueContext value={childQueueAtom}>
         {/* A native modal covers the app's dialog and toast hosts, so it has its own. */}
         <DialogHost>{children}</DialogHost>

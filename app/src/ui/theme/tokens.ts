@@ -57,6 +57,8 @@ export const gutter = space.lg;
 export const radius = { field: 12, card: 16, sheet: 24, round: 999 } as const;
 export const touchTarget = 44;
 export const motionMs = 200;
+/** WCAG's 200%, which is also Android's maximum. iOS would scale text up to 3.6 times. */
+export const maxFontScale = 2;
 
 /** Size and line height, for Latin text and for text with Chinese in it. */
 export const typeScale = {
