@@ -33,6 +33,6 @@ await runCommand(async () => {
     await environment.close();
   });
   console.log(
-    `\n  App       ${preview.url}\n  Server    ${environment.url}\n  Database  ${databaseName(url)}\n`,
+    `\n  App       ${preview.url}\n  Server    ${environment.url}\n  Database  ${url}\n`,
   );
 });
