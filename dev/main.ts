@@ -32,7 +32,5 @@ await runCommand(async () => {
     await preview.close();
     await environment.close();
   });
-  console.log(
-    `\n  App       ${preview.url}\n  Server    ${environment.url}\n  Database  ${url}\n`,
-  );
+  console.log(`\n  App       ${preview.url}\n  Server    ${environment.url}\n  Database  ${url}\n`);
 });

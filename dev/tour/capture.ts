@@ -22,6 +22,7 @@ interface CaptureOptions {
 }
 
 const relayoutDelayMs = 250;
+const startTimeoutMs = 120_000;
 
 async function createStoredSession(
   { server, url }: Environment,
@@ -39,6 +40,20 @@ async function applyAppearance(page: Page, { colorScheme, width }: Appearance): 
   await page.emulateMedia({ colorScheme });
   await page.setViewportSize({ width, height: width === 320 ? 640 : 844 });
   await page.waitForTimeout(relayoutDelayMs);
+}
+
+/** Navigates inside the running app, which is several times faster than a page load. */
+async function openPath(page: Page, path: string): Promise<void> {
+  await page.evaluate(
+    `history.replaceState(null, '', ${JSON.stringify(path)}); dispatchEvent(new PopStateEvent('popstate'))`,
+  );
+  await page.waitForTimeout(relayoutDelayMs);
+}
+
+async function waitForScreen(page: Page, { isLoading }: Scenario): Promise<void> {
+  if (isLoading) return;
+  await page.locator('[aria-busy=true]:visible').first().waitFor({ state: 'hidden' });
+  await page.waitForFunction('[...document.images].every((image) => image.complete)');
 }
 
 /** Screenshots each screen of one scenario in one language, and returns the defects found. */
@@ -61,15 +76,17 @@ export async function captureScreens(options: CaptureOptions): Promise<string[]>
   const pageErrors = collectPageErrors(page);
   if (scenario.handleRequest) await page.route(/\/api\/(?!health|config|geo\/city)/, scenario.handleRequest);
 
+  await page.goto('/');
+  await page.getByRole('button').first().waitFor({ timeout: startTimeoutMs });
+  if (scenario.isOffline) {
+    await waitForScreen(page, scenario);
+    await fetch(`${preview.url}/dev/offline`, { method: 'PUT' });
+  }
+
   const defects = new Set<string>();
   for (const screen of screens) {
-    await page.goto(`/${screen.path}`, { waitUntil: scenario.handleRequest ? 'load' : 'networkidle' });
-    if (scenario.isOffline) {
-      await fetch(`${preview.url}/dev/offline`, { method: 'PUT' });
-      await page.reload();
-    }
-    // These scenarios never reach network idle, and the app retries a failed request before it shows the error.
-    if (scenario.handleRequest || scenario.isOffline) await page.waitForTimeout(2000);
+    await openPath(page, `/${screen.path}`);
+    await waitForScreen(page, scenario).catch(() => pageErrors.push('the screen did not finish loading'));
 
     for (const appearance of scenario.appearances) {
       await applyAppearance(page, appearance);
@@ -82,7 +99,6 @@ export async function captureScreens(options: CaptureOptions): Promise<string[]>
       if (appearance.width === 390) screenDefects.push(...(await findAccessibilityDefects(page)));
       for (const defect of screenDefects) defects.add(`${screen.name} (${locale}): ${defect}`);
     }
-    if (scenario.isOffline) await fetch(`${preview.url}/dev/offline`, { method: 'DELETE' });
   }
 
   await context.close();

@@ -19,6 +19,7 @@ export interface Scenario {
   prepareData?(sql: Sql): Promise<unknown>;
   /** Intercepts the API requests that load a screen's data. */
   handleRequest?: (route: Route) => unknown;
+  isLoading?: boolean;
   isOffline?: boolean;
 }
 
@@ -71,7 +72,7 @@ export const scenarios: Scenario[] = [
       sql`insert into users (address, last_active_at, created_at) values ('new@tour.example', now(), now())`,
   },
   { ...demoScenario, appearances: allAppearances },
-  { ...demoScenario, name: 'loading', handleRequest: () => undefined },
+  { ...demoScenario, name: 'loading', isLoading: true, handleRequest: () => undefined },
   {
     ...demoScenario,
     name: 'failed',

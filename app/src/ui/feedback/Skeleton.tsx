@@ -8,7 +8,9 @@ import { radius } from '../theme/tokens';
 export function Skeleton(
   shape: Pick<ViewStyle, 'width' | 'height' | 'aspectRatio' | 'borderRadius' | 'flex'>,
 ): ReactNode {
-  return <View style={{ borderRadius: radius.field, backgroundColor: usePalette().inset, ...shape }} />;
+  return (
+    <View aria-busy style={{ borderRadius: radius.field, backgroundColor: usePalette().inset, ...shape }} />
+  );
 }
 
 export function RowsSkeleton(): ReactNode {
