@@ -13,6 +13,7 @@ import {
   joinTestEvent,
   updateTestEvent,
 } from '../../support/events.ts';
+import { runBehindLocks } from '../../support/locks.ts';
 import { uploadTestPhoto } from '../../support/media.ts';
 import { expectRefusal, useWorld } from '../../support/use-world.ts';
 import { createTestVenue } from '../../support/venues.ts';
@@ -70,6 +71,15 @@ describe('creating', () => {
     const venue = await createTestVenue(world, { status: 'closed' });
     const input = await buildEventInput({ venueId: venue.id });
     await expectRefusal(editor.call(events.createEvent, input), 'event_venue_unavailable');
+  });
+
+  test('refuses a venue that a concurrent transaction closes', async () => {
+    const input = await buildEventInput();
+    const closeVenue = (tx) => tx`update venues set status = 'closed' where id = ${input.venueId}`;
+
+    const creation = runBehindLocks(world, closeVenue, [() => editor.call(events.createEvent, input)]);
+
+    await expectRefusal(creation, 'event_venue_unavailable');
   });
 
   test('refuses a member who is not an editor', async () => {

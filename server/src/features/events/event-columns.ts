@@ -19,9 +19,11 @@ export async function buildEventColumns(
     throw new Refusal('event_start_in_past');
   }
 
+  // A concurrent close or merge cannot see an uncommitted event, so a newly chosen venue is locked.
+  const isNewVenue = fields.venueId !== previous?.venueId;
   const [venue] = await tx<{ cityId: number; status: string }[]>`
-    select city_id, status from venues where id = ${fields.venueId}`;
-  if (!venue || (venue.status !== 'visible' && fields.venueId !== previous?.venueId)) {
+    select city_id, status from venues where id = ${fields.venueId} ${isNewVenue ? tx`for share` : tx``}`;
+  if (!venue || (isNewVenue && venue.status !== 'visible')) {
     throw new Refusal('event_venue_unavailable');
   }
 
