@@ -12,7 +12,7 @@ export const accountsFeature: Feature = {
     open(accounts.requestCode, (ctx, input, { request }) => requestSignInCode(ctx, input, request.ip)),
     open(accounts.signIn, (ctx, input, { request }) => signIn(ctx, input, request.ip)),
     action(accounts.signOut, (ctx, _input, viewer) => endSession(ctx, viewer.sessionId)),
-    action(accounts.signOutEverywhere, (ctx, _input, viewer) => endAllSessions(ctx, viewer.id)),
+    action(accounts.signOutEverywhere, (ctx, _input, viewer) => endAllSessions(ctx, ctx.sql, viewer.id)),
     action(accounts.requestConfirmationCode, (ctx, _input, viewer) =>
       requestConfirmationCode(ctx, viewer.id),
     ),

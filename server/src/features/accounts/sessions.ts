@@ -1,4 +1,5 @@
 import type { Context } from '../../platform/context.ts';
+import type { Sql } from '../../platform/db/connection.ts';
 import { found } from '../../platform/refusal.ts';
 
 /** Gives the token of a new session. */
@@ -20,7 +21,7 @@ export async function endSession({ sql, realtime }: Context, sessionId: string):
   realtime.disconnectSession(sessionId);
 }
 
-export async function endAllSessions({ sql, realtime }: Context, memberId: string): Promise<void> {
+export async function endAllSessions({ realtime }: Context, sql: Sql, memberId: string): Promise<void> {
   await sql`delete from sessions where user_id = ${memberId}`;
   realtime.disconnectMember(memberId);
 }

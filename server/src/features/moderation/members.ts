@@ -10,6 +10,7 @@ import { endAllSessions, parseAddress } from '../accounts/index.ts';
 import { logEditorAction } from '../audit/index.ts';
 import { photoJson } from '../media/index.ts';
 import { notifyMembers } from '../notifications/index.ts';
+import { cancelMemberTickets } from '../tickets/index.ts';
 
 interface MemberFlags {
   isEditor: boolean;
@@ -63,12 +64,12 @@ async function lockMember(tx: Transaction, memberId: string): Promise<MemberFlag
   );
 }
 
-export async function setSuspension(
+export function setSuspension(
   ctx: Context,
   { memberId, isSuspended }: ParsedInputOf<typeof moderation.setSuspension>,
   editor: Viewer,
 ): Promise<void> {
-  await ctx.sql.begin(async (tx) => {
+  return runTransaction(ctx, async (ctx, tx) => {
     const member = await lockMember(tx, memberId);
     if (member.isSuspended === isSuspended) return;
     if (member.isEditor && isSuspended) throw new Refusal('cannot_suspend_editor');
@@ -76,8 +77,12 @@ export async function setSuspension(
     await tx`update users set suspended_at = ${isSuspended ? ctx.clock.now() : null} where id = ${memberId}`;
     const action = isSuspended ? 'member.suspend' : 'member.liftSuspension';
     await logEditorAction(ctx, tx, { editorId: editor.id, action, targetId: memberId });
+    if (!isSuspended) return;
+
+    await endAllSessions(ctx, tx, memberId);
+    // A suspended member cannot sign in to accept a waitlist offer or request a refund.
+    await cancelMemberTickets(ctx, tx, memberId);
   });
-  if (isSuspended) await endAllSessions(ctx, memberId);
 }
 
 export function setExpertBadge(

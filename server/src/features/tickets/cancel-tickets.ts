@@ -54,9 +54,9 @@ export async function cancelTicket(
   return fetchTicket(ctx, ticketId, viewer);
 }
 
-/** For account deletion: leaves every waitlist, and cancels each ticket that the member could cancel themselves. */
+/** For deletion and suspension: leaves every waitlist, and cancels each ticket that the member could cancel themselves. */
 export async function cancelMemberTickets(ctx: Context, tx: Transaction, memberId: string): Promise<void> {
-  // Ordered, so that concurrent deletions lock their events in the same order.
+  // Ordered, so that concurrent callers lock their events in the same order.
   const rows = await tx<{ eventId: string }[]>`
     select event_id from tickets where user_id = ${memberId} and state in ('pending', 'paid')
     union
