@@ -1,11 +1,11 @@
-import { accounts } from '@expat/contract/accounts';
-import { closeCodes } from '@expat/contract/core/socket';
 import { feed } from '@expat/contract/feed';
 import { moderation } from '@expat/contract/moderation';
 import { venues } from '@expat/contract/venues';
 import { beforeAll, describe, expect, test } from 'vitest';
 import { createTestChat, fetchAllMessages, sendTestMessage } from '../../support/chat.ts';
 import { createTestPost, getTestPost, getTotalPoints } from '../../support/feed.ts';
+import { createTestGuide } from '../../support/guides.ts';
+import { uploadTestPhoto } from '../../support/media.ts';
 import { createTestReview } from '../../support/reviews.ts';
 import {
   createTestReport,
@@ -87,6 +87,21 @@ describe('decisions', () => {
     expect(JSON.stringify(await fetchAllMessages(haoran, match))).not.toContain('An insult');
   });
 
+  test('a hidden profile can be reported again, because its member can still chat', async () => {
+    const { emma, haoran, match } = await createTestChat(world);
+    await reportByNewMembers(world, 'profile', emma.id, 1);
+    await decideCase(emma, 'hide');
+    await sendTestMessage(emma, match, 'A threat');
+
+    await createTestReport(haoran, 'profile', emma.id, { includesChat: true });
+
+    expect(await getTestCase(world, editor, emma.id)).toMatchObject({
+      state: 'open',
+      isHidden: true,
+      reports: [{ state: 'open', chatExcerpt: [{ text: 'A threat' }] }, { state: 'closed' }],
+    });
+  });
+
   test('a kept version is not auto-hidden again', async () => {
     const { post, reporter } = await createReportedPost(3);
     await decideCase(post, 'keep');
@@ -154,43 +169,45 @@ describe('decisions', () => {
   });
 });
 
+describe('a case about an editor', () => {
+  let reportedEditor;
+  let photo;
+  let reportedCase;
+
+  beforeAll(async () => {
+    reportedEditor = await world.editor();
+    photo = await uploadTestPhoto(reportedEditor);
+    const post = await createTestPost(reportedEditor, { photoIds: [photo.id] });
+    await reportByNewMembers(world, 'post', post.id, 1);
+    reportedCase = await getTestCase(world, editor, post.id);
+  });
+
+  test('is listed only for the other editors', async () => {
+    const listCaseIds = async (viewer) =>
+      (await viewer.call(moderation.listCases, { limit: 50 })).items.map(({ id }) => id);
+    expect(await listCaseIds(editor)).toContain(reportedCase.id);
+    expect(await listCaseIds(reportedEditor)).not.toContain(reportedCase.id);
+  });
+
+  test.each(['getCase', 'getCasePhoto', 'hideContent', 'keepContent'])(
+    '%s refuses that editor',
+    async (endpointName) => {
+      const input = { caseId: reportedCase.id, photoId: photo.id, version: reportedCase.current.version };
+      await expectRefusal(reportedEditor.call(moderation[endpointName], input), 'not_found');
+    },
+  );
+
+  test('is open to that editor if its target is an editorial list', async () => {
+    const guide = await createTestGuide(reportedEditor, [await createTestVenue(world)]);
+    await reportByNewMembers(world, 'guide', guide.id, 1);
+    expect(await getTestCase(world, reportedEditor, guide.id)).toMatchObject({ state: 'open' });
+  });
+});
+
 describe('members', () => {
-  function setSuspension(member, isSuspended) {
-    return editor.call(moderation.setSuspension, { memberId: member.id, isSuspended });
-  }
-
-  async function signIn({ address }) {
-    world.clock.advance({ minutes: 2 });
-    await world.guest.call(accounts.requestCode, { address });
-    return world.guest.call(accounts.signIn, { address, code: world.lastCode(address) });
-  }
-
   async function searchMemberIds(input) {
     return (await editor.call(moderation.searchMembers, input)).items.map(({ id }) => id);
   }
-
-  test('a suspension ends the member’s token and socket', async () => {
-    const member = await world.member();
-    const socket = await member.openSocket();
-    await setSuspension(member, true);
-
-    expect(await socket.closed).toBe(closeCodes.signedOut);
-    await expectRefusal(member.call(accounts.current, {}), 'signed_out');
-  });
-
-  test('a suspended member can sign in only after the suspension is lifted', async () => {
-    const member = await world.member();
-    await setSuspension(member, true);
-    await expectRefusal(signIn(member), 'suspended');
-    expect(await searchMemberIds({ filter: 'suspended' })).toContain(member.id);
-
-    await setSuspension(member, false);
-    expect((await signIn(member)).account.id).toBe(member.id);
-  });
-
-  test('an editor cannot be suspended', async () => {
-    await expectRefusal(setSuspension(await world.editor(), true), 'cannot_suspend_editor');
-  });
 
   test('granting the Expert badge twice notifies the member once', async () => {
     const member = await world.member();

@@ -77,7 +77,7 @@ describe('auto-hide', () => {
       () => createTestVenue(world, { source: 'member', verifiedAt: world.clock.now() }),
     ],
     ['an editor’s list', 'guide', () => targetFactories.guide(editor)],
-    ['an editor’s post', 'post', () => createTestPost(editor)],
+    ['an editor’s post', 'post', async () => createTestPost(await world.editor())],
   ])('%s is only queued', async (_name, targetType, createTarget) => {
     const target = await createTarget();
     await reportByNewMembers(world, targetType, target.id);

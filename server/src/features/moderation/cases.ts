@@ -4,9 +4,11 @@ import type { Context } from '../../platform/context.ts';
 import type { Fragment, Sql } from '../../platform/db/connection.ts';
 import { jsonArray } from '../../platform/db/json.ts';
 import { byTime, literal, pageJson } from '../../platform/db/paging.ts';
+import type { Viewer } from '../../platform/http/route.ts';
 import { found, Refusal } from '../../platform/refusal.ts';
 import { memberSummaryJson } from '../profiles/index.ts';
 import { readPhotoFile, selectCaseTarget } from '../safety/index.ts';
+import { isCaseAccessible } from './case-access.ts';
 import { buildMemberRecordJson } from './members.ts';
 
 function isReportInCase(sql: Sql): Fragment {
@@ -25,6 +27,7 @@ function buildCommonFields(sql: Sql): Fragment {
 export function selectCasePage(
   { sql }: Context,
   { state, cursor, limit }: ParsedInputOf<typeof moderation.listCases>,
+  editor: Viewer,
 ): Fragment {
   const keyset = byTime(
     sql,
@@ -44,14 +47,19 @@ export function selectCasePage(
         'reasons', ${jsonArray(sql, reasons)},
         'excerpt', left(coalesce((target.content ->> 'title') || chr(10), '') || (target.content ->> 'text'), 200)) as item
       from (
-        select * from moderation_cases c where c.state = ${state} and ${keyset.isPastCursor}
+        select * from moderation_cases c
+        where c.state = ${state} and ${isCaseAccessible(sql, editor.id)} and ${keyset.isPastCursor}
         order by ${keyset.order} limit ${literal(sql, limit + 1)}) c
       left join lateral (${selectCaseTarget(sql)}) target on true
       order by ${keyset.order}`,
   );
 }
 
-export function selectCase({ sql }: Context, { caseId }: ParsedInputOf<typeof moderation.getCase>): Fragment {
+export function selectCase(
+  { sql }: Context,
+  { caseId }: ParsedInputOf<typeof moderation.getCase>,
+  editor: Viewer,
+): Fragment {
   const snapshots = sql`
     select json_build_object('content', snapshot, 'version', snapshot_version)
     from (
@@ -73,13 +81,14 @@ export function selectCase({ sql }: Context, { caseId }: ParsedInputOf<typeof mo
         'content', target.content, 'version', md5(target.content::text), 'linkPath', target.link_path) end,
       'snapshots', ${jsonArray(sql, snapshots)}, 'reports', ${jsonArray(sql, reports)})
     from moderation_cases c left join lateral (${selectCaseTarget(sql)}) target on true
-    where c.id = ${caseId}`;
+    where c.id = ${caseId} and ${isCaseAccessible(sql, editor.id)}`;
 }
 
 /** Returns the case's own copy of a photo, or else the live file if the current content shows that photo. */
 export async function getCasePhoto(
   ctx: Context,
   { caseId, photoId }: ParsedInputOf<typeof moderation.getCasePhoto>,
+  editor: Viewer,
 ): Promise<OutputOf<typeof moderation.getCasePhoto>> {
   const { sql } = ctx;
   const { copiedBytes } = found(
@@ -88,7 +97,8 @@ export async function getCasePhoto(
       from moderation_cases c
       left join case_photos copy on copy.case_id = c.id and copy.photo_id = ${photoId}
       left join lateral (${selectCaseTarget(sql)}) target on true
-      where c.id = ${caseId} and (copy.photo_id is not null or target.content -> 'photoIds' ? ${photoId})`,
+      where c.id = ${caseId} and ${isCaseAccessible(sql, editor.id)}
+        and (copy.photo_id is not null or target.content -> 'photoIds' ? ${photoId})`,
   );
   const bytes = copiedBytes ?? (await readPhotoFile(ctx, sql, photoId));
   if (!bytes) throw new Refusal('not_found');

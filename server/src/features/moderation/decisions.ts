@@ -7,6 +7,7 @@ import { runTransaction } from '../../platform/transaction.ts';
 import { logEditorAction } from '../audit/index.ts';
 import { notifyMembers } from '../notifications/index.ts';
 import { lockTarget, selectCaseTarget, targetDefinitions } from '../safety/index.ts';
+import { isCaseAccessible } from './case-access.ts';
 
 type CaseState = CaseDetail['state'];
 
@@ -36,9 +37,10 @@ const allowedStates: Record<Decision['action'], CaseState[]> = {
   restore: ['hidden'],
 };
 
-async function lockCase(tx: Transaction, caseId: string): Promise<LockedCase> {
+async function lockCase(tx: Transaction, caseId: string, editorId: string): Promise<LockedCase> {
   const { targetId } = found(
-    await tx<{ targetId: string }[]>`select target_id from moderation_cases where id = ${caseId}`,
+    await tx<{ targetId: string }[]>`
+      select c.target_id from moderation_cases c where c.id = ${caseId} and ${isCaseAccessible(tx, editorId)}`,
   );
   await lockTarget(tx, targetId);
   return found(
@@ -62,7 +64,7 @@ async function closeReports(tx: Transaction, { id, targetType, targetId }: Locke
 
 export function decideCase(ctx: Context, { action, caseId, editorId, version }: Decision): Promise<void> {
   return runTransaction(ctx, async (ctx, tx) => {
-    const lockedCase = await lockCase(tx, caseId);
+    const lockedCase = await lockCase(tx, caseId, editorId);
     const { targetType, targetId, authorId, linkPath } = lockedCase;
     const shouldHide = action === 'hide';
     if (!allowedStates[action].includes(lockedCase.state)) throw new Refusal('case_already_decided');

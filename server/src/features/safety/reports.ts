@@ -122,8 +122,9 @@ export async function createReport(
     const target = await loadTarget(tx, report);
     if (target.authorId === viewer.id) throw new Refusal('own_content');
 
-    const isHiddenByEditor = target.isHidden && target.caseState === 'hidden';
-    if ((await isFirstSubmission(tx, report.id, viewer.id)) && !isHiddenByEditor) {
+    // A member with a hidden profile can still chat and post, so a new report about them is never redundant.
+    const isRedundant = target.isHidden && target.caseState === 'hidden' && report.targetType !== 'profile';
+    if ((await isFirstSubmission(tx, report.id, viewer.id)) && !isRedundant) {
       await storeReport(ctx, tx, report, target);
       await applyAutoHide(ctx, tx, report, target);
     }
