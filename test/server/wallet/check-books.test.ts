@@ -44,6 +44,15 @@ test.each([
     "update payments set state = 'failed', paid_at = null where purpose = 'tip'",
     /is failed .* but its tip is paid/,
   ],
+  ['update tickets set price_fen = 200', /Ticket .* is paid at 200 fen, but its payment is for 100 fen/],
+  [
+    "delete from payments where purpose = 'ticket'",
+    /Ticket .* is paid at 100 fen, but its payment is for 0 fen/,
+  ],
+  [
+    "insert into wallet_entries select id, 'forfeit', id, -1000, 0, now() from wallets",
+    /Wallet .* forfeited 1000 fen, but its member still exists/,
+  ],
   ['update tips set amount_fen = 7000', /Tip .* is for 7000 fen, but its payment is for 6000 fen/],
   ["update tips set state = 'refunded'", /The tip entry of .* moves \(6000, 0\) fen .* expected \(0, 0\)/],
   [

@@ -2,6 +2,7 @@ import type { Fragment, Sql } from '../../platform/db/connection.ts';
 
 /** Every fen received is exactly one ticket, one tip credit or one refund. */
 function selectPaymentViolations(sql: Sql): Fragment {
+  const isUnacceptedOffer = sql`t.source = 'waitlist' and t.state in ('pending', 'released') and p.id is null`;
   return sql`
     select format('Payment %s is %s with refund state %s, but its %s is %s',
       p.id, p.state, coalesce(r.state, 'none'), p.purpose, coalesce(ticket.state, tip.state, 'missing'))
@@ -17,10 +18,15 @@ function selectPaymentViolations(sql: Sql): Fragment {
       else '{refunding}' end::text[])
     union all
     select format('Tip %s is for %s fen, but its payment is for %s fen', t.id, t.amount_fen, p.amount_fen)
-    from tips t join payments p using (id) where t.amount_fen <> p.amount_fen`;
+    from tips t join payments p using (id) where t.amount_fen <> p.amount_fen
+    union all
+    select format('Ticket %s is %s at %s fen, but its payment is for %s fen',
+      t.id, t.state, t.price_fen, coalesce(p.amount_fen, 0))
+    from tickets t left join payments p on p.id = t.id and p.purpose = 'ticket'
+    where t.price_fen <> coalesce(p.amount_fen, 0) and not (${isUnacceptedOffer})`;
 }
 
-/** The ledger holds exactly the entries that the tips and withdrawals imply. */
+/** The ledger holds exactly the entries that the tips, withdrawals and account deletions imply. */
 function selectEntryViolations(sql: Sql): Fragment {
   return sql`
     select format('The %s entry of %s moves (%s, %s) fen in wallet %s; expected (%s, %s) fen in wallet %s',
@@ -34,7 +40,10 @@ function selectEntryViolations(sql: Sql): Fragment {
         union all select id, 'payout', wallet_id, 0, -amount_fen from withdrawals where state = 'paid'
       ) x (source_id, kind, wallet_id, available_fen, reserved_fen) using (source_id, kind)
     where (e.available_delta_fen, e.reserved_delta_fen) is distinct from (x.available_fen, x.reserved_fen)
-      or e.wallet_id <> x.wallet_id`;
+      or e.wallet_id <> x.wallet_id
+    union all
+    select format('Wallet %s forfeited %s fen, but its member still exists', w.id, -e.available_delta_fen)
+    from wallet_entries e join wallets w on w.id = e.wallet_id where e.kind = 'forfeit' and w.member_id is not null`;
 }
 
 /** Stored totals equal the sums that they cache. */
