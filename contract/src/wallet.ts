@@ -125,6 +125,7 @@ export const walletContract = {
     tips_off: 403,
     insufficient_balance: 409,
     own_withdrawal: 403,
+    withdrawal_already_requested: 409,
     withdrawal_decided: 409,
   },
   events: { walletChanged: z.object({}) },

@@ -10,6 +10,8 @@ export const testPayoutAccount = {
   accountNumber: 'payee@alipay.example',
 };
 
+export const getTestWallet = (member, view) => member.call(wallet.getWallet, { view });
+
 /** Starts a tip without paying it, and returns its id. */
 export async function createTestTip(payer, storyId, amountFen = 500) {
   const id = randomUUID();

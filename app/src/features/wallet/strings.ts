@@ -120,5 +120,9 @@ export const errors: ErrorWording<typeof walletContract> = {
     en: 'Another editor has to handle your own withdrawal.',
     zh: '你本人的提现需由其他编辑处理。',
   },
+  withdrawal_already_requested: {
+    en: 'Your first request already went through, without this change. Check it in your wallet.',
+    zh: '你之前的提现申请已提交，本次修改未生效。请在钱包中查看。',
+  },
   withdrawal_decided: { en: 'This withdrawal has already been handled.', zh: '这笔提现已被处理。' },
 };

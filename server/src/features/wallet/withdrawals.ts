@@ -2,10 +2,11 @@ import { randomUUID } from 'node:crypto';
 import type { ParsedInputOf } from '@expat/contract/core/endpoint';
 import type { PayoutAccount, wallet as walletEndpoints } from '@expat/contract/wallet';
 import type { Context } from '../../platform/context.ts';
-import type { Transaction } from '../../platform/db/connection.ts';
+import type { Sql, Transaction } from '../../platform/db/connection.ts';
+import { fetchJson } from '../../platform/db/json.ts';
 import { isFirstSubmission } from '../../platform/db/submissions.ts';
 import type { Viewer } from '../../platform/http/route.ts';
-import { found, Refusal } from '../../platform/refusal.ts';
+import { Refusal } from '../../platform/refusal.ts';
 import { runTransaction } from '../../platform/transaction.ts';
 import { confirmWithCode } from '../accounts/index.ts';
 import { appendEntry, lockWallet } from './ledger.ts';
@@ -31,19 +32,29 @@ export async function reserveWithdrawal(
   await appendEntry(ctx, tx, wallet, { kind: 'reserve', sourceId: id, amountFen });
 }
 
+/** True for a retry of a stored withdrawal. Throws if the stored one has another `amountFen` or `account`. */
+async function isAlreadyRequested(
+  sql: Sql,
+  memberId: string,
+  { id, amountFen, account }: NewWithdrawal,
+): Promise<boolean> {
+  const [row] = await sql<{ isUnchanged: boolean }[]>`
+    select w.amount_fen = ${amountFen} and w.account = ${sql.json(account)} as is_unchanged
+    from withdrawals w join wallets on wallets.id = w.wallet_id
+    where w.id = ${id} and wallets.member_id = ${memberId}`;
+  if (!row) return false;
+  if (!row.isUnchanged) throw new Refusal('withdrawal_already_requested');
+  return true;
+}
+
 export async function requestWithdrawal(
   ctx: Context,
   { code, ...withdrawal }: ParsedInputOf<typeof walletEndpoints.requestWithdrawal>,
   member: Viewer,
 ): Promise<void> {
   // Checked first because a code works once: a retry must succeed, and a wrong amount must not use the code up.
-  const { isRetry, availableFen } = found(
-    await ctx.sql<{ isRetry: boolean; availableFen: number }[]>`
-      select ${selectAvailableFen(ctx.sql, member.id)} as available_fen, exists (
-        select from withdrawals w join wallets on wallets.id = w.wallet_id
-        where w.id = ${withdrawal.id} and wallets.member_id = ${member.id}) as is_retry`,
-  );
-  if (isRetry) return;
+  if (await isAlreadyRequested(ctx.sql, member.id, withdrawal)) return;
+  const availableFen = await fetchJson<number>(ctx.sql, selectAvailableFen(ctx.sql, member.id));
   if (availableFen < withdrawal.amountFen) throw new Refusal('insufficient_balance');
 
   await confirmWithCode(ctx, member.id, code);
