@@ -7,13 +7,13 @@ export type Address =
 
 const email = z.email();
 
-/** Gives every spelling of an address one form. A number without a calling code is taken as mainland. */
-export function parseAddress(typed: string): Address | undefined {
-  const plain = typed.normalize('NFKC').replace(/\s/g, '').replaceAll('。', '.').toLowerCase();
-  if (plain.includes('@'))
-    return email.safeParse(plain).success ? { kind: 'email', value: plain } : undefined;
+/** Normalises `input` to a lower-case e-mail address or an E.164 number. The default calling code is +86. */
+export function parseAddress(input: string): Address | undefined {
+  const normalised = input.normalize('NFKC').replace(/\s/g, '').replaceAll('。', '.').toLowerCase();
+  if (normalised.includes('@'))
+    return email.safeParse(normalised).success ? { kind: 'email', value: normalised } : undefined;
 
-  const phone = parsePhoneNumberFromString(plain.replace(/^\(\+/, '+('), {
+  const phone = parsePhoneNumberFromString(normalised.replace(/^\(\+/, '+('), {
     defaultCountry: 'CN',
     extract: false,
   });
@@ -22,8 +22,8 @@ export function parseAddress(typed: string): Address | undefined {
     : undefined;
 }
 
-export function requireAddress(typed: string): Address {
-  const address = parseAddress(typed);
+export function requireAddress(input: string): Address {
+  const address = parseAddress(input);
   if (!address) throw new Refusal('invalid_address');
   return address;
 }

@@ -5,7 +5,7 @@ import { type Address, requireAddress } from './address.ts';
 import { redeemCode } from './codes.ts';
 import { sendCode } from './send-code.ts';
 
-async function contactOf({ sql }: Context, memberId: string): Promise<{ address: Address; locale: Locale }> {
+async function getContact({ sql }: Context, memberId: string): Promise<{ address: Address; locale: Locale }> {
   const { address, locale } = found(
     await sql<
       { address: string; locale: Locale }[]
@@ -15,12 +15,12 @@ async function contactOf({ sql }: Context, memberId: string): Promise<{ address:
 }
 
 export async function requestConfirmationCode(ctx: Context, memberId: string): Promise<{ sentTo: string }> {
-  const { address, locale } = await contactOf(ctx, memberId);
+  const { address, locale } = await getContact(ctx, memberId);
   return sendCode(ctx, address, 'confirm', locale);
 }
 
 /** Proves that the caller still holds the account's address. Call it outside any transaction. */
 export async function confirmWithCode(ctx: Context, memberId: string, code: string): Promise<void> {
-  const { address } = await contactOf(ctx, memberId);
+  const { address } = await getContact(ctx, memberId);
   await redeemCode(ctx, address, 'confirm', code);
 }

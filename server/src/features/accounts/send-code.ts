@@ -5,7 +5,7 @@ import type { Address } from './address.ts';
 import { codeMail } from './code-mail.ts';
 import { type CodePurpose, issueCode } from './codes.ts';
 
-async function spendDailySms({ limits, settings }: Context): Promise<void> {
+async function consumeSmsQuota({ limits, settings }: Context): Promise<void> {
   try {
     await limits.consume({ name: 'sms', points: settings.SMS_DAILY_CEILING, seconds: 86_400 }, 'all');
   } catch (error) {
@@ -32,7 +32,7 @@ export async function sendCode(
     }
     if (!ctx.sms || !ctx.settings.SMS_CALLING_CODES.includes(address.callingCode))
       throw new Refusal('sms_unavailable');
-    await spendDailySms(ctx);
+    await consumeSmsQuota(ctx);
     return ctx.sms.sendCode({ to, code, locale }).catch(refuseUndelivered);
   });
   return { sentTo: to };
