@@ -4,13 +4,13 @@ import { useEffect } from 'react';
 import { sessionAtom, useAction, useApiQuery, useIsOnline } from '../../data';
 import { useLocale } from '../../i18n';
 
-/** Keeps the stored account abreast of the server's, and tells the server which language to write in. */
+/** Copies the server's account into the stored session, and saves the interface locale on the server. */
 export function AccountSync(): null {
   const setSession = useSetAtom(sessionAtom);
   const locale = useLocale();
   const isOnline = useIsOnline();
   const { data: account } = useApiQuery(accounts.current, {});
-  // A failure needs no toast: it is tried again when the connection or the app next comes back.
+  // A failure needs no toast: the request is repeated at the next reconnection or start.
   const { run: saveLocale } = useAction(accounts.setLocale, {
     refreshes: [accounts.current],
     onError: () => undefined,

@@ -1,11 +1,11 @@
 import { accounts } from '@expat/contract/accounts';
 import { type ReactNode, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { toFailure, useAction, useServiceConfig } from '../../data';
 import { useCommonStrings, useErrorText, useFormat, useLocale } from '../../i18n';
-import { Button, Column, FormText, Screen, Scroll, Segmented, Text, toast, useSchemaForm } from '../../ui';
+import { Button, Column, FormText, Screen, Scroll, Segmented, space, Text, toast, useSchemaForm } from '../../ui';
 import { Consent } from './Consent';
-import { LanguageSwitch } from './LanguageSwitch';
+import { HeaderLanguageSwitch } from './LanguageSwitch';
 import { useStrings } from './strings';
 import { WelcomeArt } from './WelcomeArt';
 
@@ -38,26 +38,28 @@ export function AddressStep({ lastSentTo, onSent }: AddressStepProps): ReactNode
       const { code } = toFailure(error);
       setUnreachable(code === 'offline');
       if (code !== 'too_many_codes') return form.setError('address', { message: errorText(error) });
-      // The last code may still be good, so they get the chance to enter it.
+      // The previous code may still be valid, so the code step opens anyway.
       toast.info(errorText(error));
       onSent(address);
     },
   });
-  const submit = (): void => void form.handleSubmit(({ address }) => requestCode.run({ address, locale }))();
+  const submitForm = (): void => void form.handleSubmit(({ address }) => requestCode.run({ address, locale }))();
 
-  return (
-    <Screen
+  function changeMethod(newMethod: typeof method): void {
+ if (newMethod !== method) form.reset({ address: '' });
+ setMethod(newMethod);
+}
+
+return (<Screen
       onBack={null}
       actions={
-        <View style={styles.language}>
-          <LanguageSwitch />
-        </View>
+        <HeaderLanguageSwitch />
       }
       footer={
         <Button
           label={wasUnreachable ? common('retry') : t('sendCode')}
           isBusy={requestCode.isRunning}
-          onPress={submit}
+          onPress={submitForm}
         />
       }
     >
@@ -76,10 +78,11 @@ export function AddressStep({ lastSentTo, onSent }: AddressStepProps): ReactNode
             label={t('signInWith')}
             options={(['email', 'phone'] as const).map((value) => ({ value, label: t(value) }))}
             value={method}
-            onChange={setMethod}
+            onChange={changeMethod}
           />
         )}
-        <FormText
+        {/* The key remounts the input, because an open keyboard keeps its layout when inputMode changes. */}
+<FormText key={method}
           control={form.control}
           name="address"
           label={method === 'email' ? t('emailAddress') : t('phoneNumber')}
@@ -92,7 +95,7 @@ export function AddressStep({ lastSentTo, onSent }: AddressStepProps): ReactNode
           autoCapitalize="none"
           autoCorrect={false}
           enterKeyHint="send"
-          onSubmitEditing={submit}
+          onSubmitEditing={submitForm}
         />
         <Consent />
       </Scroll>
@@ -100,4 +103,4 @@ export function AddressStep({ lastSentTo, onSent }: AddressStepProps): ReactNode
   );
 }
 
-const styles = StyleSheet.create({ language: { width: 176 }, name: { marginBottom: 8 } });
+const styles = StyleSheet.create({ name: { marginBottom: space.sm } });

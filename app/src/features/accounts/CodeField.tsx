@@ -1,33 +1,37 @@
-import { codeRules } from '@expat/contract/accounts';
+import { codeRules, oneTimeCode } from '@expat/contract/accounts';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useNow } from '../../data';
 import { Button, Column, TextField } from '../../ui';
 import { useStrings } from './strings';
+import type { CodeInput } from './use-code-input';
 
 interface CodeFieldProps {
   sentTo: string;
-  value: string;
-  error: string | undefined;
-  onChange: (code: string) => void;
+  input: CodeInput;
+  /** Called when the last digit is entered. */
+  onComplete?: (code: string) => void;
   onResend: () => void;
 }
 
-/** Takes a one-time code. Show it just after the code was sent: its wait to resend starts then. */
-export function CodeField({ sentTo, value, error, onChange, onResend }: CodeFieldProps): ReactNode {
+/** The field for a one-time code. The resend countdown starts when it mounts. */
+export function CodeField({ sentTo, input, onComplete, onResend }: CodeFieldProps): ReactNode {
   const t = useStrings();
   const now = useNow(1000);
   const [sentAt, setSentAt] = useState(now);
   const seconds = Math.ceil(codeRules.resendSeconds - (now - sentAt) / 1000);
 
-  return (
-    <Column gap="sm">
+  function handleChange(code: string): void {
+ input.setCode(code);
+ if (oneTimeCode.safeParse(code).success) onComplete?.(code);
+}
+
+return (
+<Column gap="sm">
       <TextField
         label={t('code')}
         hint={t('codeSentTo', { address: sentTo, minutes: codeRules.validMinutes })}
-        error={error}
-        value={value}
-        onChangeText={onChange}
+        error={input.errorMessage} value={input.code} onChangeText={handleChange}
         inputMode="numeric"
         autoComplete="one-time-code"
         autoFocus

@@ -1,13 +1,12 @@
 import type { ReactNode } from 'react';
 import { useServiceConfig } from '../../data';
-import { useDevice } from '../../ports/device';
-import { Button, Column, Row, Text } from '../../ui';
+import { Button, Column, Row, Text, useOpenUrl } from '../../ui';
 import { useStrings } from './strings';
 
-/** What signing up means, with the operator's notices. */
+/** The age requirement, and the operator's terms, privacy notice and contact. */
 export function Consent(): ReactNode {
   const t = useStrings();
-  const { otherApps } = useDevice();
+  const openUrl = useOpenUrl();
   const legal = useServiceConfig()?.legal;
   const notices = [
     { label: t('terms'), url: legal?.termsUrl },
@@ -27,7 +26,7 @@ export function Consent(): ReactNode {
           </Text>
           <Row wraps gap="none">
             {notices.map(({ label, url }) => (
-              <Button key={label} variant="plain" label={label} onPress={() => void otherApps.open(url)} />
+              <Button key={label} variant="plain" label={label} onPress={() => openUrl(url)} />
             ))}
           </Row>
         </Row>

@@ -6,13 +6,13 @@ export function WelcomeScreen(): ReactNode {
   const [address, setAddress] = useState('');
   const [step, setStep] = useState<'address' | 'code'>('address');
 
-  function askForCode(sentTo: string): void {
+  function showCodeStep(sentTo: string): void {
     setAddress(sentTo);
     setStep('code');
   }
 
   return step === 'address' ? (
-    <AddressStep lastSentTo={address} onSent={askForCode} />
+    <AddressStep lastSentTo={address} onSent={showCodeStep} />
   ) : (
     <CodeStep address={address} onBack={() => setStep('address')} />
   );

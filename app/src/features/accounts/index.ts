@@ -1,5 +1,6 @@
 export { CodeField } from './CodeField';
 export { accountsFeature } from './feature';
-export { LanguageSwitch } from './LanguageSwitch';
+export { HeaderLanguageSwitch, LanguageSwitch } from './LanguageSwitch';
+export { useCodeInput } from './use-code-input';
 export { useSignOut } from './use-sign-out';
 export { WelcomeScreen } from './WelcomeScreen';

@@ -19,6 +19,7 @@ export const useStrings = defineStrings('accounts', {
   privacy: { en: 'Privacy notice', zh: '《隐私政策》' },
   enterCode: { en: 'Enter your code', zh: '输入验证码' },
   code: { en: '6-digit code', zh: '6 位验证码' },
+  incompleteCode: { en: 'Enter all {{digits}} digits.', zh: '请输入 {{digits}} 位数字验证码。' },
   codeSentTo: {
     en: 'Sent to {{address}}. It expires in {{minutes}} minutes.',
     zh: '已发送至 {{address}}，{{minutes}} 分钟内有效。',

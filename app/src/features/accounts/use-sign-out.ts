@@ -5,11 +5,11 @@ import { useDialogs } from '../../ui';
 import { useStrings } from './strings';
 
 interface SignOut {
-  /** Each asks first, and warns of unsent drafts. */
-  here: () => void;
-  everywhere: () => void;
-  /** Clears this phone without asking, once the server has ended the session. */
-  forgetAccount: () => void;
+  /** Both show a confirmation dialog, which counts any unsent drafts. */
+  confirmSignOut: () => void;
+  confirmSignOutEverywhere: () => void;
+  /** Deletes the drafts and the stored session without a confirmation. */
+  clearLocalAccount: () => void;
 }
 
 export function useSignOut(): SignOut {
@@ -19,22 +19,22 @@ export function useSignOut(): SignOut {
   const drafts = useAtomValue(draftsAtom);
   const setSession = useSetAtom(sessionAtom);
 
-  function forgetAccount(): void {
+  function clearLocalAccount(): void {
     void Promise.allSettled(drafts.map(({ id }) => outbox.discard(id))).then(() => setSession(null));
   }
 
-  // With no connection the token is still destroyed here, and its session lapses unused.
-  const signOutHere = useAction(accounts.signOut, { onSuccess: forgetAccount, onError: forgetAccount });
-  const signOutEverywhere = useAction(accounts.signOutEverywhere, { onSuccess: forgetAccount });
+  // If the request fails, the token is still deleted, and its session expires on the server.
+  const signOutHere = useAction(accounts.signOut, { onSuccess: clearLocalAccount, onError: clearLocalAccount });
+  const signOutEverywhere = useAction(accounts.signOutEverywhere, { onSuccess: clearLocalAccount });
 
-  function ask(title: string, onConfirm: () => void): void {
+  function showConfirmation(title: string, onConfirm: () => void): void {
     const message = drafts.length > 0 ? t('unsentWarning', { count: drafts.length }) : undefined;
     confirm({ title, message, confirmLabel: t('signOut'), onConfirm });
   }
 
   return {
-    here: () => ask(t('signOutHere'), () => signOutHere.run({})),
-    everywhere: () => ask(t('signOutEverywhere'), () => signOutEverywhere.run({})),
-    forgetAccount,
+    confirmSignOut: () => showConfirmation(t('signOutHere'), () => signOutHere.run({})),
+    confirmSignOutEverywhere: () => showConfirmation(t('signOutEverywhere'), () => signOutEverywhere.run({})),
+    clearLocalAccount,
   };
 }

@@ -1,7 +1,23 @@
 import { chat } from '@expat/contract/chat';
 import { meetups } from '@expat/contract/meetups';
-import { useServices, useSocketEvent } from '../../data';
-import { receiveMessage } from './history-cache';
+import { useEffect } from 'react';
+import { useIsOnline, useServices, useSocketEvent } from '../../data';
+import { prefetchHistory, receiveMessage } from './history-cache';
+import { useChats } from './queries';
+
+const offlineChatCount = 10;
+
+/** Stores the most recent chats, so that they can be read offline even if they were never opened. */
+function useOfflineChats(): void {
+  const services = useServices();
+  const isOnline = useIsOnline();
+  const { data: chats } = useChats();
+
+  useEffect(() => {
+    if (!isOnline) return;
+    for (const summary of chats?.slice(0, offlineChatCount) ?? []) prefetchHistory(services, summary);
+  }, [services, isOnline, chats]);
+}
 
 /** Keeps chats and plans current from socket events, whichever screen is open. */
 export function ChatSync(): null {
@@ -9,6 +25,7 @@ export function ChatSync(): null {
   const { cache } = services;
   const refreshAll = (): void => cache.refresh(chat.listChats, chat.listMessages, meetups.listPlans);
 
+  useOfflineChats();
   useSocketEvent('messageCreated', (message) => {
     void receiveMessage(services, message);
     cache.refresh(chat.listChats);

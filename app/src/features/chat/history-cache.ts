@@ -1,6 +1,8 @@
-import { chat, type Message } from '@expat/contract/chat';
+import { chat, type ChatSummary, type Message } from '@expat/contract/chat';
+import type { Page } from '@expat/contract/core/paging';
+import type { InfiniteData } from '@tanstack/react-query';
 import type { Cache } from '../../data/queries/cache';
-import { keyOf } from '../../data/queries/keys';
+import { keyOf, optionsFor } from '../../data/queries/keys';
 import type { Services } from '../../data/services';
 
 /** Adds the next message to the cached history, ignores a repeated one, and refetches after a gap in `seq`. */
@@ -29,4 +31,23 @@ export async function receiveMessage(
   addToHistory(cache, message);
   // Updating a query marks it as fresh, but a chat that is not open may have missed other changes.
   await queryClient.invalidateQueries({ ...filter, type: wasFetching ? 'all' : 'inactive' });
+}
+
+/** Fetches and stores the history of a chat, unless the cache already has its last message. */
+export function prefetchHistory(
+  { api, queryClient }: Pick<Services, 'api' | 'queryClient'>,
+  { matchId, lastMessage }: ChatSummary,
+): void {
+  const queryKey = keyOf(chat.listMessages, { matchId });
+  const cachedPage = queryClient.getQueryData<InfiniteData<Page<Message>>>(queryKey)?.pages[0];
+  if (cachedPage && (cachedPage.items[0]?.seq ?? 0) >= (lastMessage?.seq ?? 0)) return;
+
+  void queryClient.prefetchInfiniteQuery({
+    queryKey,
+    queryFn: ({ pageParam }) => api.call(chat.listMessages, { matchId, cursor: pageParam }),
+    initialPageParam: undefined as string | undefined,
+    getNextPageParam: (page: Page<Message>) => page.next,
+    staleTime: 0,
+    ...optionsFor({ offline: true, live: true }),
+  });
 }

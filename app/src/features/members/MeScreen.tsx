@@ -2,11 +2,11 @@ import { members } from '@expat/contract/members';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Pencil from 'lucide-react-native/icons/pencil';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useAccount, useApiQuery } from '../../data';
 import type { ScreenProps } from '../../navigation';
 import { Column, ExpertMark, Icon, IconButton, Row, Screen, Scroll, space, Text, Touchable } from '../../ui';
-import { LanguageSwitch } from '../accounts';
+import { HeaderLanguageSwitch } from '../accounts';
 import { OwnAvatar, OwnStatusField, useOwnProfile } from '../profiles';
 import { MemberCounts } from './MemberCounts';
 import { MeMenu } from './MeMenu';
@@ -23,9 +23,7 @@ export function MeScreen({ navigation }: ScreenProps<'Me'>): ReactNode {
     <Screen
       title={t('me')}
       actions={
-        <View style={styles.language}>
-          <LanguageSwitch />
-        </View>
+        <HeaderLanguageSwitch />
       }
     >
       <Scroll gap="lg" onRefresh={() => Promise.all([reloadProfile(), reloadPage()])}>
@@ -65,6 +63,6 @@ export function MeScreen({ navigation }: ScreenProps<'Me'>): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  language: { width: 176 },
+  
   identity: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: space.lg },
 });

@@ -1,14 +1,18 @@
+import type { InputOf } from '@expat/contract/core/endpoint';
 import { payments, type PaymentState } from '@expat/contract/payments';
-import { useQuery } from '@tanstack/react-query';
+import { useMutation, useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
-import { useIsOnline, useServiceConfig, useServices } from '../../data';
+import { toFailure, useIsOnline, useServiceConfig, useServices } from '../../data';
 import { useErrorText } from '../../i18n';
 import { useDevice } from '../../ports/device';
 import { toast } from '../../ui';
 import { useStrings } from './strings';
 
 interface PaymentFlow {
-  /** Pays a pending ticket or tip. It shows each failure as a toast and never rejects. */
+  /**
+   * Pays a pending ticket or tip. It shows each failure as a toast and never rejects. If the connection is
+   * lost after the cashier reports success, it resolves once the connection returns.
+   */
   pay: (paymentId: string) => Promise<PaymentState>;
   isPaying: boolean;
   /** Why the member cannot pay right now, in their language. */
@@ -37,15 +41,25 @@ export function usePayment(): PaymentFlow {
   const errorText = useErrorText();
   const device = useDevice();
   const { api } = useServices();
+  const unavailableReason = useUnavailableReason();
   const [isPaying, setPaying] = useState(false);
+
+  // A mutation in `online` mode pauses while offline and resumes on reconnection.
+  const confirmation = useMutation({
+    mutationFn: (report: InputOf<typeof payments.reportResult>) => api.call(payments.reportResult, report),
+    networkMode: 'online',
+    retry: (_failureCount, error) => toFailure(error).code === 'offline',
+  });
+  const isConfirmationDelayed = confirmation.isPending && (confirmation.isPaused || confirmation.failureCount > 0);
 
   async function runCheckout(paymentId: string): Promise<PaymentState> {
     const { state: initialState, launch } = await api.call(payments.launchPayment, { paymentId });
     if (!launch) return initialState;
 
     const result = await device.payments.openCashier(launch);
+    const request = result === 'success' ? confirmation.mutateAsync({ paymentId, result }) : api.call(payments.reportResult, { paymentId, result });
     // If this report is lost, the server still learns the outcome by notification or polling.
-    const response = await api.call(payments.reportResult, { paymentId, result }).catch(() => undefined);
+    const response = await request.catch(() => undefined);
     const state = response?.state ?? 'pending';
     if (state === 'pending' && result !== 'cancelled') toast.info(t('unconfirmed'));
     return state;
@@ -65,5 +79,5 @@ export function usePayment(): PaymentFlow {
     }
   }
 
-  return { pay, isPaying, unavailableReason: useUnavailableReason() };
+  return { pay, isPaying, unavailableReason: isConfirmationDelayed ? t('unconfirmed') : unavailableReason };
 }

@@ -1,11 +1,10 @@
-import { accounts, oneTimeCode } from '@expat/contract/accounts';
+import { accounts } from '@expat/contract/accounts';
 import type { InputOf } from '@expat/contract/core/endpoint';
 import { privacy } from '@expat/contract/privacy';
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { useAccount, useAction, useServices } from '../../data';
-import { useErrorText } from '../../i18n';
 import { Button, Screen, Scroll, Text, toast } from '../../ui';
-import { CodeField, useSignOut } from '../accounts';
+import { CodeField, useCodeInput, useSignOut } from '../accounts';
 import { useStrings } from './strings';
 
 interface DeletionCodeStepProps {
@@ -15,32 +14,24 @@ interface DeletionCodeStepProps {
 
 export function DeletionCodeStep({ balanceChoice, onBack }: DeletionCodeStepProps): ReactNode {
   const t = useStrings();
-  const errorText = useErrorText();
   const { address } = useAccount();
   const { cache } = useServices();
-  const { forgetAccount } = useSignOut();
-  const [code, setCode] = useState('');
-  const [errorMessage, setErrorMessage] = useState<string>();
+  const { clearLocalAccount } = useSignOut();
+  const input = useCodeInput();
   const resendCode = useAction(accounts.requestConfirmationCode);
   const deleteAccount = useAction(privacy.deleteAccount, {
     onSuccess() {
-      forgetAccount();
+      clearLocalAccount();
       toast.success(t('deleted'));
     },
     onError(error) {
       cache.refresh(privacy.previewDeletion);
-      setErrorMessage(errorText(error));
+      input.showError(error);
     },
   });
 
   function handleSubmit(): void {
-    if (oneTimeCode.safeParse(code).success) deleteAccount.run({ ...balanceChoice, code });
-    else setErrorMessage(errorText({ code: 'wrong_code' }));
-  }
-
-  function handleChange(value: string): void {
-    setCode(value);
-    setErrorMessage(undefined);
+    if (input.validateCode()) deleteAccount.run({ ...balanceChoice, code: input.code });
   }
 
   return (
@@ -55,10 +46,7 @@ export function DeletionCodeStep({ balanceChoice, onBack }: DeletionCodeStepProp
         </Text>
         <CodeField
           sentTo={address}
-          value={code}
-          error={errorMessage}
-          onChange={handleChange}
-          onResend={() => resendCode.run({})}
+          input={input} onResend={() => resendCode.run({})}
         />
       </Scroll>
     </Screen>

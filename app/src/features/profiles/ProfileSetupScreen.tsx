@@ -2,11 +2,11 @@ import { accounts } from '@expat/contract/accounts';
 import { useAtomValue, useSetAtom } from 'jotai';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import { type ReactNode, useEffect, useState } from 'react';
-import { BackHandler, Platform, StyleSheet, View } from 'react-native';
+import { BackHandler, Platform, StyleSheet } from 'react-native';
 import { draftsAtom, sessionAtom, useApiQuery, useServices } from '../../data';
 import { useCommonStrings } from '../../i18n';
 import { Column, EmptyState, ProgressBar, Screen, Scroll, space, Text } from '../../ui';
-import { LanguageSwitch, useSignOut } from '../accounts';
+import { HeaderLanguageSwitch, useSignOut } from '../accounts';
 import { formSections } from './fields/sections';
 import { FormFooter } from './FormFooter';
 import { emptyForm, profileDraftKind } from './profile-form';
@@ -16,7 +16,7 @@ import { type ProfileComposer, useProfileComposer } from './use-profile-composer
 function SetupSteps({ composer }: { composer: ProfileComposer }): ReactNode {
   const t = useStrings();
   const common = useCommonStrings();
-  const signOut = useSignOut();
+  const { confirmSignOut } = useSignOut();
   const [stepIndex, setStepIndex] = useState(0);
   const { name, Fields, fieldNames } = formSections[stepIndex] ?? formSections[0];
   const isLastStep = stepIndex === formSections.length - 1;
@@ -42,11 +42,9 @@ function SetupSteps({ composer }: { composer: ProfileComposer }): ReactNode {
 
   return (
     <Screen
-      onBack={stepIndex === 0 ? signOut.here : () => setStepIndex(stepIndex - 1)}
+      onBack={stepIndex === 0 ? confirmSignOut : () => setStepIndex(stepIndex - 1)}
       actions={
-        <View style={styles.language}>
-          <LanguageSwitch />
-        </View>
+        <HeaderLanguageSwitch />
       }
       footer={
         <FormFooter
@@ -108,4 +106,4 @@ export function ProfileSetupScreen(): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ language: { width: 176 }, progress: { paddingVertical: space.sm } });
+const styles = StyleSheet.create({  progress: { paddingVertical: space.sm } });

@@ -2,7 +2,7 @@ import ExternalLink from 'lucide-react-native/icons/external-link';
 import type { ReactNode } from 'react';
 import { useServiceConfig } from '../../data';
 import { useDevice } from '../../ports/device';
-import { Column, Icon, ListRow, RowGroup, Screen, Scroll, Text, toast } from '../../ui';
+import { Column, Icon, ListRow, RowGroup, Screen, Scroll, Text, useOpenUrl } from '../../ui';
 import { DataCredits } from '../venues';
 import { useStrings } from './strings';
 
@@ -18,7 +18,7 @@ function getContactUrl(contact: string): string | undefined {
 
 function LegalLinks(): ReactNode {
   const t = useStrings();
-  const { otherApps } = useDevice();
+  const openUrl = useOpenUrl();
   const { termsUrl, privacyUrl, supportContact, filingNumber } = useServiceConfig()?.legal ?? {};
   if (!termsUrl && !privacyUrl && !supportContact && !filingNumber) return null;
 
@@ -28,7 +28,7 @@ function LegalLinks(): ReactNode {
         title={title}
         detail={detail}
         trailing={url ? <Icon shape={ExternalLink} size={18} tone="muted" /> : null}
-        onPress={url ? () => void otherApps.open(url).catch(() => toast.error(t('linkFailed'))) : undefined}
+        onPress={url ? () => openUrl(url) : undefined}
       />
     );
   }

@@ -20,7 +20,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactNo
   const common = useCommonStrings();
   const { muted } = usePalette();
   const { address } = useAccount();
-  const signOut = useSignOut();
+  const { confirmSignOut, confirmSignOutEverywhere } = useSignOut();
   const { exportData, isExporting } = useExportData();
 
   return (
@@ -50,12 +50,12 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactNo
               trailing={isExporting && <ActivityIndicator aria-label={common('loading')} color={muted} />}
               onPress={isExporting ? undefined : exportData}
             />
-            <ListRow icon={LogOut} title={t('signOut')} trailing={null} onPress={signOut.here} />
+            <ListRow icon={LogOut} title={t('signOut')} trailing={null} onPress={confirmSignOut} />
             <ListRow
               icon={MonitorSmartphone}
               title={t('signOutEverywhere')}
               trailing={null}
-              onPress={signOut.everywhere}
+              onPress={confirmSignOutEverywhere}
             />
             <ListRow
               icon={UserX}

@@ -17,5 +17,4 @@ export const useStrings = defineStrings('settings', {
   privacy: { en: 'Privacy notice', zh: '隐私政策' },
   support: { en: 'Contact support', zh: '联系客服' },
   filingNumber: { en: 'Filing number', zh: '备案号' },
-  linkFailed: { en: 'No app on this phone can open that.', zh: '手机上没有能打开此链接的应用。' },
 });

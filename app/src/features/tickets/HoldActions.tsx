@@ -40,18 +40,19 @@ export function HoldActions({ ticket, join }: { ticket: TicketStatus; join: Join
   const isOffer = ticket.source === 'waitlist';
   const offerLabel =
     ticket.priceFen > 0 ? t('takeSeatFor', { price: format.money(ticket.priceFen) }) : t('takeSeat');
+  const idleLabel = isOffer ? offerLabel : t('resumePayment');
 
   return (
-    <>
-      {ticket.holdExpiresAt && <HoldCountdown expiresAt={ticket.holdExpiresAt} isOffer={isOffer} />}
+<>
+{ticket.holdExpiresAt && <HoldCountdown expiresAt={ticket.holdExpiresAt} isOffer={isOffer} />}
       <Button
-        label={isOffer ? offerLabel : t('resumePayment')}
+        label={join.isJoining && ticket.priceFen > 0 ? t('paying') : idleLabel}
         isBusy={join.isJoining}
         isDisabled={Boolean(join.unavailableReason)}
         onPress={join.joinEvent}
       />
       <Caption text={join.unavailableReason} />
-      <CancelTicketButton ticket={ticket} />
+      {!join.isJoining && <CancelTicketButton ticket={ticket} />}
     </>
   );
 }

@@ -27,6 +27,7 @@ export const useStrings = defineStrings('tickets', {
     en: 'A seat opened up. It’s yours for another {{countdown}}',
     zh: '有名额了，已为你保留，剩余 {{countdown}}',
   },
+  paying: { en: 'Paying…', zh: '支付中…' },
   resumePayment: { en: 'Resume payment', zh: '继续支付' },
   takeSeat: { en: 'Take the seat', zh: '确认参加' },
   takeSeatFor: { en: 'Take the seat for {{price}}', zh: '支付 {{price}} 参加' },

@@ -40,7 +40,8 @@ export function useJoinEvent(eventId: string, priceFen: number): JoinEvent {
     onSuccess(ticket) {
       if (!ticket) return cache.refresh(...ticketQueries);
       storeTicket(cache, ticket);
-      navigation.navigate('Ticket', { ticketId: ticket.id });
+      // A delayed confirmation can arrive after the member has moved to another screen.
+      if (navigation.isFocused()) navigation.navigate('Ticket', { ticketId: ticket.id });
       requestPermission();
     },
     onError(error) {

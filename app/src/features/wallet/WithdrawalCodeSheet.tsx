@@ -1,11 +1,11 @@
-import { accounts, oneTimeCode } from '@expat/contract/accounts';
+import { accounts } from '@expat/contract/accounts';
 import type { InputOf } from '@expat/contract/core/endpoint';
 import { wallet } from '@expat/contract/wallet';
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { useAction } from '../../data';
-import { useErrorText, useFormat } from '../../i18n';
+import {  useFormat } from '../../i18n';
 import { Button, Sheet, Text } from '../../ui';
-import { CodeField } from '../accounts';
+import { CodeField, useCodeInput } from '../accounts';
 import { useStrings } from './strings';
 import { useAccountText } from './use-account-text';
 
@@ -26,20 +26,17 @@ export function WithdrawalCodeSheet({
 }: WithdrawalCodeSheetProps): ReactNode {
   const t = useStrings();
   const format = useFormat();
-  const errorText = useErrorText();
   const accountText = useAccountText();
-  const [code, setCode] = useState('');
-  const [error, setError] = useState<string>();
+  const input = useCodeInput();
   const resendCode = useAction(accounts.requestConfirmationCode);
   const requestWithdrawal = useAction(wallet.requestWithdrawal, {
     refreshes: [wallet.getWallet, wallet.listPayouts],
     onSuccess: onRequested,
-    onError: (failure) => setError(errorText(failure)),
+    onError: input.showError,
   });
 
   function handleConfirm(): void {
-    if (oneTimeCode.safeParse(code).success) requestWithdrawal.run({ ...request, code });
-    else setError(errorText({ code: 'wrong_code' }));
+    if (input.validateCode()) requestWithdrawal.run({ ...request, code: input.code });
   }
 
   return (
@@ -57,13 +54,7 @@ export function WithdrawalCodeSheet({
       <Text tone="muted">{accountText(request.account)}</Text>
       <CodeField
         sentTo={sentTo}
-        value={code}
-        error={error}
-        onChange={(typedCode) => {
-          setCode(typedCode);
-          setError(undefined);
-        }}
-        onResend={() => resendCode.run({})}
+        input={input} onResend={() => resendCode.run({})}
       />
     </Sheet>
   );
