@@ -3,7 +3,18 @@ import { type ReactNode, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { toFailure, useAction, useServiceConfig } from '../../data';
 import { useCommonStrings, useErrorText, useFormat, useLocale } from '../../i18n';
-import { Button, Column, FormText, Screen, Scroll, Segmented, space, Text, toast, useSchemaForm } from '../../ui';
+import {
+  Button,
+  Column,
+  FormText,
+  Screen,
+  Scroll,
+  Segmented,
+  space,
+  Text,
+  toast,
+  useSchemaForm,
+} from '../../ui';
 import { Consent } from './Consent';
 import { HeaderLanguageSwitch } from './LanguageSwitch';
 import { useStrings } from './strings';
@@ -43,18 +54,18 @@ export function AddressStep({ lastSentTo, onSent }: AddressStepProps): ReactNode
       onSent(address);
     },
   });
-  const submitForm = (): void => void form.handleSubmit(({ address }) => requestCode.run({ address, locale }))();
+  const submitForm = (): void =>
+    void form.handleSubmit(({ address }) => requestCode.run({ address, locale }))();
 
   function changeMethod(newMethod: typeof method): void {
- if (newMethod !== method) form.reset({ address: '' });
- setMethod(newMethod);
-}
+    if (newMethod !== method) form.reset({ address: '' });
+    setMethod(newMethod);
+  }
 
-return (<Screen
+  return (
+    <Screen
       onBack={null}
-      actions={
-        <HeaderLanguageSwitch />
-      }
+      actions={<HeaderLanguageSwitch />}
       footer={
         <Button
           label={wasUnreachable ? common('retry') : t('sendCode')}
@@ -82,7 +93,8 @@ return (<Screen
           />
         )}
         {/* The key remounts the input, because an open keyboard keeps its layout when inputMode changes. */}
-<FormText key={method}
+        <FormText
+          key={method}
           control={form.control}
           name="address"
           label={method === 'email' ? t('emailAddress') : t('phoneNumber')}

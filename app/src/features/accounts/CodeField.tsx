@@ -2,7 +2,7 @@ import { codeRules, oneTimeCode } from '@expat/contract/accounts';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useNow } from '../../data';
-import { Button, Column, TextField } from '../../ui';
+import { Button, Column, Text, TextField } from '../../ui';
 import { useStrings } from './strings';
 import type { CodeInput } from './use-code-input';
 
@@ -22,16 +22,19 @@ export function CodeField({ sentTo, input, onComplete, onResend }: CodeFieldProp
   const seconds = Math.ceil(codeRules.resendSeconds - (now - sentAt) / 1000);
 
   function handleChange(code: string): void {
- input.setCode(code);
- if (oneTimeCode.safeParse(code).success) onComplete?.(code);
-}
+    input.setCode(code);
+    if (oneTimeCode.safeParse(code).success) onComplete?.(code);
+  }
 
-return (
-<Column gap="sm">
+  return (
+    <Column gap="md">
+      <Text tone="muted">{t('codeSentTo', { address: sentTo, minutes: codeRules.validMinutes })}</Text>
       <TextField
         label={t('code')}
-        hint={t('codeSentTo', { address: sentTo, minutes: codeRules.validMinutes })}
-        error={input.errorMessage} value={input.code} onChangeText={handleChange}
+
+        error={input.errorMessage}
+        value={input.code}
+        onChangeText={handleChange}
         inputMode="numeric"
         autoComplete="one-time-code"
         autoFocus

@@ -2,7 +2,7 @@ import { accounts } from '@expat/contract/accounts';
 import { useSetAtom } from 'jotai';
 import { type ReactNode, useState } from 'react';
 import { sessionAtom, toFailure, useAction } from '../../data';
-import { useCommonStrings,  useLocale } from '../../i18n';
+import { useCommonStrings, useLocale } from '../../i18n';
 import { Button, Screen, Scroll, Text } from '../../ui';
 import { CodeField } from './CodeField';
 import { useStrings } from './strings';
@@ -19,14 +19,14 @@ export function CodeStep({ address, onBack }: { address: string; onBack: () => v
   const signIn = useAction(accounts.signIn, {
     onSuccess: (session) => setSession(session),
     onError(error) {
- setUnreachable(toFailure(error).code === 'offline');
- input.showError(error);
-},
+      setUnreachable(toFailure(error).code === 'offline');
+      input.showError(error);
+    },
   });
 
   function submitCode(code: string): void {
- if (!signIn.isRunning) signIn.run({ address, code, locale });
-}
+    if (!signIn.isRunning) signIn.run({ address, code, locale });
+  }
 
   return (
     <Screen
@@ -45,7 +45,9 @@ export function CodeStep({ address, onBack }: { address: string; onBack: () => v
         </Text>
         <CodeField
           sentTo={address}
-          input={input} onComplete={submitCode} onResend={() => resendCode.run({ address, locale })}
+          input={input}
+          onComplete={submitCode}
+          onResend={() => resendCode.run({ address, locale })}
         />
       </Scroll>
     </Screen>

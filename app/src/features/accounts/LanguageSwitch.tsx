@@ -18,7 +18,11 @@ export function LanguageSwitch(): ReactNode {
 
 /** The switch at a fixed width, for the actions of a screen header. */
 export function HeaderLanguageSwitch(): ReactNode {
-  return <View style={styles.header}><LanguageSwitch /></View>;
+  return (
+    <View style={styles.header}>
+      <LanguageSwitch />
+    </View>
+  );
 }
 
 const styles = StyleSheet.create({ header: { width: 176 } });

@@ -24,7 +24,10 @@ export function useSignOut(): SignOut {
   }
 
   // If the request fails, the token is still deleted, and its session expires on the server.
-  const signOutHere = useAction(accounts.signOut, { onSuccess: clearLocalAccount, onError: clearLocalAccount });
+  const signOutHere = useAction(accounts.signOut, {
+    onSuccess: clearLocalAccount,
+    onError: clearLocalAccount,
+  });
   const signOutEverywhere = useAction(accounts.signOutEverywhere, { onSuccess: clearLocalAccount });
 
   function showConfirmation(title: string, onConfirm: () => void): void {

@@ -1,31 +1,30 @@
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import type { ReactNode } from 'react';
-import type { StyleProp, ViewStyle } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useDevice } from '../../ports/device';
 import { Button, toast, useDialogs } from '../../ui';
 import { useStrings } from './strings';
 
-const defaultDurationMs = 2 * 60 * 60 * 1000;
+const entryDurationMs = 2 * 60 * 60 * 1000;
 
 interface AddToCalendarButtonProps {
-  /** Times are ISO instants. Without `endsAt`, the entry lasts two hours. */
-  entry: { title: string; startsAt: string; endsAt?: string; location?: string; notes?: string };
-  style?: StyleProp<ViewStyle>;
+  /** `startsAt` is an ISO instant. Events and meet-ups have no end time, so the entry lasts two hours. */
+  entry: { title: string; startsAt: string; location: string; notes?: string };
 }
 
-export function AddToCalendarButton({ entry, style }: AddToCalendarButtonProps): ReactNode {
+export function AddToCalendarButton({ entry }: AddToCalendarButtonProps): ReactNode {
   const t = useStrings();
   const { calendar, permissions } = useDevice();
   const { confirm } = useDialogs();
 
   async function addEntry(): Promise<void> {
-    const { title, startsAt, endsAt, location = '', notes = '' } = entry;
+    const { title, startsAt, location, notes = '' } = entry;
     const result = await calendar.addEntry({
       title,
       location,
       notes,
       startsAt: new Date(startsAt),
-      endsAt: new Date(endsAt ?? Date.parse(startsAt) + defaultDurationMs),
+      endsAt: new Date(Date.parse(startsAt) + entryDurationMs),
     });
     if (result === 'denied') {
       confirm({
@@ -44,7 +43,9 @@ export function AddToCalendarButton({ entry, style }: AddToCalendarButtonProps):
       variant="secondary"
       isCompact
       onPress={() => void addEntry().catch(() => toast.error(t('openFailed')))}
-      style={style}
+      style={styles.button}
     />
   );
 }
+
+const styles = StyleSheet.create({ button: { flexGrow: 1 } });

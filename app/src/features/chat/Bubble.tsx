@@ -66,9 +66,9 @@ export function Bubble({ matchId, content, isOwn, caption }: BubbleProps): React
   }
 
   return (
-    <Row wraps align="flex-end" style={[styles.bubble, isOwn ? styles.sent : styles.received]}>
+    <Row wraps gap="none" align="flex-end" style={[styles.bubble, isOwn ? styles.sent : styles.received]}>
       {content.kind === 'text' ? <Text>{content.text}</Text> : <PhraseText phraseId={content.phraseId} />}
-      <Text tone="muted" style={styles.caption}>
+      <Text tone="muted" style={[styles.caption, styles.textCaption]}>
         {caption}
       </Text>
     </Row>
@@ -79,7 +79,6 @@ const useStyles = themedStyles((palette) => ({
   column: { width: '78%', paddingVertical: 3 },
   phrase: { flexShrink: 1 },
   bubble: {
-    rowGap: 0,
     maxWidth: '100%',
     minHeight: touchTarget,
     paddingHorizontal: space.md,
@@ -97,7 +96,8 @@ const useStyles = themedStyles((palette) => ({
     borderColor: palette.hairline,
     backgroundColor: palette.surface,
   },
-  caption: { marginLeft: 'auto', fontSize: 11, lineHeight: 18 },
+  caption: { fontSize: 11, lineHeight: 18 },
+  textCaption: { marginLeft: 'auto', paddingLeft: space.sm },
   photo: { width: 220, borderRadius: radius.card },
   photoCaption: {
     position: 'absolute',

@@ -17,7 +17,7 @@ import {
   Section,
   Text,
 } from '../../ui';
-import { useDirections } from '../maps';
+import { getStreetAddress, useDirections } from '../maps';
 import { getVenueName, VenuePicture } from '../venues';
 import { DateBlock } from './DateBlock';
 import { EventCover, kindIcons } from './EventCover';
@@ -53,8 +53,6 @@ export function EventOverview({ event }: { event: EventDetail }): ReactNode {
   const locale = useLocale();
   const navigation = useNavigation();
   const { showDirections } = useDirections();
-  const { addressEn, addressLocal } = event.address;
-  const addressText = locale === 'zh' ? (addressLocal ?? addressEn) : (addressEn ?? addressLocal);
 
   return (
     <Column gap="lg">
@@ -77,7 +75,7 @@ export function EventOverview({ event }: { event: EventDetail }): ReactNode {
             <ListRow
               leading={<VenuePicture venue={event.venue} size="thumb" style={styles.venuePicture} />}
               title={getVenueName(event.venue, locale)}
-              detail={addressText ?? undefined}
+              detail={getStreetAddress(event.address, locale)}
               trailing={null}
               onPress={() => navigation.navigate('Venue', { venueId: event.venue.id })}
             />

@@ -2,12 +2,21 @@ import { type EventKind, eventKindLabels, events } from '@expat/contract/events'
 import CalendarCog from 'lucide-react-native/icons/calendar-cog';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import MapPin from 'lucide-react-native/icons/map-pin';
-import Ticket from 'lucide-react-native/icons/ticket';
+import Tickets from 'lucide-react-native/icons/tickets';
 import { type ReactNode, useState } from 'react';
 import { useAccount, usePagedQuery } from '../../data';
 import { optionsOf, useLocale } from '../../i18n';
 import { useNavigation } from '../../navigation';
-import { CardSkeleton, Chip, EmptyState, IconButton, PagedList, Row, Screen, Segmented } from '../../ui';
+import {
+  Button,
+  CardSkeleton,
+  EmptyState,
+  IconButton,
+  PagedList,
+  Screen,
+  Segmented,
+  TitleWithFilter,
+} from '../../ui';
 import { CityPickerSheet, formatCityName, useCity } from '../geo';
 import { EventCard } from './EventCard';
 import { useStrings } from './strings';
@@ -31,22 +40,25 @@ export function EventsScreen(): ReactNode {
   const hasTicket = (eventId: string): boolean =>
     myTickets.some(({ event, admission }) => event.id === eventId && admission);
 
+  const cityText = city ? formatCityName(city, locale) : t('chooseCity');
+
   const header = (
     <>
-      <Row wraps justify="space-between">
-        <Chip
-          icon={MapPin}
-          label={city ? formatCityName(city, locale) : t('chooseCity')}
-          onPress={openCityPicker}
-        />
-        <Chip icon={Ticket} label={t('myTickets')} onPress={() => navigation.navigate('MyTickets')} />
-      </Row>
       <Segmented
         label={t('kind')}
         options={[{ value: undefined, label: t('allKinds') }, ...optionsOf(eventKindLabels, locale)]}
         value={kind}
         onChange={setKind}
       />
+      {role === 'editor' && (
+        <Button
+          icon={CalendarCog}
+          label={t('manageEvents')}
+          variant="secondary"
+          isCompact
+          onPress={() => navigation.navigate('ManageEvents')}
+        />
+      )}
     </>
   );
 
@@ -63,15 +75,17 @@ export function EventsScreen(): ReactNode {
 
   return (
     <Screen
-      title={t('events')}
+      title={
+        <TitleWithFilter
+          title={t('events')}
+          icon={MapPin}
+          valueText={cityText}
+          label={cityText}
+          onPress={openCityPicker}
+        />
+      }
       actions={
-        role === 'editor' && (
-          <IconButton
-            icon={CalendarCog}
-            label={t('manageEvents')}
-            onPress={() => navigation.navigate('ManageEvents')}
-          />
-        )
+        <IconButton icon={Tickets} label={t('myTickets')} onPress={() => navigation.navigate('MyTickets')} />
       }
     >
       <PagedList

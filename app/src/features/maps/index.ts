@@ -1,3 +1,4 @@
+export { formatLocation, getStreetAddress } from './address-text';
 export { DirectionsButtons } from './DirectionsButtons';
 export { mapsFeature } from './feature';
 export { PositionPicker } from './PositionPicker';

@@ -4,15 +4,14 @@ import PartyPopper from 'lucide-react-native/icons/party-popper';
 import Plane from 'lucide-react-native/icons/plane';
 import Users from 'lucide-react-native/icons/users';
 import { type ReactNode, useEffect, useState } from 'react';
-import { StyleSheet } from 'react-native';
 import { useApiQuery, useServices } from '../../data';
 import { useLocale } from '../../i18n';
 import { useNavigation } from '../../navigation';
-import { EmptyState, IconButton, Notice, Row, Screen, Text } from '../../ui';
+import { EmptyState, IconButton, Notice, Screen } from '../../ui';
 import { useOwnProfile } from '../profiles';
 import { ageBounds, filtersAtom } from './filters';
-import { FiltersButton } from './FiltersButton';
 import { FiltersSheet } from './FiltersSheet';
+import { PeopleTitle } from './PeopleTitle';
 import { CardStack } from './stack/CardStack';
 import { useStrings } from './strings';
 
@@ -41,17 +40,9 @@ export function PeopleScreen(): ReactNode {
     if (hasLoaded) return navigation.addListener('focus', () => cache.refresh(matching.getStack));
   }, [hasLoaded, navigation, cache]);
 
-  const title = (
-    <Row isFlexible justify="space-between">
-      <Text variant="display" role="heading" style={styles.title}>
-        {t('people')}
-      </Text>
-      <FiltersButton filters={filters} city={city} onPress={() => setFiltersOpen(true)} />
-    </Row>
-  );
   return (
     <Screen
-      title={title}
+      title={<PeopleTitle filters={filters} city={city} onOpenFilters={() => setFiltersOpen(true)} />}
       actions={<IconButton icon={Plane} label={t('trips')} onPress={() => navigation.navigate('Trips')} />}
     >
       <CardStack
@@ -81,5 +72,3 @@ export function PeopleScreen(): ReactNode {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ title: { flexShrink: 0 } });

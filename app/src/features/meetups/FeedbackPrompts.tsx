@@ -84,7 +84,7 @@ function FeedbackCard(plan: MeetupPlan): ReactNode {
           style={styles.skipButton}
         />
       </Row>
-      <Row wraps style={styles.outcomes}>
+      <Row wraps style={{ rowGap: 0 }}>
         {(['good', 'problem', 'didNotMeet'] as const).map((outcome) => (
           <Chip key={outcome} label={t(outcome)} onPress={() => submitOutcome(outcome)} />
         ))}
@@ -97,5 +97,4 @@ function FeedbackCard(plan: MeetupPlan): ReactNode {
 const styles = StyleSheet.create({
   card: { gap: space.sm },
   skipButton: { margin: -space.md, marginLeft: 0 },
-  outcomes: { rowGap: 0 },
 });

@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useFormat, useLocale } from '../../i18n';
 import { useNavigation } from '../../navigation';
-import { Avatar, Column, Icon, space, Text, Touchable } from '../../ui';
+import { Avatar, Column, Icon, Pill, Row, space, Text, Touchable } from '../../ui';
 import { getVenueName } from '../venues';
 import { useStrings } from './strings';
 
@@ -20,16 +20,21 @@ export function MeetupRow({ proposal, member }: MeetupPlan): ReactNode {
       style={styles.row}
     >
       <Avatar member={member} size={52} />
-      <Column isFlexible>
+      <Column isFlexible gap="xs">
         <Text variant="title" numberOfLines={2}>
           {t('meetupWith', { name: member.displayName })}
         </Text>
-        <Text variant="detail" tone="muted">
-          {format.dateTime(proposal.at, proposal.timeZone)}
-        </Text>
-        <Text variant="detail" tone="muted" numberOfLines={1}>
-          {getVenueName(proposal.venue, locale)}
-        </Text>
+        <Column>
+          <Text variant="detail">{format.dateTime(proposal.at, proposal.timeZone)}</Text>
+          <Text variant="detail" tone="muted" numberOfLines={1}>
+            {getVenueName(proposal.venue, locale)}
+          </Text>
+        </Column>
+        {proposal.state === 'pending' && proposal.proposerId === member.id && (
+          <Row>
+            <Pill label={t('needsOwnReply')} tone="gold" />
+          </Row>
+        )}
       </Column>
       <Icon shape={ChevronRight} size={18} tone="muted" />
     </Touchable>

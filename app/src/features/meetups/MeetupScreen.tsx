@@ -4,10 +4,10 @@ import MessageCircle from 'lucide-react-native/icons/message-circle';
 import type { ReactNode } from 'react';
 import { useLocale } from '../../i18n';
 import type { ScreenProps } from '../../navigation';
-import { Button, Column, EmptyState, LoadedScroll, Screen } from '../../ui';
+import { Button, Column, EmptyState, LoadedScroll, Row, Screen } from '../../ui';
 import { AddToCalendarButton } from '../calendar';
-import { DirectionsButtons, VenueMap } from '../maps';
-import { formatLocation, formatPlanText } from './plan-text';
+import { DirectionsButtons, formatLocation, VenueMap } from '../maps';
+import { formatPlanText } from './plan-text';
 import { CancelProposalButton, SharePlanButton } from './ProposalActions';
 import { ProposalCard } from './ProposalCard';
 import { usePlans } from './queries';
@@ -64,8 +64,10 @@ function MeetupActions({ plan }: { plan: MeetupPlan }): ReactNode {
   return (
     <Column gap="sm">
       <DirectionsButtons venue={proposal.address} />
-      <SharePlanButton {...plan} />
-      <AddToCalendarButton entry={calendarEntry} />
+      <Row wraps>
+        <SharePlanButton {...plan} />
+        <AddToCalendarButton entry={calendarEntry} />
+      </Row>
       <CancelProposalButton {...plan} />
     </Column>
   );

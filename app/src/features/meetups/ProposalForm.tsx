@@ -6,7 +6,7 @@ import { type ReactNode, useState } from 'react';
 import { newId, useAction } from '../../data';
 import { useErrorText, useLocale } from '../../i18n';
 import { useNavigation } from '../../navigation';
-import { Button, DateTimeField, Scroll } from '../../ui';
+import { Button, DateTimeField, Notice, Scroll } from '../../ui';
 import { formatCityName } from '../geo';
 import { VenueRow } from '../venues';
 import { usePlanClock } from './queries';
@@ -18,6 +18,7 @@ interface ProposalFormProps {
   inviteeField: ReactNode;
   venue: VenueWithCity;
   initialTime: string | undefined;
+  replacesId: string | undefined;
   onChangeVenue: () => void;
 }
 
@@ -36,6 +37,7 @@ export function ProposalForm({
   inviteeField,
   venue,
   initialTime,
+  replacesId,
   onChangeVenue,
 }: ProposalFormProps): ReactNode {
   const t = useStrings();
@@ -48,9 +50,14 @@ export function ProposalForm({
     id: newId(),
     at: initialTime ?? getDefaultTime(nowMs, venue.city.timeZone),
   }));
+  const refreshes = [chat.listMessages, chat.listChats, meetups.listPlans];
+  const answerProposal = useAction(meetups.answerProposal, { refreshes });
   const createProposal = useAction(meetups.createProposal, {
-    refreshes: [chat.listMessages, chat.listChats, meetups.listPlans],
-    onSuccess: () => navigation.popTo('Chat', { matchId }),
+    refreshes,
+    onSuccess() {
+      if (replacesId) answerProposal.run({ proposalId: replacesId, answer: 'declined' });
+      navigation.popTo('Chat', { matchId });
+    },
   });
   const timeErrorCode = findProposalTimeError(request.at, nowMs);
 
@@ -69,6 +76,7 @@ export function ProposalForm({
         timeZone={venue.city.timeZone}
         minimum={new Date(nowMs)}
       />
+      {replacesId ? <Notice tone="muted" text={t('replacesProposal')} /> : null}
       <Button
         label={t('sendProposal')}
         isDisabled={timeErrorCode !== undefined}

@@ -29,6 +29,7 @@ export function ProposeMeetupScreen({ route: { params } }: ScreenProps<'ProposeM
                   inviteeField={inviteeField}
                   venue={venue}
                   initialTime={instant.safeParse(params?.at).data}
+                  replacesId={params?.replacesId}
                   onChangeVenue={() => setVenueId(undefined)}
                 />
               )}

@@ -47,13 +47,22 @@ export function VenueWarning({ proposal, member }: MeetupPlan): ReactNode {
   );
 }
 
-function Alternatives({ proposal: { id: proposalId, matchId, at } }: { proposal: MeetProposal }): ReactNode {
+function Alternatives({
+  proposal: { id: proposalId, matchId, at, state },
+}: {
+  proposal: MeetProposal;
+}): ReactNode {
   const t = useStrings();
   const locale = useLocale();
   const navigation = useNavigation();
   const venues = useApiQuery(meetups.listAlternatives, { proposalId }).data ?? [];
   const proposeInstead = (venueId?: string): void =>
-    navigation.navigate('ProposeMeetup', { matchId, venueId, at });
+    navigation.navigate('ProposeMeetup', {
+      matchId,
+      venueId,
+      at,
+      replacesId: state === 'pending' ? proposalId : undefined,
+    });
 
   return (
     <Column>

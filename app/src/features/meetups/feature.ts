@@ -8,7 +8,8 @@ import { errors } from './strings';
 
 declare module '../../navigation/routes' {
   interface Routes {
-    ProposeMeetup: { matchId?: string; venueId?: string; at?: string } | undefined;
+    /** `replacesId` is a received proposal, which is declined once this one is sent. */
+    ProposeMeetup: { matchId?: string; venueId?: string; at?: string; replacesId?: string } | undefined;
     InviteToEvent: { matchId?: string; eventId?: string } | undefined;
     Meetup: { proposalId: string };
     Plans: undefined;

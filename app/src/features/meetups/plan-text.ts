@@ -1,8 +1,7 @@
 import type { Locale } from '@expat/contract/core/fields';
-import type { VenueAddress } from '@expat/contract/maps';
 import type { MeetupPlan } from '@expat/contract/meetups';
 import { createDateFormats } from '../../i18n/dates';
-import { getVenueName } from '../venues';
+import { formatLocation } from '../maps';
 
 type PlanTemplate = (fields: { name: string; time: string; location: string }) => string;
 
@@ -13,13 +12,6 @@ const planTemplates: Record<Locale, PlanTemplate> = {
   zh: ({ name, time, location }) =>
     `我要和在 Expat Social 认识的 ${name} 见面。\n时间：${time}\n地点：${location}`,
 };
-
-/** The venue's name and, if it has one, its address. */
-export function formatLocation(venue: VenueAddress, locale: Locale): string {
-  const { addressEn, addressLocal } = venue;
-  const address = locale === 'en' ? (addressEn ?? addressLocal) : (addressLocal ?? addressEn);
-  return [getVenueName(venue, locale), address].filter(Boolean).join(locale === 'en' ? ', ' : '，');
-}
 
 /** The plan in both languages, starting with `firstLocale`. */
 export function formatPlanText({ proposal, member }: MeetupPlan, firstLocale: Locale): string {

@@ -11,6 +11,7 @@ export const useStrings = defineStrings('meetups', {
   when: { en: 'When', zh: '见面时间' },
   localTimeHint: { en: 'Local time in {{city}}.', zh: '以{{city}}当地时间为准。' },
   sendProposal: { en: 'Send proposal', zh: '发送见面邀请' },
+  replacesProposal: { en: 'Sending this declines their proposal.', zh: '发送后将同时婉拒对方的邀请。' },
   searchPlaces: { en: 'Search for a place', zh: '搜索地点' },
   change: { en: 'Change', zh: '更换' },
 
@@ -92,6 +93,7 @@ export const useStrings = defineStrings('meetups', {
     zh: '门票和见面都会显示在这里，离线也能查看。',
   },
   browseEvents: { en: 'Browse events', zh: '去看看活动' },
+  needsOwnReply: { en: 'Your turn to reply', zh: '等你回复' },
   comingUp: { en: 'Coming up', zh: '近期安排' },
   allTickets: { en: 'All my tickets', zh: '全部门票' },
   openQuestions: {

@@ -15,7 +15,7 @@ import Wallet from 'lucide-react-native/icons/wallet';
 import type { ReactNode } from 'react';
 import { draftsAtom, useAccount } from '../../data';
 import { useNavigation } from '../../navigation';
-import { CountBadge, ListRow, RowGroup } from '../../ui';
+import { CountBadge, ListRow, RowGroup, ShortcutGrid } from '../../ui';
 import { useUnreadNotificationCount } from '../notifications';
 import { useStrings } from './strings';
 import { UnreadBadge } from './UnreadBadge';
@@ -28,8 +28,24 @@ export function MeMenu(): ReactNode {
   const draftCount = useAtomValue(draftsAtom).length;
   const isEditor = role === 'editor';
 
+  const shortcuts = [
+    { label: t('plans'), icon: Ticket, onPress: () => navigation.navigate('Plans') },
+    { label: t('savedVenues'), icon: Bookmark, onPress: () => navigation.navigate('SavedVenues') },
+    { label: t('trips'), icon: Plane, onPress: () => navigation.navigate('Trips') },
+    { label: t('wallet'), icon: Wallet, onPress: () => navigation.navigate('Wallet') },
+    { label: t('reviews'), icon: Star, onPress: () => navigation.navigate('MemberReviews', { memberId }) },
+    { label: t('posts'), icon: Images, onPress: () => navigation.navigate('MemberPosts', { memberId }) },
+    {
+      label: t('stories'),
+      icon: BookOpen,
+      onPress: () => navigation.navigate('MemberStories', { memberId }),
+    },
+    { label: t('leaderboard'), icon: Trophy, onPress: () => navigation.navigate('Leaderboard') },
+  ];
+
   return (
     <>
+      <ShortcutGrid shortcuts={shortcuts} />
       <RowGroup>
         <ListRow
           title={t('inbox')}
@@ -37,40 +53,6 @@ export function MeMenu(): ReactNode {
           trailing={hasUnread ? <UnreadBadge /> : undefined}
           onPress={() => navigation.navigate('Inbox')}
         />
-        {isEditor && (
-          <ListRow
-            title={t('moderation')}
-            icon={ShieldCheck}
-            onPress={() => navigation.navigate('Moderation')}
-          />
-        )}
-        <ListRow title={t('plans')} icon={Ticket} onPress={() => navigation.navigate('Plans')} />
-        <ListRow
-          title={t('savedVenues')}
-          icon={Bookmark}
-          onPress={() => navigation.navigate('SavedVenues')}
-        />
-        <ListRow title={t('trips')} icon={Plane} onPress={() => navigation.navigate('Trips')} />
-      </RowGroup>
-      <RowGroup>
-        <ListRow
-          title={t('myReviews')}
-          icon={Star}
-          onPress={() => navigation.navigate('MemberReviews', { memberId })}
-        />
-        <ListRow
-          title={t('myPosts')}
-          icon={Images}
-          onPress={() => navigation.navigate('MemberPosts', { memberId })}
-        />
-        <ListRow
-          title={t('myStories')}
-          icon={BookOpen}
-          onPress={() => navigation.navigate('MemberStories', { memberId })}
-        />
-        {(isExpert || isEditor) && (
-          <ListRow title={t('myGuides')} icon={MapPinned} onPress={() => navigation.navigate('MyGuides')} />
-        )}
         <ListRow
           title={t('drafts')}
           icon={FileClock}
@@ -81,10 +63,16 @@ export function MeMenu(): ReactNode {
           }
           onPress={() => navigation.navigate('Drafts')}
         />
-      </RowGroup>
-      <RowGroup>
-        <ListRow title={t('wallet')} icon={Wallet} onPress={() => navigation.navigate('Wallet')} />
-        <ListRow title={t('leaderboard')} icon={Trophy} onPress={() => navigation.navigate('Leaderboard')} />
+        {isEditor && (
+          <ListRow
+            title={t('moderation')}
+            icon={ShieldCheck}
+            onPress={() => navigation.navigate('Moderation')}
+          />
+        )}
+        {(isExpert || isEditor) && (
+          <ListRow title={t('myGuides')} icon={MapPinned} onPress={() => navigation.navigate('MyGuides')} />
+        )}
         <ListRow title={t('settings')} icon={Settings} onPress={() => navigation.navigate('Settings')} />
       </RowGroup>
     </>

@@ -20,12 +20,7 @@ export function MeScreen({ navigation }: ScreenProps<'Me'>): ReactNode {
   const { data: page, reload: reloadPage } = useApiQuery(members.getMember, { memberId }, { offline: true });
 
   return (
-    <Screen
-      title={t('me')}
-      actions={
-        <HeaderLanguageSwitch />
-      }
-    >
+    <Screen title={t('me')} actions={<HeaderLanguageSwitch />}>
       <Scroll gap="lg" onRefresh={() => Promise.all([reloadProfile(), reloadPage()])}>
         <Row>
           <Touchable
@@ -63,6 +58,5 @@ export function MeScreen({ navigation }: ScreenProps<'Me'>): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  
   identity: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: space.lg },
 });

@@ -6,9 +6,8 @@ import Undo2 from 'lucide-react-native/icons/undo-2';
 import UsersRound from 'lucide-react-native/icons/users-round';
 import Wallet from 'lucide-react-native/icons/wallet';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 import { useNavigation } from '../../navigation';
-import { Card, Icon, space, Text, Touchable } from '../../ui';
+import { ShortcutGrid } from '../../ui';
 import { useStrings } from './strings';
 
 const editorTools = [
@@ -24,32 +23,10 @@ const editorTools = [
 export function EditorTools(): ReactNode {
   const t = useStrings();
   const navigation = useNavigation();
-  return (
-    <Card isBare style={styles.grid}>
-      {editorTools.map(({ label, icon, route }) => (
-        <Touchable
-          key={route}
-          label={t(label)}
-          onPress={() => navigation.navigate(route)}
-          style={styles.tool}
-        >
-          <Icon shape={icon} size={24} />
-          <Text variant="detail" isCentred>
-            {t(label)}
-          </Text>
-        </Touchable>
-      ))}
-    </Card>
-  );
+  const shortcuts = editorTools.map(({ label, icon, route }) => ({
+    label: t(label),
+    icon,
+    onPress: () => navigation.navigate(route),
+  }));
+  return <ShortcutGrid shortcuts={shortcuts} />;
 }
-
-const styles = StyleSheet.create({
-  grid: { flexDirection: 'row', flexWrap: 'wrap', paddingVertical: space.sm, marginBottom: space.md },
-  tool: {
-    width: '25%',
-    alignItems: 'center',
-    gap: space.xs,
-    paddingHorizontal: space.xs,
-    paddingVertical: space.sm,
-  },
-});

@@ -50,14 +50,18 @@ export function usePayment(): PaymentFlow {
     networkMode: 'online',
     retry: (_failureCount, error) => toFailure(error).code === 'offline',
   });
-  const isConfirmationDelayed = confirmation.isPending && (confirmation.isPaused || confirmation.failureCount > 0);
+  const isConfirmationDelayed =
+    confirmation.isPending && (confirmation.isPaused || confirmation.failureCount > 0);
 
   async function runCheckout(paymentId: string): Promise<PaymentState> {
     const { state: initialState, launch } = await api.call(payments.launchPayment, { paymentId });
     if (!launch) return initialState;
 
     const result = await device.payments.openCashier(launch);
-    const request = result === 'success' ? confirmation.mutateAsync({ paymentId, result }) : api.call(payments.reportResult, { paymentId, result });
+    const request =
+      result === 'success'
+        ? confirmation.mutateAsync({ paymentId, result })
+        : api.call(payments.reportResult, { paymentId, result });
     // If this report is lost, the server still learns the outcome by notification or polling.
     const response = await request.catch(() => undefined);
     const state = response?.state ?? 'pending';

@@ -44,10 +44,7 @@ export function DeletionCodeStep({ balanceChoice, onBack }: DeletionCodeStepProp
         <Text variant="display" role="heading">
           {t('confirmTitle')}
         </Text>
-        <CodeField
-          sentTo={address}
-          input={input} onResend={() => resendCode.run({})}
-        />
+        <CodeField sentTo={address} input={input} onResend={() => resendCode.run({})} />
       </Scroll>
     </Screen>
   );

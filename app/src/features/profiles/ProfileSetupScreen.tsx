@@ -43,9 +43,7 @@ function SetupSteps({ composer }: { composer: ProfileComposer }): ReactNode {
   return (
     <Screen
       onBack={stepIndex === 0 ? confirmSignOut : () => setStepIndex(stepIndex - 1)}
-      actions={
-        <HeaderLanguageSwitch />
-      }
+      actions={<HeaderLanguageSwitch />}
       footer={
         <FormFooter
           composer={{ ...composer, discard: restartSetup }}
@@ -106,4 +104,4 @@ export function ProfileSetupScreen(): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({  progress: { paddingVertical: space.sm } });
+const styles = StyleSheet.create({ progress: { paddingVertical: space.sm } });

@@ -43,8 +43,10 @@ export function ProfileSummary({ profile }: { profile: PublicProfile }): ReactNo
         >
           {t('nameAndAge', { name: profile.displayName, age: profile.age })}
         </Text>
-        {status !== 'hidden' && <Pill label={t(status)} {...statusAppearance[status]} />}
-        {profile.isExpert && <ExpertMark />}
+        <Row wraps gap="xs">
+          {status !== 'hidden' && <Pill label={t(status)} {...statusAppearance[status]} />}
+          {profile.isExpert && <ExpertMark />}
+        </Row>
       </Row>
       <Text variant="detail" tone="muted">
         {languages ? `${background}\n${languages}` : background}

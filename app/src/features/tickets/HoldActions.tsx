@@ -43,8 +43,8 @@ export function HoldActions({ ticket, join }: { ticket: TicketStatus; join: Join
   const idleLabel = isOffer ? offerLabel : t('resumePayment');
 
   return (
-<>
-{ticket.holdExpiresAt && <HoldCountdown expiresAt={ticket.holdExpiresAt} isOffer={isOffer} />}
+    <>
+      {ticket.holdExpiresAt && <HoldCountdown expiresAt={ticket.holdExpiresAt} isOffer={isOffer} />}
       <Button
         label={join.isJoining && ticket.priceFen > 0 ? t('paying') : idleLabel}
         isBusy={join.isJoining}

@@ -5,8 +5,7 @@ import { useLocale } from '../../i18n';
 import type { ScreenProps } from '../../navigation';
 import { Column, ListRow, LoadedScroll, Screen, Skeleton } from '../../ui';
 import { AddToCalendarButton } from '../calendar';
-import { DirectionsButtons } from '../maps';
-import { getVenueName } from '../venues';
+import { DirectionsButtons, formatLocation } from '../maps';
 import { CancelTicketButton } from './CancelTicketButton';
 import { Caption } from './Caption';
 import { EventLinks } from './EventLinks';
@@ -21,9 +20,7 @@ function PaidTicketActions({ ticket }: { ticket: Ticket }): ReactNode {
   const locale = useLocale();
   const { event, address } = ticket;
   const { canCancel, deadlineText } = useCancelPolicy(event, ticket.priceFen);
-  const location = [getVenueName(event.venue, locale), address.addressLocal ?? address.addressEn]
-    .filter(Boolean)
-    .join(', ');
+  const location = formatLocation(address, locale);
 
   return (
     <>

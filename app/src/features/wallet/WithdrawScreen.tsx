@@ -32,7 +32,7 @@ function WithdrawForm({
   const form = useSchemaForm(
     z.object({ amount: z.string().transform(parseYuan).pipe(amountFen), account: payoutAccount }),
     {
-      amount: String(maxFen / 100),
+      amount: (maxFen / 100).toFixed(2),
       account: lastAccount ?? emptyPayoutAccount,
     },
   );

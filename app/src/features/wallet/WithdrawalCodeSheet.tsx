@@ -3,7 +3,7 @@ import type { InputOf } from '@expat/contract/core/endpoint';
 import { wallet } from '@expat/contract/wallet';
 import type { ReactNode } from 'react';
 import { useAction } from '../../data';
-import {  useFormat } from '../../i18n';
+import { useFormat } from '../../i18n';
 import { Button, Sheet, Text } from '../../ui';
 import { CodeField, useCodeInput } from '../accounts';
 import { useStrings } from './strings';
@@ -52,10 +52,7 @@ export function WithdrawalCodeSheet({
       }
     >
       <Text tone="muted">{accountText(request.account)}</Text>
-      <CodeField
-        sentTo={sentTo}
-        input={input} onResend={() => resendCode.run({})}
-      />
+      <CodeField sentTo={sentTo} input={input} onResend={() => resendCode.run({})} />
     </Sheet>
   );
 }

@@ -1,4 +1,5 @@
 import { languageLabels } from '@expat/contract/labels/languages';
+import { regionCode } from '@expat/contract/labels/regions';
 import Earth from 'lucide-react-native/icons/earth';
 import Languages from 'lucide-react-native/icons/languages';
 import { type ReactNode, useEffect, useState } from 'react';
@@ -38,6 +39,7 @@ function NationalityField({ control }: ProfileFieldsProps): ReactNode {
   const labels = useProfileLabels();
   const { field, fieldState } = useController({ control, name: 'nationality' });
   const [isOpen, setOpen] = useState(false);
+  const localCode = regionCode.safeParse(useCity().city?.regionCode).data;
   const selectedCodes = field.value ? [field.value] : [];
   return (
     <>
@@ -52,6 +54,7 @@ function NationalityField({ control }: ProfileFieldsProps): ReactNode {
       {isOpen && (
         <RegionPickerSheet
           selectedCodes={selectedCodes}
+          suggestedCode={localCode}
           onSelect={field.onChange}
           onClose={() => setOpen(false)}
         />

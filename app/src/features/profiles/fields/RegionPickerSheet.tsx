@@ -24,6 +24,8 @@ import { searchRegions } from './search-regions';
 
 interface RegionPickerSheetProps {
   selectedCodes: RegionCode[];
+  /** Listed at the top, after the initial selection. */
+  suggestedCode?: RegionCode;
   /** Keeps the sheet open after a selection. */
   isMultiple?: boolean;
   onSelect: (code: RegionCode) => void;
@@ -32,6 +34,7 @@ interface RegionPickerSheetProps {
 
 export function RegionPickerSheet({
   selectedCodes,
+  suggestedCode,
   isMultiple,
   onSelect,
   onClose,
@@ -41,7 +44,7 @@ export function RegionPickerSheet({
   const locale = useLocale();
   const [query, setQuery] = useState('');
   // Only the initial selection is listed first, so that a row does not move when it is pressed.
-  const [initialCodes] = useState(selectedCodes);
+  const [initialCodes] = useState(suggestedCode ? [...selectedCodes, suggestedCode] : selectedCodes);
   const codes = useMemo(
     () => [...new Set([...(query ? [] : initialCodes), ...searchRegions(query, locale)])],
     [query, locale, initialCodes],

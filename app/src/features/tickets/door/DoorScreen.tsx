@@ -11,9 +11,9 @@ import {
   Button,
   Column,
   EmptyState,
+  IconButton,
   PagedList,
   ProgressBar,
-  Row,
   Screen,
   SearchField,
   Text,
@@ -60,6 +60,7 @@ export function DoorScreen({ route }: ScreenProps<'Door'>): ReactNode {
     checkCode(code);
   }
 
+  const grantAction = { label: t('grantTicket'), onPress: () => setGranting(true) };
   // The camera gives way to the search results, which would otherwise be under the keyboard.
   const scanner = event && (
     <>
@@ -74,12 +75,9 @@ export function DoorScreen({ route }: ScreenProps<'Door'>): ReactNode {
   );
 
   return (
-    <Screen title={event?.title[locale] ?? t('title')}>
+    <Screen title={event?.title[locale] ?? t('title')} actions={<IconButton icon={Gift} {...grantAction} />}>
       <Column hasGutters gap="sm">
-        <Row wraps justify="space-between">
-          <Text variant="title">{event ? countText : null}</Text>
-          <Button label={t('grantTicket')} icon={Gift} variant="plain" onPress={() => setGranting(true)} />
-        </Row>
+        <Text variant="title">{event ? countText : null}</Text>
         <ProgressBar label={countText} fraction={checkedInCount / Math.max(guestCount, 1)} tone="jade" />
         <SearchField label={t('search')} value={search} onChange={setSearch} />
       </Column>
@@ -91,7 +89,13 @@ export function DoorScreen({ route }: ScreenProps<'Door'>): ReactNode {
         )}
         estimatedHeight={56}
         header={search ? checkCodeButton : scanner}
-        empty={<EmptyState icon={Users} title={t(search ? 'noMatches' : 'noGuests')} />}
+        empty={
+          <EmptyState
+            icon={Users}
+            title={t(search ? 'noMatches' : 'noGuests')}
+            action={search ? { ...grantAction, variant: 'secondary' } : undefined}
+          />
+        }
       />
       {isGranting && <GrantTicketSheet eventId={eventId} onClose={() => setGranting(false)} />}
     </Screen>
