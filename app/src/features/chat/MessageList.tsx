@@ -78,7 +78,11 @@ export function MessageList({ header, history }: MessageListProps): ReactNode {
       }
       ListFooterComponent={
         history.hasMore ? (
-          <ActivityIndicator aria-label={common('loading')} animating={!history.error} color={muted} />
+          <ActivityIndicator
+            accessibilityLabel={common('loading')}
+            animating={!history.error}
+            color={muted}
+          />
         ) : (
           <ChatIntro header={header} />
         )

@@ -22,6 +22,9 @@ export function DeletionConsequences({ preview }: { preview: DeletionPreview }):
   return (
     <>
       <Text>{t('irreversible', { address })}</Text>
+      {nonRefundableFen > 0 && (
+        <Notice text={t('nonRefundable', { amount: format.money(nonRefundableFen) })} />
+      )}
       <Section title={t('removed')}>
         <RowGroup>
           <ListRow title={t('profile')} detail={t('profileDetail')} />
@@ -35,9 +38,6 @@ export function DeletionConsequences({ preview }: { preview: DeletionPreview }):
             refundableFen > 0 ? t('refundable', { amount: format.money(refundableFen) }) : undefined,
           )}
         </RowGroup>
-        {nonRefundableFen > 0 && (
-          <Notice text={t('nonRefundable', { amount: format.money(nonRefundableFen) })} />
-        )}
       </Section>
       <Section title={t('kept')}>
         <RowGroup>

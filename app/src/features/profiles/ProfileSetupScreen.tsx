@@ -2,7 +2,7 @@ import { accounts } from '@expat/contract/accounts';
 import { useAtomValue, useSetAtom } from 'jotai';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import { type ReactNode, useEffect, useState } from 'react';
-import { BackHandler, Platform, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { draftsAtom, sessionAtom, useApiQuery, useServices } from '../../data';
 import { useCommonStrings } from '../../i18n';
 import { Column, EmptyState, ProgressBar, Screen, Scroll, space, Text } from '../../ui';
@@ -21,15 +21,6 @@ function SetupSteps({ composer }: { composer: ProfileComposer }): ReactNode {
   const { name, Fields, fieldNames } = formSections[stepIndex] ?? formSections[0];
   const isLastStep = stepIndex === formSections.length - 1;
   const progressText = t('stepCount', { number: stepIndex + 1, total: formSections.length });
-
-  useEffect(() => {
-    if (Platform.OS !== 'android' || stepIndex === 0) return;
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      setStepIndex(stepIndex - 1);
-      return true;
-    });
-    return () => subscription.remove();
-  }, [stepIndex]);
 
   async function submitStep(): Promise<void> {
     if (await composer.form.trigger(fieldNames, { shouldFocus: true })) setStepIndex(stepIndex + 1);

@@ -47,7 +47,9 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactNo
             <ListRow
               icon={Download}
               title={t('exportData')}
-              trailing={isExporting && <ActivityIndicator aria-label={common('loading')} color={muted} />}
+              trailing={
+                isExporting && <ActivityIndicator accessibilityLabel={common('loading')} color={muted} />
+              }
               onPress={isExporting ? undefined : exportData}
             />
             <ListRow icon={LogOut} title={t('signOut')} trailing={null} onPress={confirmSignOut} />

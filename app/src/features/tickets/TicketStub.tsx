@@ -3,10 +3,20 @@ import Clock from 'lucide-react-native/icons/clock';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import QRCode from 'react-native-qrcode-svg';
 import Svg, { Line } from 'react-native-svg';
 import { useFormat, useLocale } from '../../i18n';
-import { BilingualName, Column, Icon, radius, Row, space, Text, themedStyles, usePalette } from '../../ui';
+import {
+  BilingualName,
+  Column,
+  Icon,
+  QrCode,
+  radius,
+  Row,
+  space,
+  Text,
+  themedStyles,
+  usePalette,
+} from '../../ui';
 import { getVenueName } from '../venues';
 import { Caption } from './Caption';
 import { useStrings } from './strings';
@@ -34,7 +44,7 @@ function Perforation(): ReactNode {
 function AdmissionCode({ qrContent, shortCode }: NonNullable<Ticket['admission']>): ReactNode {
   const t = useStrings();
   const styles = useStyles();
-  const { black, white } = usePalette();
+
   return (
     <>
       <View
@@ -44,7 +54,7 @@ function AdmissionCode({ qrContent, shortCode }: NonNullable<Ticket['admission']
         accessibilityIgnoresInvertColors
         style={styles.qrFrame}
       >
-        <QRCode value={qrContent} size={qrSize} color={black} backgroundColor={white} />
+        <QrCode value={qrContent} size={qrSize} />
       </View>
       <Text variant="display" selectable maxFontSizeMultiplier={1.4} style={styles.shortCode}>
         {`${shortCode.slice(0, 3)} ${shortCode.slice(3)}`}
