@@ -1,6 +1,5 @@
 import type { Pool } from 'pg';
 import {
-  BurstyRateLimiter,
   RateLimiterMemory,
   RateLimiterPostgres,
   RateLimiterRes,
@@ -17,11 +16,17 @@ export interface RateRule {
 }
 
 export interface RateLimits {
-  /** Refuses with `rate_limited` once `key` has used up the rule. */
-  consume(rule: RateRule, key: string): Promise<void>;
+  /**
+   * Refuses with `rate_limited` once `key` has used up the rule. `authorize` is awaited before a shared point is
+   * consumed, so a caller whom it rejects cannot exhaust the limit of `key`.
+   */
+  consume(rule: RateRule, key: string, authorize?: () => Promise<unknown>): Promise<void>;
 }
 
-type Limiter = Pick<BurstyRateLimiter, 'consume'>;
+interface Limiter {
+  shared: RateLimiterPostgres;
+  unshared?: RateLimiterMemory;
+}
 
 function createLimiter(pool: Pool, { name, points, seconds, unsharedPoints }: RateRule): Limiter {
   const shared = new RateLimiterPostgres({
@@ -35,18 +40,21 @@ function createLimiter(pool: Pool, { name, points, seconds, unsharedPoints }: Ra
     inMemoryBlockOnConsumed: points + 1,
   });
   return unsharedPoints
-    ? new BurstyRateLimiter(new RateLimiterMemory({ points: unsharedPoints, duration: seconds }), shared)
-    : shared;
+    ? { shared, unshared: new RateLimiterMemory({ points: unsharedPoints, duration: seconds }) }
+    : { shared };
 }
 
 export function createRateLimits(pool: Pool): RateLimits {
   const limiters = new Map<string, Limiter>();
   return {
-    async consume(rule, key) {
+    async consume(rule, key, authorize) {
       const limiter = limiters.get(rule.name) ?? createLimiter(pool, rule);
       limiters.set(rule.name, limiter);
+      if (await limiter.unshared?.consume(key).catch(() => false)) return;
+
+      await authorize?.();
       try {
-        await limiter.consume(key);
+        await limiter.shared.consume(key);
       } catch (outcome) {
         if (!(outcome instanceof RateLimiterRes)) throw outcome;
         throw new Refusal('rate_limited', { retryAfterSeconds: Math.ceil(outcome.msBeforeNext / 1000) });

@@ -62,3 +62,16 @@ test('a rate rule lets its unshared and shared points through, then says how lon
   });
   await expect(world.ctx.limits.consume(rule, 'bo')).resolves.toBeUndefined();
 });
+
+test('a caller whom authorize rejects consumes no shared points', async () => {
+  const rule = { name: 'authorized', points: 1, seconds: 600 };
+  const rejectCaller = () => Promise.reject(new Error('unauthorized'));
+  await expect(world.ctx.limits.consume(rule, 'ann', rejectCaller)).rejects.toThrow('unauthorized');
+
+  await expect(world.ctx.limits.consume(rule, 'ann')).resolves.toBeUndefined();
+});
+
+test('responses carry security headers', async () => {
+  const { headers } = await world.guest.send(service.health, {});
+  expect(headers.get('x-content-type-options')).toBe('nosniff');
+});

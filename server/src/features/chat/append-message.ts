@@ -1,7 +1,10 @@
 import type { Message, MessageContent } from '@expat/contract/chat';
 import postgres from 'postgres';
+import { isSignedInMember } from '../../platform/auth/standing.ts';
+import type { Claims } from '../../platform/auth/tokens.ts';
 import type { Context } from '../../platform/context.ts';
-import type { Sql, Transaction } from '../../platform/db/connection.ts';
+import type { Fragment, Sql, Transaction } from '../../platform/db/connection.ts';
+import { precompile } from '../../platform/db/precompile.ts';
 import { found, Refusal } from '../../platform/refusal.ts';
 import { notifyNewMessage } from '../notifications/index.ts';
 import { fetchMessage } from './message-json.ts';
@@ -28,7 +31,7 @@ interface InsertedMessage {
  * One statement checks access, takes the next `seq` under the counter's row lock and inserts the message.
  * A duplicate id fails the whole statement, so it leaves no gap.
  */
-async function insertMessage(sql: Sql, message: NewMessage, now: Date): Promise<InsertedMessage> {
+function buildMessageInsert(sql: Sql, message: NewMessage, now: Date, isAuthorized: Fragment): Fragment {
   const {
     id,
     matchId,
@@ -39,22 +42,26 @@ async function insertMessage(sql: Sql, message: NewMessage, now: Date): Promise<
     phraseId = null,
     eventId = null,
   } = message;
-  return found(
-    await sql<InsertedMessage[]>`
-      with chat as (${lockOpenChat(sql, matchId, senderId)}),
-      counter as (
-        insert into chat_counters as stored (match_id, last_seq, last_message_at)
-        select match_id, 1, ${now} from chat
-        on conflict (match_id) do update
-        set last_seq = stored.last_seq + 1, last_message_at = greatest(stored.last_message_at, excluded.last_message_at)
-        returning *
-      )
-      insert into messages (id, match_id, seq, sender_id, kind, text, photo_id, phrase_id, event_id, created_at)
-      select ${id}, match_id, last_seq, ${senderId}, ${kind}, ${text}, ${photoId}, ${phraseId}, ${eventId}, last_message_at
-      from counter
-      returning seq, to_json(created_at) as created_at, (select other_id from chat) as recipient_id`,
-  );
+  return sql`
+    with chat as (${lockOpenChat(sql, matchId, senderId)}),
+    counter as (
+      insert into chat_counters as stored (match_id, last_seq, last_message_at)
+      select match_id, 1, ${now} from chat where ${isAuthorized}
+      on conflict (match_id) do update
+      set last_seq = stored.last_seq + 1, last_message_at = greatest(stored.last_message_at, excluded.last_message_at)
+      returning *
+    )
+    insert into messages (id, match_id, seq, sender_id, kind, text, photo_id, phrase_id, event_id, created_at)
+    select ${id}, match_id, last_seq, ${senderId}, ${kind}, ${text}, ${photoId}, ${phraseId}, ${eventId}, last_message_at
+    from counter
+    returning seq, to_json(created_at) as created_at, (select other_id from chat) as recipient_id`;
 }
+
+export const buildAuthorizedMessageInsert = precompile(
+  (ctx, message: NewMessage, claims: Claims) =>
+    buildMessageInsert(ctx.sql, message, ctx.clock.now(), isSignedInMember(ctx, claims)),
+  ['id', 'matchId', 'senderId', 'text', 'phraseId'],
+);
 
 function publishMessage(ctx: Context, message: Message, recipientId: string): Message {
   ctx.realtime.toMembers([message.senderId, recipientId], 'messageCreated', message);
@@ -74,15 +81,17 @@ async function resolveDuplicate(
   return storedMessage;
 }
 
-/** Sends a message whose content is all in the request, in one round trip. */
+/** Sends a message whose content is all in the request, in one round trip that also checks the session. */
 export async function appendPlainMessage(
   ctx: Context,
-  envelope: Pick<NewMessage, 'id' | 'matchId' | 'senderId'>,
+  claims: Claims,
+  { id, matchId }: Pick<NewMessage, 'id' | 'matchId'>,
   content: Extract<MessageContent, { kind: 'text' | 'phrase' }>,
 ): Promise<Message> {
+  const envelope = { id, matchId, senderId: claims.memberId };
   const message = { ...envelope, ...content };
   try {
-    const { seq, createdAt, recipientId } = await insertMessage(ctx.sql, message, ctx.clock.now());
+    const { seq, createdAt, recipientId } = found(await ctx.sql<InsertedMessage[]>`${buildAuthorizedMessageInsert(ctx, message, claims)}`);
     return publishMessage(ctx, { ...envelope, seq, createdAt, content }, recipientId);
   } catch (error) {
     return resolveDuplicate(ctx, error, message);
@@ -100,7 +109,7 @@ export async function appendMessageWithAttachment(
 ): Promise<Message> {
   try {
     const { recipientId } = await ctx.sql.begin(async (tx) => {
-      const insertedMessage = await insertMessage(tx, message, ctx.clock.now());
+      const insertedMessage = found(await tx<InsertedMessage[]>`${buildMessageInsert(tx, message, ctx.clock.now(), tx`true`)}`);
       await storeAttachment(tx);
       return insertedMessage;
     });

@@ -3,12 +3,13 @@ import type { ParsedInputOf } from '@expat/contract/core/endpoint';
 import type { Context } from '../../platform/context.ts';
 import type { Fragment } from '../../platform/db/connection.ts';
 import { literal } from '../../platform/db/paging.ts';
+import { precompile } from '../../platform/db/precompile.ts';
 import type { Viewer } from '../../platform/http/route.ts';
 import { buildHeaderFields, buildMessageJson } from './message-json.ts';
 import { selectOpenChat } from './open-chats.ts';
 
 /** The cursor is the lowest `seq` of the previous page. `seq` has no gaps, so the page that reaches 1 is the last. */
-export function selectMessagePage(
+function buildMessagePage(
   { sql, clock }: Context,
   { matchId, cursor, limit }: ParsedInputOf<typeof chat.listMessages>,
   viewer: Viewer,
@@ -20,8 +21,10 @@ export function selectMessagePage(
       select coalesce(json_agg(item), '[]') as items, nullif(min(seq), 1)::text as next
       from (
         select m.seq, ${buildMessageJson(sql, clock.now())} as item from messages m
-        where m.match_id = ${matchId} ${cursor ? sql`and m.seq < ${Number(cursor)}` : sql``}
+        where m.match_id = ${matchId} ${cursor ? sql`and m.seq < ${cursor}::integer` : sql``}
         order by m.seq desc limit ${literal(sql, limit)}
       ) newest
     ) page`;
 }
+
+export const selectMessagePage = precompile(buildMessagePage, ['matchId', 'cursor']);

@@ -1,6 +1,6 @@
 import { chat } from '@expat/contract/chat';
 import type { Feature } from '../../platform/feature.ts';
-import { action, read } from '../../platform/http/route.ts';
+import { action, read, write } from '../../platform/http/route.ts';
 import { selectChatPage } from './chat-list.ts';
 import { selectMessagePage } from './history.ts';
 import { markRead } from './mark-read.ts';
@@ -10,9 +10,9 @@ export const chatFeature: Feature = {
   routes: [
     read(chat.listChats, selectChatPage),
     read(chat.listMessages, selectMessagePage),
-    action(chat.sendText, sendText),
+    write(chat.sendText, sendText),
     action(chat.sendImage, sendImage),
-    action(chat.sendPhrase, sendPhrase),
+    write(chat.sendPhrase, sendPhrase),
     action(chat.markRead, markRead),
   ],
 };

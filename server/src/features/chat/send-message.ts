@@ -2,7 +2,7 @@ import type { chat, Message } from '@expat/contract/chat';
 import type { ParsedInputOf } from '@expat/contract/core/endpoint';
 import type { Context } from '../../platform/context.ts';
 import { isFirstSubmission } from '../../platform/db/submissions.ts';
-import type { Viewer } from '../../platform/http/route.ts';
+import type { UnverifiedCaller, Viewer } from '../../platform/http/route.ts';
 import { Refusal } from '../../platform/refusal.ts';
 import { attachMedia } from '../media/index.ts';
 import { appendMessageWithAttachment, appendPlainMessage } from './append-message.ts';
@@ -10,17 +10,17 @@ import { appendMessageWithAttachment, appendPlainMessage } from './append-messag
 export function sendText(
   ctx: Context,
   { id, matchId, text }: ParsedInputOf<typeof chat.sendText>,
-  viewer: Viewer,
+  { claims }: UnverifiedCaller,
 ): Promise<Message> {
-  return appendPlainMessage(ctx, { id, matchId, senderId: viewer.id }, { kind: 'text', text });
+  return appendPlainMessage(ctx, claims, { id, matchId }, { kind: 'text', text });
 }
 
 export function sendPhrase(
   ctx: Context,
   { id, matchId, phraseId }: ParsedInputOf<typeof chat.sendPhrase>,
-  viewer: Viewer,
+  { claims }: UnverifiedCaller,
 ): Promise<Message> {
-  return appendPlainMessage(ctx, { id, matchId, senderId: viewer.id }, { kind: 'phrase', phraseId });
+  return appendPlainMessage(ctx, claims, { id, matchId }, { kind: 'phrase', phraseId });
 }
 
 export function sendImage(

@@ -3,11 +3,12 @@ import type { discover } from '@expat/contract/discover';
 import type { Context } from '../../platform/context.ts';
 import type { Fragment } from '../../platform/db/connection.ts';
 import { jsonArray } from '../../platform/db/json.ts';
+import { precompile } from '../../platform/db/precompile.ts';
 import type { Viewer } from '../../platform/http/route.ts';
 import { venueSummaryJson } from '../venues/index.ts';
 import { buildEventsRail, buildGuidesRail, buildStoriesRail, selectCityStoryIds } from './rails.ts';
 
-export function selectCityPage(
+function buildCityPage(
   ctx: Context,
   { cityId }: ParsedInputOf<typeof discover.getCityPage>,
   viewer: Viewer,
@@ -35,3 +36,5 @@ export function selectCityPage(
       'stories', ${buildStoriesRail(sql, selectCityStoryIds(sql, viewer.id, cityId))})
     from cities where id = ${cityId}`;
 }
+
+export const selectCityPage = precompile(buildCityPage, ['cityId']);

@@ -3,6 +3,7 @@ import type { discover } from '@expat/contract/discover';
 import type { Context } from '../../platform/context.ts';
 import type { Fragment, Sql } from '../../platform/db/connection.ts';
 import { jsonArray } from '../../platform/db/json.ts';
+import { precompile } from '../../platform/db/precompile.ts';
 import type { Viewer } from '../../platform/http/route.ts';
 import { buildVenueAddressJson } from '../maps/index.ts';
 import { photoJson } from '../media/index.ts';
@@ -26,7 +27,7 @@ function buildGalleryJson(sql: Sql, viewerId: string): Fragment {
   );
 }
 
-export function selectVenuePage(
+function buildVenuePage(
   ctx: Context,
   { venueId, lang }: ParsedInputOf<typeof discover.getVenuePage>,
   viewer: Viewer,
@@ -48,3 +49,5 @@ export function selectVenuePage(
       'stories', ${buildStoriesRail(sql, selectTaggedStoryIds(sql, viewer.id, sql`tag.venue_id = v.id`))})
     from venues v where ${isRequestedVenue(sql, venueId, viewer.id)}`;
 }
+
+export const selectVenuePage = precompile(buildVenuePage, ['venueId']);

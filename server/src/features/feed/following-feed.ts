@@ -3,6 +3,7 @@ import type { feed } from '@expat/contract/feed';
 import type { Context } from '../../platform/context.ts';
 import type { Fragment } from '../../platform/db/connection.ts';
 import { byTime, literal, pageJson } from '../../platform/db/paging.ts';
+import { precompile } from '../../platform/db/precompile.ts';
 import type { Viewer } from '../../platform/http/route.ts';
 import { buildExpertsJson } from '../follows/index.ts';
 import { buildPostJson, isPostVisible } from './post-json.ts';
@@ -16,7 +17,7 @@ const scannedPostsPerAuthor = 10;
  * Two strategies in one statement. `recent` filters the newest posts of all members, which fills a page quickly
  * for a viewer who follows thousands. If its bounded scan falls short, `merged` merges each author's newest posts.
  */
-export function selectFollowingFeed(
+function buildFollowingFeed(
   ctx: Context,
   { cursor, limit }: ParsedInputOf<typeof feed.listFollowing>,
   viewer: Viewer,
@@ -60,3 +61,5 @@ export function selectFollowingFeed(
       select * from merged where (select count(*) from recent) < ${rowCount})
     ${pageJson(sql, limit, rows, sql`'suggestedExperts', ${suggestedExperts}`)}`;
 }
+
+export const selectFollowingFeed = precompile(buildFollowingFeed, []);

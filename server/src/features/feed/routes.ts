@@ -1,6 +1,6 @@
 import { feed } from '@expat/contract/feed';
 import type { Feature } from '../../platform/feature.ts';
-import { action, read } from '../../platform/http/route.ts';
+import { action, read, write } from '../../platform/http/route.ts';
 import { deletePost, updatePost } from './change-post.ts';
 import { createComment, deleteComment, updateComment } from './comments.ts';
 import { createPost } from './create-post.ts';
@@ -15,10 +15,10 @@ export const feedFeature: Feature = {
     read(feed.listTrending, selectTrendingFeed),
     read(feed.listByMember, selectMemberPosts),
     read(feed.getPost, selectPostWithComments),
-    action(feed.createPost, createPost),
+    write(feed.createPost, createPost),
     action(feed.updatePost, updatePost),
     action(feed.deletePost, deletePost),
-    action(feed.setLiked, setLiked),
+    write(feed.setLiked, setLiked),
     action(feed.createComment, createComment),
     action(feed.updateComment, updateComment),
     action(feed.deleteComment, deleteComment),

@@ -1,6 +1,7 @@
 import { matchingLimits, type StatusFilter } from '@expat/contract/matching';
 import type { Context } from '../../platform/context.ts';
 import type { Fragment } from '../../platform/db/connection.ts';
+import { buildAge } from '../profiles/index.ts';
 import { visibleTo } from '../visibility/index.ts';
 
 interface CandidateFilters {
@@ -27,7 +28,7 @@ export function isEligible(ctx: Context, viewerId: string, filters: CandidateFil
     u.display_name is not null and u.status <> 'hidden' and not u.is_withheld and u.suspended_at is null
     and u.id <> me.id
     and u.status = any(${statuses}::text[])
-    and ${ctx.clock.now().getUTCFullYear()}::int - u.birth_year between ${minAge}::int and ${maxAge}::int
+    and ${buildAge(ctx)} between ${minAge}::int and ${maxAge}::int
     and (u.status <> 'dating' or me.status <> 'dating' or
       (me.genders_shown = '{}' or u.gender = any(me.genders_shown))
       and (u.genders_shown = '{}' or me.gender = any(u.genders_shown)))

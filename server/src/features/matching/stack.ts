@@ -3,6 +3,7 @@ import type { matching } from '@expat/contract/matching';
 import type { Context } from '../../platform/context.ts';
 import type { Fragment } from '../../platform/db/connection.ts';
 import { literal } from '../../platform/db/paging.ts';
+import { precompile } from '../../platform/db/precompile.ts';
 import type { Viewer } from '../../platform/http/route.ts';
 import { isEligible } from './eligibility.ts';
 import { buildOpenEventsJson } from './met-tonight.ts';
@@ -50,7 +51,7 @@ function buildTripJson({ sql, clock }: Context, cityId: number): Fragment {
     order by t.expires_at limit 1)`;
 }
 
-export function selectStack(ctx: Context, filters: StackFilters, viewer: Viewer): Fragment {
+function buildStack(ctx: Context, filters: StackFilters, viewer: Viewer): Fragment {
   const candidateIds = selectCandidateIds(ctx, viewer.id, filters);
   const tripJson = filters.cityId ? buildTripJson(ctx, filters.cityId) : undefined;
   return ctx.sql`
@@ -59,3 +60,5 @@ export function selectStack(ctx: Context, filters: StackFilters, viewer: Viewer)
       'metTonightEvents', ${buildOpenEventsJson(ctx, viewer.id)})
     from users me where me.id = ${viewer.id}`;
 }
+
+export const selectStack = precompile(buildStack, ['cityId', 'minAge', 'maxAge']);

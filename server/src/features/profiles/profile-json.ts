@@ -3,14 +3,20 @@ import type { Fragment } from '../../platform/db/connection.ts';
 import { cityJson, citySummaryJson } from '../geo/index.ts';
 import { photosJson } from '../media/index.ts';
 
+/** The age of the row `users u`. The subselect computes the year once per statement. */
+export function buildAge({ sql, clock }: Context): Fragment {
+  return sql`(select date_part('year', ${clock.now()}::timestamptz)::int) - u.birth_year`;
+}
+
 /** The `PublicProfile` of the row `users u`. Only its owner gets the photos and bio of a withheld profile. */
-export function buildProfileJson({ sql, clock }: Context, viewerId: string): Fragment {
+export function buildProfileJson(ctx: Context, viewerId: string): Fragment {
+  const { sql } = ctx;
   const isWithheld = sql`u.is_withheld and u.id <> ${viewerId}`;
   return sql`json_build_object(
     'id', u.id, 'displayName', u.display_name, 'isExpert', u.is_expert,
     'photos', case when ${isWithheld} then '[]' else ${photosJson(sql, 'u.photos')} end,
     'bio', case when ${isWithheld} then '' else u.bio end,
-    'age', ${clock.now().getUTCFullYear()}::int - u.birth_year,
+    'age', ${buildAge(ctx)},
     'homeCity', ${citySummaryJson(sql, 'u.home_city_id')}, 'nationality', u.nationality,
     'interests', u.interests, 'tastes', u.tastes, 'status', u.status, 'countriesVisited', u.countries_visited,
     'languagesSpoken', u.languages_spoken, 'languagesLearning', u.languages_learning,

@@ -3,6 +3,7 @@ import type { search } from '@expat/contract/search';
 import type { Context } from '../../platform/context.ts';
 import type { Fragment, Sql } from '../../platform/db/connection.ts';
 import { literal, pageJson } from '../../platform/db/paging.ts';
+import { precompile } from '../../platform/db/precompile.ts';
 import { roundPosition } from '../geo/index.ts';
 import { buildVenueWithCityJson, formatFacet } from '../venues/index.ts';
 import { createColumnOrder, createDistanceOrder, type SortKey, type SortOrder } from './sort-order.ts';
@@ -15,6 +16,14 @@ import {
 } from './text-query.ts';
 
 type SearchInput = ParsedInputOf<typeof search.findVenues>;
+
+/** A search whose text, facets and cursor have been resolved to the tiers that remain to be listed. */
+interface ResolvedSearch extends Pick<SearchInput, 'sort' | 'cityId' | 'lat' | 'lng' | 'tags' | 'minRating' | 'limit'> {
+  tiers: (TextQuery | null)[];
+  firstTierIndex: number;
+  /** The position within the first of `tiers`. */
+  after: SortKey;
+}
 
 const firstSortKey: SortKey = { value: -(2 ** 31), id: '00000000-0000-0000-0000-000000000000' };
 
@@ -35,7 +44,7 @@ function buildTiers({ query, sort, categories, priceLevels }: SearchInput): (Tex
   );
 }
 
-function createSortOrder(sql: Sql, { sort, cityId, lat = 0, lng = 0 }: SearchInput): SortOrder {
+function createSortOrder(sql: Sql, { sort, cityId, lat = 0, lng = 0 }: ResolvedSearch): SortOrder {
   if (sort === 'distance') return createDistanceOrder(sql, roundPosition({ lat, lng }), cityId);
   return createColumnOrder(sql, sort === 'rating' ? 'v.rating_order' : 'v.popularity_order', cityId);
 }
@@ -45,7 +54,7 @@ function createSortOrder(sql: Sql, { sort, cityId, lat = 0, lng = 0 }: SearchInp
  * sort order. Only otherwise does the GIN branch run, and then the term has few matches to fetch and sort.
  * The materialized CTEs keep the two strategies apart. Subselects hide the values, so one cached plan serves all.
  */
-function selectTierMatches(sql: Sql, input: SearchInput, tier: TextQuery | null, after: SortKey): Fragment {
+function selectTierMatches(sql: Sql, input: ResolvedSearch, tier: TextQuery | null, after: SortKey): Fragment {
   const { cityId, tags, minRating } = input;
   const order = createSortOrder(sql, input);
   const rowCount = literal(sql, input.limit + 1);
@@ -76,12 +85,10 @@ function parseCursor(cursor: string | undefined): { tierIndex: number; after: So
   return { tierIndex: Number(tierIndex), after: { value: Number(value), id } };
 }
 
-export function selectVenueResults({ sql }: Context, input: SearchInput): Fragment {
-  const { tierIndex, after } = parseCursor(input.cursor);
-  const selects = buildTiers(input).flatMap((tier, index) => {
-    if (index < tierIndex) return [];
-    const matches = selectTierMatches(sql, input, tier, index === tierIndex ? after : firstSortKey);
-    return [sql`select ${literal(sql, index)} as tier, * from (${matches}) matches`];
+function buildResultPage({ sql }: Context, input: ResolvedSearch): Fragment {
+  const selects = input.tiers.map((tier, index) => {
+    const matches = selectTierMatches(sql, input, tier, index === 0 ? input.after : firstSortKey);
+    return sql`select ${literal(sql, input.firstTierIndex + index)} as tier, * from (${matches}) matches`;
   });
   if (selects.length === 0) return sql`select json_build_object('items', '[]'::json, 'next', null)`;
 
@@ -95,4 +102,13 @@ export function selectVenueResults({ sql }: Context, input: SearchInput): Fragme
       from (${results} limit ${literal(sql, input.limit + 1)}) result
       order by tier, sort_value, id`,
   );
+}
+
+const selectResultPage = precompile(buildResultPage, ['cityId', 'tags', 'minRating', 'tiers', 'after']);
+
+export function selectVenueResults(ctx: Context, input: SearchInput): Fragment {
+  const { sort, cityId, lat, lng, tags, minRating, limit } = input;
+  const { tierIndex: firstTierIndex, after } = parseCursor(input.cursor);
+  const tiers = buildTiers(input).slice(firstTierIndex);
+  return selectResultPage(ctx, { sort, cityId, lat, lng, tags, minRating, limit, tiers, firstTierIndex, after });
 }

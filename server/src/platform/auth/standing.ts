@@ -1,6 +1,7 @@
 import { type Access, accessLevels } from '@expat/contract/core/endpoint';
 import type { Context } from '../context.ts';
 import type { Fragment } from '../db/connection.ts';
+import { literal } from '../db/paging.ts';
 import { Refusal } from '../refusal.ts';
 import type { Claims } from './tokens.ts';
 
@@ -29,6 +30,12 @@ export function selectStanding(ctx: SessionContext, claims: Claims): Fragment {
     join users u on u.id = s.user_id
     where s.id = ${claims.sessionId} and u.auth_subject = ${claims.sub}
       and u.suspended_at is null and ${isLiveSession(ctx)}`;
+}
+
+/** True while the token's session is live and its user has a profile. */
+export function isSignedInMember(ctx: SessionContext, claims: Claims): Fragment {
+  return ctx.sql`exists (
+    select from (${selectStanding(ctx, claims)}) standing where level >= ${literal(ctx.sql, levelOf('member'))})`;
 }
 
 /** Refuses a caller whose standing is too low. Activity is written hourly, so most requests only read. */

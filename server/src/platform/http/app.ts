@@ -1,10 +1,10 @@
 import { serverTimeHeader } from '@expat/contract/core/request';
 import { transportLimits } from '@expat/contract/core/limits';
 import { socketPath } from '@expat/contract/core/socket';
-import helmet from '@fastify/helmet';
 import staticFiles from '@fastify/static';
 import websocket from '@fastify/websocket';
 import { fastify, type FastifyBaseLogger, type FastifyInstance, LogController } from 'fastify';
+import helmet from 'helmet';
 import type { Context } from '../context.ts';
 import { serveSocket } from '../realtime/connection.ts';
 import type { SocketHub } from '../realtime/hub.ts';
@@ -48,16 +48,18 @@ export async function createHttp(ctx: Context, routes: Route[], hub: SocketHub):
 
   http.setErrorHandler<Refusal>((error, request, reply) => sendError(ctx, error, { request, reply }));
   http.setNotFoundHandler((request, reply) => sendError(ctx, new Refusal('not_found'), { request, reply }));
-  http.addHook('onResponse', ({ method, routeOptions }, { statusCode, elapsedTime }, done) => {
-    const level = statusCode >= 400 || elapsedTime > 1000 ? 'info' : 'debug';
-    ctx.log[level](
-      { method, route: routeOptions.url, status: statusCode, ms: Math.round(elapsedTime) },
-      'request',
-    );
+  http.addHook('onResponse', (request, { statusCode: status, elapsedTime }, done) => {
+    const level = status >= 400 || elapsedTime > 1000 ? 'info' : 'debug';
+    if (ctx.log.isLevelEnabled(level)) {
+      const { method, routeOptions } = request;
+      ctx.log[level]({ method, route: routeOptions.url, status, ms: Math.round(elapsedTime) }, 'request');
+    }
     done();
   });
 
-  await http.register(helmet);
+  // Created once. Fastify's helmet plugin would rebuild the middleware for every request.
+  const setSecurityHeaders = helmet();
+  http.addHook('onRequest', (request, reply, done) => setSecurityHeaders(request.raw, reply.raw, () => done()));
   await http.register(staticFiles, { serve: false });
   await http.register(websocket, {
     options: { maxPayload: transportLimits.socketFrameBytes },

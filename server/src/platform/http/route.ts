@@ -1,10 +1,11 @@
-import { type Endpoint, hasJsonBody, type OutputOf, type ParsedInputOf } from '@expat/contract/core/endpoint';
+import { type Access, type Endpoint, hasJsonBody, type OutputOf, type ParsedInputOf } from '@expat/contract/core/endpoint';
 import type { FastifyReply, FastifyRequest } from 'fastify';
 import { admit, checkSession, levelOf, selectStanding, type Standing } from '../auth/standing.ts';
 import type { Claims } from '../auth/tokens.ts';
 import type { Context } from '../context.ts';
 import type { Fragment } from '../db/connection.ts';
 import { literal } from '../db/paging.ts';
+import { createLazyValue } from '../lazy.ts';
 import type { RateRule } from '../rate-limits.ts';
 import { Refusal } from '../refusal.ts';
 
@@ -16,6 +17,12 @@ export interface Viewer {
 
 export interface Actor extends Viewer {
   isEditor: boolean;
+}
+
+/** The caller of a `write`, whose token is valid but whose session has not been checked. */
+export interface UnverifiedCaller {
+  claims: Claims;
+  verifySession: () => Promise<unknown>;
 }
 
 /** For the few handlers that need more than their input: the caller's address, a raw body, a file reply. */
@@ -54,6 +61,13 @@ function readClaims(ctx: Context, request: FastifyRequest): Claims {
 
 const viewerOf = ({ memberId, sessionId }: Claims): Viewer => ({ id: memberId, sessionId });
 
+/** Selects the `Standing` of `claims` and, if it is sufficient for `access`, the JSON of `statement` as `body`. */
+export function selectAuthorizedBody(ctx: Context, claims: Claims, access: Access, statement: Fragment): Fragment {
+  return ctx.sql`
+    select level, is_due_touch, case when level >= ${literal(ctx.sql, levelOf(access))} then (${statement}) end as body
+    from (${selectStanding(ctx, claims)}) standing`;
+}
+
 /**
  * A read in one prepared statement: PostgreSQL checks the session and builds the reply, which is sent
  * without being parsed. `select` gives a statement of one JSON value; no row means `not_found`.
@@ -67,15 +81,40 @@ export function read<E extends SignedIn>(
     async handle(ctx, { request, reply }) {
       const claims = readClaims(ctx, request);
       const statement = select(ctx, parseInput(endpoint, request), viewerOf(claims));
-      const [row] = await ctx.sql<(Standing & { body: string | null })[]>`
-        select standing.*,
-          case when standing.level >= ${literal(ctx.sql, levelOf(endpoint.access))} then (${statement})::text end as body
-        from (${selectStanding(ctx, claims)}) standing`;
+      // Raw buffers, so that the body is not decoded from UTF-8 only to be encoded again.
+      const [row] = await selectAuthorizedBody(ctx, claims, endpoint.access, statement).raw();
+      const [level, isDueTouch, body] = row ?? [];
+      const standing = row && { level: Number(String(level)), isDueTouch: String(isDueTouch) === 't' };
 
-      const { body } = await admit(ctx, claims, endpoint.access, row);
-      if (body === null) throw new Refusal('not_found');
+      await admit(ctx, claims, endpoint.access, standing);
+      if (!body) throw new Refusal('not_found');
       reply.type('application/json; charset=utf-8');
       return body;
+    },
+  };
+}
+
+/**
+ * A frequent write in one round trip. The session is not checked before `run`, which must either put
+ * `isSignedInMember` in its statement and refuse when no row results, or await `caller.verifySession` first.
+ */
+export function write<E extends Endpoint & { access: 'member' }>(
+  endpoint: E,
+  run: (ctx: Context, input: ParsedInputOf<E>, caller: UnverifiedCaller) => Answer<E>,
+): Route {
+  return {
+    endpoint,
+    async handle(ctx, { request }) {
+      const claims = readClaims(ctx, request);
+      const verifySession = createLazyValue(() => checkSession(ctx, claims, endpoint.access));
+      try {
+        await ctx.limits.consume(memberWrites, claims.memberId, verifySession);
+        return await run(ctx, parseInput(endpoint, request), { claims, verifySession });
+      } catch (error) {
+        // A session error takes precedence over the refusal that it caused.
+        if (error instanceof Refusal) await verifySession();
+        throw error;
+      }
     },
   };
 }
