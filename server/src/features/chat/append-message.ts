@@ -91,7 +91,9 @@ export async function appendPlainMessage(
   const envelope = { id, matchId, senderId: claims.memberId };
   const message = { ...envelope, ...content };
   try {
-    const { seq, createdAt, recipientId } = found(await ctx.sql<InsertedMessage[]>`${buildAuthorizedMessageInsert(ctx, message, claims)}`);
+    const { seq, createdAt, recipientId } = found(
+      await ctx.sql<InsertedMessage[]>`${buildAuthorizedMessageInsert(ctx, message, claims)}`,
+    );
     return publishMessage(ctx, { ...envelope, seq, createdAt, content }, recipientId);
   } catch (error) {
     return resolveDuplicate(ctx, error, message);
@@ -109,7 +111,9 @@ export async function appendMessageWithAttachment(
 ): Promise<Message> {
   try {
     const { recipientId } = await ctx.sql.begin(async (tx) => {
-      const insertedMessage = found(await tx<InsertedMessage[]>`${buildMessageInsert(tx, message, ctx.clock.now(), tx`true`)}`);
+      const insertedMessage = found(
+        await tx<InsertedMessage[]>`${buildMessageInsert(tx, message, ctx.clock.now(), tx`true`)}`,
+      );
       await storeAttachment(tx);
       return insertedMessage;
     });

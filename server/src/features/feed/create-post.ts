@@ -39,13 +39,19 @@ export const buildPostInsert = precompile(
 );
 
 /** Returns false for a retry. */
-async function insertPost(ctx: Context, sql: Sql, post: NewPost, { claims, verifySession }: UnverifiedCaller): Promise<boolean> {
+async function insertPost(
+  ctx: Context,
+  sql: Sql,
+  post: NewPost,
+  { claims, verifySession }: UnverifiedCaller,
+): Promise<boolean> {
   const { isInserted, errorCode } = found(await sql<InsertResult[]>`${buildPostInsert(ctx, post, claims)}`);
   if (isInserted) return true;
 
   await verifySession();
   // A separate statement, whose snapshot includes a concurrent submission of the same id.
-  const ownSubmissions = await sql`select from submissions where id = ${post.id} and member_id = ${claims.memberId}`;
+  const ownSubmissions =
+    await sql`select from submissions where id = ${post.id} and member_id = ${claims.memberId}`;
   if (ownSubmissions.length === 0) throw new Refusal(errorCode ?? 'id_taken');
   return false;
 }

@@ -23,7 +23,11 @@ export const buildLikeInsert = precompile(
   ['postId'],
 );
 
-export async function setLiked(ctx: Context, input: LikeInput, { claims, verifySession }: UnverifiedCaller): Promise<void> {
+export async function setLiked(
+  ctx: Context,
+  input: LikeInput,
+  { claims, verifySession }: UnverifiedCaller,
+): Promise<void> {
   if (input.isLiked) {
     found(await buildLikeInsert(ctx, input, claims));
     return;

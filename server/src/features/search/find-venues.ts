@@ -18,7 +18,10 @@ import {
 type SearchInput = ParsedInputOf<typeof search.findVenues>;
 
 /** A search whose text, facets and cursor have been resolved to the tiers that remain to be listed. */
-interface ResolvedSearch extends Pick<SearchInput, 'sort' | 'cityId' | 'lat' | 'lng' | 'tags' | 'minRating' | 'limit'> {
+interface ResolvedSearch extends Pick<
+  SearchInput,
+  'sort' | 'cityId' | 'lat' | 'lng' | 'tags' | 'minRating' | 'limit'
+> {
   tiers: (TextQuery | null)[];
   firstTierIndex: number;
   /** The position within the first of `tiers`. */
@@ -54,7 +57,12 @@ function createSortOrder(sql: Sql, { sort, cityId, lat = 0, lng = 0 }: ResolvedS
  * sort order. Only otherwise does the GIN branch run, and then the term has few matches to fetch and sort.
  * The materialized CTEs keep the two strategies apart. Subselects hide the values, so one cached plan serves all.
  */
-function selectTierMatches(sql: Sql, input: ResolvedSearch, tier: TextQuery | null, after: SortKey): Fragment {
+function selectTierMatches(
+  sql: Sql,
+  input: ResolvedSearch,
+  tier: TextQuery | null,
+  after: SortKey,
+): Fragment {
   const { cityId, tags, minRating } = input;
   const order = createSortOrder(sql, input);
   const rowCount = literal(sql, input.limit + 1);
@@ -110,5 +118,16 @@ export function selectVenueResults(ctx: Context, input: SearchInput): Fragment {
   const { sort, cityId, lat, lng, tags, minRating, limit } = input;
   const { tierIndex: firstTierIndex, after } = parseCursor(input.cursor);
   const tiers = buildTiers(input).slice(firstTierIndex);
-  return selectResultPage(ctx, { sort, cityId, lat, lng, tags, minRating, limit, tiers, firstTierIndex, after });
+  return selectResultPage(ctx, {
+    sort,
+    cityId,
+    lat,
+    lng,
+    tags,
+    minRating,
+    limit,
+    tiers,
+    firstTierIndex,
+    after,
+  });
 }

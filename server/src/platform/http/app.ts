@@ -59,7 +59,9 @@ export async function createHttp(ctx: Context, routes: Route[], hub: SocketHub):
 
   // Created once. Fastify's helmet plugin would rebuild the middleware for every request.
   const setSecurityHeaders = helmet();
-  http.addHook('onRequest', (request, reply, done) => setSecurityHeaders(request.raw, reply.raw, () => done()));
+  http.addHook('onRequest', (request, reply, done) =>
+    setSecurityHeaders(request.raw, reply.raw, () => done()),
+  );
   await http.register(staticFiles, { serve: false });
   await http.register(websocket, {
     options: { maxPayload: transportLimits.socketFrameBytes },

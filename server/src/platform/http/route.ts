@@ -1,4 +1,10 @@
-import { type Access, type Endpoint, hasJsonBody, type OutputOf, type ParsedInputOf } from '@expat/contract/core/endpoint';
+import {
+  type Access,
+  type Endpoint,
+  hasJsonBody,
+  type OutputOf,
+  type ParsedInputOf,
+} from '@expat/contract/core/endpoint';
 import type { FastifyReply, FastifyRequest } from 'fastify';
 import { admit, checkSession, levelOf, selectStanding, type Standing } from '../auth/standing.ts';
 import type { Claims } from '../auth/tokens.ts';
@@ -62,7 +68,12 @@ function readClaims(ctx: Context, request: FastifyRequest): Claims {
 const viewerOf = ({ memberId, sessionId }: Claims): Viewer => ({ id: memberId, sessionId });
 
 /** Selects the `Standing` of `claims` and, if it is sufficient for `access`, the JSON of `statement` as `body`. */
-export function selectAuthorizedBody(ctx: Context, claims: Claims, access: Access, statement: Fragment): Fragment {
+export function selectAuthorizedBody(
+  ctx: Context,
+  claims: Claims,
+  access: Access,
+  statement: Fragment,
+): Fragment {
   return ctx.sql`
     select level, is_due_touch, case when level >= ${literal(ctx.sql, levelOf(access))} then (${statement}) end as body
     from (${selectStanding(ctx, claims)}) standing`;
