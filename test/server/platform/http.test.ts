@@ -75,3 +75,9 @@ test('responses carry security headers', async () => {
   const { headers } = await world.guest.send(service.health, {});
   expect(headers.get('x-content-type-options')).toBe('nosniff');
 });
+
+test('a JSON response forbids caching', async () => {
+  const member = await world.member();
+  const { headers } = await member.send(accounts.current, {});
+  expect(headers.get('cache-control')).toBe('no-store');
+});

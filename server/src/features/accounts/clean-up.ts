@@ -1,4 +1,4 @@
-import { isLiveSession } from '../../platform/auth/standing.ts';
+import { isLiveSession } from '../../platform/auth/session-access.ts';
 import type { Job } from '../../platform/jobs.ts';
 
 export const cleanUpJob: Job = {

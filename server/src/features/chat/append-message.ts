@@ -1,6 +1,6 @@
 import type { Message, MessageContent } from '@expat/contract/chat';
 import postgres from 'postgres';
-import { isSignedInMember } from '../../platform/auth/standing.ts';
+import { isSignedInMember } from '../../platform/auth/session-access.ts';
 import type { Claims } from '../../platform/auth/tokens.ts';
 import type { Context } from '../../platform/context.ts';
 import type { Fragment, Sql, Transaction } from '../../platform/db/connection.ts';

@@ -1,6 +1,6 @@
 import type { ParsedInputOf } from '@expat/contract/core/endpoint';
 import type { feed } from '@expat/contract/feed';
-import { isSignedInMember } from '../../platform/auth/standing.ts';
+import { isSignedInMember } from '../../platform/auth/session-access.ts';
 import type { Claims } from '../../platform/auth/tokens.ts';
 import type { Context } from '../../platform/context.ts';
 import type { Sql } from '../../platform/db/connection.ts';

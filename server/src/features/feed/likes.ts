@@ -1,6 +1,6 @@
 import type { ParsedInputOf } from '@expat/contract/core/endpoint';
 import type { feed } from '@expat/contract/feed';
-import { isSignedInMember } from '../../platform/auth/standing.ts';
+import { isSignedInMember } from '../../platform/auth/session-access.ts';
 import type { Claims } from '../../platform/auth/tokens.ts';
 import type { Context } from '../../platform/context.ts';
 import { precompile } from '../../platform/db/precompile.ts';
@@ -29,7 +29,7 @@ export async function setLiked(
   { claims, verifySession }: UnverifiedCaller,
 ): Promise<void> {
   if (input.isLiked) {
-    found(await buildLikeInsert(ctx, input, claims));
+    found(await ctx.sql`${buildLikeInsert(ctx, input, claims)}`);
     return;
   }
   await verifySession();

@@ -7,7 +7,7 @@ import {
   pushTitle,
 } from '@expat/contract/notifications';
 import { phraseLabels } from '@expat/contract/labels/phrases';
-import { isLiveSession } from '../../platform/auth/standing.ts';
+import { isLiveSession } from '../../platform/auth/session-access.ts';
 import type { Context } from '../../platform/context.ts';
 import type { Fragment } from '../../platform/db/connection.ts';
 import type { PushDevice, PushMessage } from '../../ports/push.ts';

@@ -53,7 +53,7 @@ export function precompile<Input extends object, Viewer = void>(
     });
     const { text, parameters } = build({ sql, clock: { now: () => now } } as Context, input, viewer);
     const strings = text.replace(/\n\s+/g, '\n').split(/\$\d+/);
-    return { strings: Object.assign(strings, { raw: strings }), parameters: [...parameters], placeholders };
+    return { strings: Object.assign(strings, { raw: strings }), parameters, placeholders };
   }
 
   return (ctx, input, viewer) => {

@@ -15,7 +15,7 @@ import type { Route } from './route.ts';
 const idleConnectionMs = 120_000;
 
 function addRoute(scope: FastifyInstance, ctx: Context, route: Route): void {
-  const { method, path, body } = route.endpoint;
+  const { method, path, body, sendsFile } = route.endpoint;
   if (body) scope.removeAllContentTypeParsers();
   if (body === 'stream') scope.addContentTypeParser('*', (_request, stream, done) => done(null, stream));
   if (body === 'bytes') {
@@ -27,6 +27,8 @@ function addRoute(scope: FastifyInstance, ctx: Context, route: Route): void {
     url: path,
     async handler(request, reply) {
       reply.header(serverTimeHeader, ctx.clock.now().getTime());
+      // iOS would otherwise keep chats and wallets in its disk cache after sign-out.
+      if (!sendsFile) reply.header('cache-control', 'no-store');
       const answer = await route.handle(ctx, { request, reply });
       if (reply.sent) return reply;
       return answer === undefined ? reply.status(204).send() : answer;

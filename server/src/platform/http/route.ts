@@ -6,7 +6,7 @@ import {
   type ParsedInputOf,
 } from '@expat/contract/core/endpoint';
 import type { FastifyReply, FastifyRequest } from 'fastify';
-import { admit, checkSession, levelOf, selectStanding, type Standing } from '../auth/standing.ts';
+import { admit, checkSession, levelOf, selectStanding } from '../auth/session-access.ts';
 import type { Claims } from '../auth/tokens.ts';
 import type { Context } from '../context.ts';
 import type { Fragment } from '../db/connection.ts';

@@ -1,7 +1,7 @@
 import { transportLimits } from '@expat/contract/core/limits';
 import { type ClientFrame, clientFrame, closeCodes, heartbeatSeconds } from '@expat/contract/core/socket';
 import type { WebSocket } from '@fastify/websocket';
-import { checkSession } from '../auth/standing.ts';
+import { checkSession } from '../auth/session-access.ts';
 import type { Context } from '../context.ts';
 import { Refusal } from '../refusal.ts';
 import { audiences, sendFrame, type SocketHub } from './hub.ts';

@@ -1,5 +1,5 @@
 import { closeCodes, heartbeatSeconds } from '@expat/contract/core/socket';
-import { isLiveSession } from '../auth/standing.ts';
+import { isLiveSession } from '../auth/session-access.ts';
 import type { Context } from '../context.ts';
 import { recordFault } from '../faults.ts';
 import { audiences, type SocketHub } from './hub.ts';
