@@ -20,9 +20,11 @@ import { push } from './stand-ins/push';
 import { richText } from './stand-ins/rich-text';
 import { scanner } from './stand-ins/scanner';
 import { secureStorage } from './stand-ins/secure-storage';
+import { waitForStorageUnlock } from './storage-locks';
 
 /** Runs the app on the phone's own adapters where their libraries work in a browser, and on stand-ins elsewhere. */
 export async function mount(root: HTMLElement): Promise<void> {
+  await waitForStorageUnlock();
   const serverUrl = `${window.location.origin}/api`;
   const device: Device = {
     serverUrl,

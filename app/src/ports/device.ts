@@ -39,7 +39,7 @@ export interface Device {
   maps: Maps;
   scanner: Scanner;
   payments: Payments;
-  push?: Push;
+  push: Push;
   errorReporter: ErrorReporter;
 }
 

@@ -1,0 +1,24 @@
+const pollIntervalMs = 50;
+const timeoutMs = 10_000;
+
+async function isLocked(handle: FileSystemDirectoryHandle | FileSystemFileHandle): Promise<boolean> {
+  if (handle.kind === 'directory') {
+    const children = await Array.fromAsync(handle.values());
+    return (await Promise.all(children.map(isLocked))).includes(true);
+  }
+  try {
+    await (await handle.createWritable()).abort();
+    return false;
+  } catch (error) {
+    return error instanceof DOMException && error.name === 'NoModificationAllowedError';
+  }
+}
+
+/** After a reload, the previous page's SQLite worker can still hold its files, and op-sqlite does not retry. */
+export async function waitForStorageUnlock(): Promise<void> {
+  const rootDirectory = await navigator.storage.getDirectory();
+  const deadline = performance.now() + timeoutMs;
+  while ((await isLocked(rootDirectory)) && performance.now() < deadline) {
+    await new Promise((resolve) => setTimeout(resolve, pollIntervalMs));
+  }
+}
