@@ -1,5 +1,6 @@
 import { expect, test } from 'vitest';
 import { buildPhoneUrl, formatOpeningHours } from '../../app/src/features/discover/venue/contact-formats.ts';
+import { getCompassDirection } from '../../app/src/features/geo/compass.ts';
 import { parseGuideBody } from '../../app/src/features/guides/parse-body.ts';
 import { parseSpend } from '../../app/src/features/reviews/review-form.ts';
 
@@ -11,6 +12,17 @@ test.each([
   ['We open at 9, closed in August', 'zh', 'We open at 9, closed in August'],
 ])('opening hours %j in %s are %j', (hours, locale, expected) => {
   expect(formatOpeningHours(hours, locale)).toBe(expected);
+});
+
+test.each([
+  [31.3, 121.4, 'north'],
+  [31.3, 121.39, 'north'],
+  [31.2, 121.5, 'east'],
+  [31.1, 121.39, 'south'],
+  [31.1, 121.3, 'southWest'],
+  [31.3, 121.3, 'northWest'],
+])('from 31.2, 121.4 the position %d, %d lies %s', (lat, lng, expected) => {
+  expect(getCompassDirection({ lat: 31.2, lng: 121.4 }, { lat, lng })).toBe(expected);
 });
 
 test.each([

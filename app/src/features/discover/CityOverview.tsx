@@ -1,13 +1,15 @@
 import { discover } from '@expat/contract/discover';
 import { categoryLabels } from '@expat/contract/labels/categories';
+import MapIcon from 'lucide-react-native/icons/map';
 import MapPinPlus from 'lucide-react-native/icons/map-pin-plus';
 import { type ReactNode, useEffect, useEffectEvent } from 'react';
 import { useApiQuery } from '../../data';
 import { optionsOf, useLocale } from '../../i18n';
 import { useNavigation } from '../../navigation';
-import { Chip, Column, EmptyState, LoadedScroll, radius, Rail, SearchButton, Skeleton } from '../../ui';
+import { Chip, Column, EmptyState, IconButton, LoadedScroll, Rail, Row, SearchButton } from '../../ui';
 import { categoryIcons } from '../venues';
 import { CitySections } from './CitySections';
+import { CitySkeleton } from './CitySkeleton';
 import { useStrings } from './strings';
 
 export function CityOverview({ cityId }: { cityId: number }): ReactNode {
@@ -36,7 +38,18 @@ export function CityOverview({ cityId }: { cityId: number }): ReactNode {
         const hasVenues = page.trendingVenues.length + page.otherVenues.length > 0;
         return (
           <Column gap="md">
-            <SearchButton label={t('search')} onPress={() => navigation.navigate('Search')} />
+            <Row gap="xs">
+              <Column isFlexible>
+                <SearchButton label={t('search')} onPress={() => navigation.navigate('Search')} />
+              </Column>
+              {hasVenues && (
+                <IconButton
+                  icon={MapIcon}
+                  label={t('exploreMap')}
+                  onPress={() => navigation.navigate('Search', { view: 'map' })}
+                />
+              )}
+            </Row>
             {hasVenues ? <CategoryChips /> : emptyPrompt}
             <CitySections page={page} cityId={cityId} hasVenues={hasVenues} />
           </Column>
@@ -60,34 +73,5 @@ function CategoryChips(): ReactNode {
         />
       ))}
     </Rail>
-  );
-}
-
-export function CitySkeleton(): ReactNode {
-  const section = (
-    <Column gap="md">
-      <Skeleton width={120} height={24} />
-      <Rail>
-        {[0, 1].map((index) => (
-          <Column key={index} gap="sm">
-            <Skeleton width={232} aspectRatio={3 / 2} borderRadius={radius.card} />
-            <Skeleton width={160} height={18} />
-            <Skeleton width={100} height={14} />
-          </Column>
-        ))}
-      </Rail>
-    </Column>
-  );
-  return (
-    <Column gap="lg">
-      <Skeleton height={46} />
-      <Rail gap="sm">
-        {[124, 84, 76, 120].map((width) => (
-          <Skeleton key={width} width={width} height={36} borderRadius={radius.round} />
-        ))}
-      </Rail>
-      {section}
-      {section}
-    </Column>
   );
 }

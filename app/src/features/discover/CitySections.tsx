@@ -7,7 +7,7 @@ import { Column, ListRow, RowGroup, Section } from '../../ui';
 import { EventCard } from '../events';
 import { GuideCard } from '../guides';
 import { StoryCard } from '../stories';
-import { SaveVenueButton, VenueCard, VenueRow } from '../venues';
+import { SaveVenueButton, VenueCard, VenueResultRow } from '../venues';
 import { RailSection } from './RailSection';
 import { useStrings } from './strings';
 
@@ -56,7 +56,7 @@ export function CitySections({ page, cityId, hasVenues }: CitySectionsProps): Re
           action={{ label: common('seeAll'), onPress: () => navigation.navigate('Search') }}
         >
           {page.otherVenues.map((venue) => (
-            <VenueRow key={venue.id} venue={venue} trailing={<SaveVenueButton venue={venue} />} />
+            <VenueResultRow key={venue.id} venue={venue} trailing={<SaveVenueButton venue={venue} />} />
           ))}
         </Section>
       )}
@@ -65,6 +65,7 @@ export function CitySections({ page, cityId, hasVenues }: CitySectionsProps): Re
         items={page.stories}
         cardWidth={156}
         renderCard={(story, width) => <StoryCard key={story.id} story={story} width={width} />}
+        onSeeAll={() => navigation.navigate('Stories')}
       />
       {hasVenues && (
         <RowGroup>

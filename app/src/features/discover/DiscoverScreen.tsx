@@ -4,7 +4,8 @@ import { type ReactNode, useState } from 'react';
 import { useIsOnline } from '../../data';
 import { EmptyState, Screen, Scroll } from '../../ui';
 import { CityPickerSheet, useCity } from '../geo';
-import { CityOverview, CitySkeleton } from './CityOverview';
+import { CityOverview } from './CityOverview';
+import { CitySkeleton } from './CitySkeleton';
 import { CityTitle } from './CityTitle';
 import { useStrings } from './strings';
 

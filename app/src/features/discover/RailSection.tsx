@@ -4,6 +4,7 @@ import { useCommonStrings } from '../../i18n';
 import { gutter, Rail, Section } from '../../ui';
 
 const minPeekWidth = 24;
+const minLandscapeCardWidth = 200;
 
 interface RailSectionProps<Item> {
   title: string;
@@ -24,11 +25,15 @@ export function RailSection<Item>({
   onSeeAll,
 }: RailSectionProps<Item>): ReactNode {
   const common = useCommonStrings();
-  const maxWidth = useWindowDimensions().width - 2 * gutter - minPeekWidth;
+  const contentWidth = useWindowDimensions().width - 2 * gutter;
   if (items.length === 0) return null;
+
+  // A single landscape card would leave an empty strip beside it.
+  const isFullWidth = items.length === 1 && cardWidth >= minLandscapeCardWidth;
+  const width = isFullWidth ? contentWidth : Math.min(cardWidth, contentWidth - minPeekWidth);
   return (
     <Section title={title} action={onSeeAll && { label: common('seeAll'), onPress: onSeeAll }}>
-      <Rail>{items.map((item) => renderCard(item, Math.min(cardWidth, maxWidth)))}</Rail>
+      <Rail>{items.map((item) => renderCard(item, width))}</Rail>
     </Section>
   );
 }

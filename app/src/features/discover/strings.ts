@@ -7,6 +7,7 @@ export const useStrings = defineStrings('discover', {
   cityUnknown: { en: 'Where are you?', zh: '你在哪座城市？' },
   cityUnknownDetail: { en: 'We couldn’t work out your city.', zh: '暂时无法判断你所在的城市。' },
   search: { en: 'Search places, food or pinyin', zh: '搜地点、菜系或拼音' },
+  exploreMap: { en: 'Explore the map', zh: '在地图上找' },
   trending: { en: 'Trending', zh: '近期热门' },
   placesToTry: { en: 'Places to try', zh: '去这些地方看看' },
   events: { en: 'Upcoming events', zh: '近期活动' },
@@ -22,7 +23,6 @@ export const useStrings = defineStrings('discover', {
   missingPlace: { en: 'Know a place we’re missing?', zh: '没找到想去的地方？' },
   missingPlaceDetail: { en: 'Put it on the map for everyone.', zh: '添加进来，大家都能找到。' },
 
-  share: { en: 'Share', zh: '分享' },
   postAbout: { en: 'Post about this place', zh: '发动态聊聊这里' },
   editPlace: { en: 'Edit place', zh: '编辑地点' },
   meetHere: { en: 'Meet here', zh: '约在这里' },

@@ -8,7 +8,7 @@ import { useStrings } from './strings';
 import type { ComposerState } from './use-composer';
 import { useConfirmDiscard } from './use-confirm-discard';
 
-/** Goes above a composer's submit button: upload progress, why it was refused, or that a draft was resumed. */
+/** Shown above a composer's submit button: the upload progress, the server's error, or a resumed-draft notice. */
 export function ComposerStatus({ composer }: { composer: ComposerState }): ReactNode {
   const t = useStrings();
   const common = useCommonStrings();

@@ -72,12 +72,14 @@ export function DraftCard({ draft }: { draft: Draft }): ReactNode {
       {status !== 'sending' && draft.failure && draft.failure.code !== 'offline' && (
         <ErrorLine text={errorText(draft.failure)} />
       )}
-      {status === 'waiting' && (
-        <Text variant="detail" tone="muted">
-          {t(getWaitReason(draft, isOnline))}
-        </Text>
-      )}
-      <Row justify="flex-end">
+      <Row>
+        <Column isFlexible>
+          {status === 'waiting' && (
+            <Text variant="detail" tone="muted">
+              {t(getWaitReason(draft, isOnline))}
+            </Text>
+          )}
+        </Column>
         <IconButton
           icon={Trash}
           label={common('delete')}

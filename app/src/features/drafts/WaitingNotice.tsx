@@ -6,18 +6,22 @@ import { useNavigation } from '../../navigation';
 import { Notice } from '../../ui';
 import { useStrings } from './strings';
 
-/** Tells, where they will appear, of submitted items that have not arrived. `slot` narrows it. */
+/** Counts the submitted drafts of `kind` that are waiting or were rejected. `slot` restricts it to one slot. */
 export function WaitingNotice({ kind, slot }: { kind: string; slot?: string }): ReactNode {
   const t = useStrings();
   const navigation = useNavigation();
   const drafts = useAtomValue(draftsAtom).filter(
     (draft) => draft.kind === kind && (!slot || draft.slot === slot),
   );
-  const waiting = drafts.filter(({ state }) => state === 'waiting').length;
-  const refused = drafts.filter(({ state, failure }) => state === 'editing' && failure).length;
+  const waitingCount = drafts.filter(({ state }) => state === 'waiting').length;
+  const refusedCount = drafts.filter(({ state, failure }) => state === 'editing' && failure).length;
   const action = { label: t('view'), onPress: () => navigation.navigate('Drafts') };
 
-  if (refused > 0)
-    return <Notice tone="brand" text={t('refusedCount', { count: refused })} action={action} />;
-  return waiting > 0 && <Notice icon={Clock} text={t('waitingCount', { count: waiting })} action={action} />;
+  if (refusedCount > 0)
+    return <Notice tone="brand" text={t('refusedCount', { count: refusedCount })} action={action} />;
+  return (
+    waitingCount > 0 && (
+      <Notice icon={Clock} text={t('waitingCount', { count: waitingCount })} action={action} />
+    )
+  );
 }

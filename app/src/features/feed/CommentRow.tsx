@@ -1,15 +1,12 @@
 import { type Comment, feed } from '@expat/contract/feed';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import EyeOff from 'lucide-react-native/icons/eye-off';
-import Flag from 'lucide-react-native/icons/flag';
-import Pencil from 'lucide-react-native/icons/pencil';
-import Trash from 'lucide-react-native/icons/trash';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useAccount, useAction } from '../../data';
-import { useCommonStrings, useFormat } from '../../i18n';
-import { useNavigation } from '../../navigation';
+import { useFormat } from '../../i18n';
 import { Column, IconButton, Notice, space, Text, useDialogs } from '../../ui';
+import { useMenuItems } from '../content-actions';
 import { MemberRow } from '../profiles';
 import { CommentEditSheet } from './CommentEditSheet';
 import { useStrings } from './strings';
@@ -18,10 +15,9 @@ const avatarSize = 32;
 
 export function CommentRow({ comment, postAuthorId }: { comment: Comment; postAuthorId: string }): ReactNode {
   const t = useStrings();
-  const common = useCommonStrings();
   const format = useFormat();
-  const navigation = useNavigation();
-  const { confirm, showMenu } = useDialogs();
+  const { showMenu } = useDialogs();
+  const { buildEditItem, buildDeleteItem, buildReportItem } = useMenuItems();
   const viewerId = useAccount().id;
   const [isEditing, setEditing] = useState(false);
   const deleteComment = useAction(feed.deleteComment, { refreshes: [feed.getPost] });
@@ -33,25 +29,16 @@ export function CommentRow({ comment, postAuthorId }: { comment: Comment; postAu
     comment.editedAt && t('edited'),
   ];
 
-  function confirmDeletion(): void {
-    confirm({
-      title: t('deleteComment'),
-      confirmLabel: common('delete'),
-      onConfirm: () => deleteComment.run({ commentId: comment.id }),
-    });
-  }
-
   function showOptions(): void {
     showMenu({
       title: t('commentOptions'),
       items: [
-        isOwnComment && { label: common('edit'), icon: Pencil, onPress: () => setEditing(true) },
-        !isOwnComment && {
-          label: common('report'),
-          icon: Flag,
-          onPress: () => navigation.navigate('Report', { targetType: 'comment', targetId: comment.id }),
-        },
-        canDelete && { label: common('delete'), icon: Trash, isDestructive: true, onPress: confirmDeletion },
+        isOwnComment ? buildEditItem(() => setEditing(true)) : buildReportItem('comment', comment.id),
+        canDelete &&
+          buildDeleteItem({
+            title: t('deleteComment'),
+            onConfirm: () => deleteComment.run({ commentId: comment.id }),
+          }),
       ],
     });
   }

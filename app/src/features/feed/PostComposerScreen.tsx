@@ -78,6 +78,7 @@ function PostForm({ title, slot, draftId, initialDraft }: PostFormProps): ReactN
             placeholder={t('postPlaceholder')}
             limit={feedLimits.postCharacters}
             readOnly={isSubmitting}
+            autoFocus={!isEdit && !composer.isResumed}
             multiline
           />
           <PostMediaField form={form} />

@@ -3,15 +3,12 @@ import { members } from '@expat/contract/members';
 import { points } from '@expat/contract/points';
 import Ban from 'lucide-react-native/icons/ban';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
-import Flag from 'lucide-react-native/icons/flag';
-import Pencil from 'lucide-react-native/icons/pencil';
-import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 import { useAccount, useAction, useServices } from '../../data';
-import { useCommonStrings } from '../../i18n';
 import { useNavigation } from '../../navigation';
-import { IconButton, type MenuItem, toast, useDialogs } from '../../ui';
+import { IconButton, toast, useDialogs } from '../../ui';
+import { useMenuItems } from '../content-actions';
 import { useBlockMember } from '../safety';
 import { removeListedPost } from './post-cache';
 import { useStrings } from './strings';
@@ -25,10 +22,10 @@ interface PostMenuButtonProps {
 
 export function PostMenuButton({ post, onRemoved, style }: PostMenuButtonProps): ReactNode {
   const t = useStrings();
-  const common = useCommonStrings();
   const navigation = useNavigation();
   const { cache } = useServices();
-  const { confirm, showMenu } = useDialogs();
+  const { showMenu } = useDialogs();
+  const { buildEditItem, buildDeleteItem, buildReportItem } = useMenuItems();
   const isAuthor = useAccount().id === post.author.id;
   const blockMember = useBlockMember(onRemoved);
   const deletePost = useAction(feed.deletePost, {
@@ -40,29 +37,16 @@ export function PostMenuButton({ post, onRemoved, style }: PostMenuButtonProps):
     },
   });
 
-  function confirmDeletion(): void {
-    confirm({
+  const authorItems = [
+    buildEditItem(() => navigation.navigate('PostComposer', { postId: post.id })),
+    buildDeleteItem({
       title: t('deletePost'),
       message: t('deletePostWarning'),
-      confirmLabel: common('delete'),
       onConfirm: () => deletePost.run({ postId: post.id }),
-    });
-  }
-
-  const authorItems: MenuItem[] = [
-    {
-      label: common('edit'),
-      icon: Pencil,
-      onPress: () => navigation.navigate('PostComposer', { postId: post.id }),
-    },
-    { label: common('delete'), icon: Trash, isDestructive: true, onPress: confirmDeletion },
+    }),
   ];
-  const readerItems: MenuItem[] = [
-    {
-      label: common('report'),
-      icon: Flag,
-      onPress: () => navigation.navigate('Report', { targetType: 'post', targetId: post.id }),
-    },
+  const readerItems = [
+    buildReportItem('post', post.id),
     {
       label: t('blockAuthor', { name: post.author.displayName }),
       icon: Ban,

@@ -4,6 +4,7 @@ import type { TextInput } from 'react-native';
 import { toFailure, usePagedQuery, useServices } from '../../data';
 import type { ScreenProps } from '../../navigation';
 import { Column, Divider, PagedList, Screen, Text } from '../../ui';
+import { ShareButton } from '../content-actions';
 import { FollowButton } from '../follows';
 import { CommentBar } from './CommentBar';
 import { CommentRow } from './CommentRow';
@@ -29,6 +30,12 @@ export function PostScreen({ route, navigation }: ScreenProps<'Post'>): ReactNod
     if (isNotFound) removeListedPost(cache, postId);
   }, [cache, post, postId, isNotFound]);
 
+  const actions = post && (
+    <>
+      {!post.isHidden && <ShareButton lines={[post.text]} path={`posts/${postId}`} />}
+      <PostMenuButton post={post} onRemoved={() => navigation.goBack()} />
+    </>
+  );
   const header = post && (
     <Column gap="lg">
       <PostLayout
@@ -47,7 +54,7 @@ export function PostScreen({ route, navigation }: ScreenProps<'Post'>): ReactNod
   return (
     <Screen
       title={t('post')}
-      actions={post && <PostMenuButton post={post} onRemoved={() => navigation.goBack()} />}
+      actions={actions}
       footer={post && <CommentBar key={postId} postId={postId} inputRef={commentInputRef} />}
     >
       <PagedList

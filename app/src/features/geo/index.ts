@@ -4,3 +4,4 @@ export { CityPickerSheet } from './CityPickerSheet';
 export { geoFeature } from './feature';
 export { useCity } from './use-city';
 export { useDevicePosition } from './use-device-position';
+export { useAreaText } from './use-area-text';

@@ -23,4 +23,12 @@ export const useStrings = defineStrings('geo', {
     en: 'We couldn’t find your city. Choose it below.',
     zh: '无法确定你所在的城市，请手动选择。',
   },
+  northOfCentre: { en: '{{distance}} north of the centre', zh: '市中心以北 {{distance}}' },
+  northEastOfCentre: { en: '{{distance}} north-east of the centre', zh: '市中心东北 {{distance}}' },
+  eastOfCentre: { en: '{{distance}} east of the centre', zh: '市中心以东 {{distance}}' },
+  southEastOfCentre: { en: '{{distance}} south-east of the centre', zh: '市中心东南 {{distance}}' },
+  southOfCentre: { en: '{{distance}} south of the centre', zh: '市中心以南 {{distance}}' },
+  southWestOfCentre: { en: '{{distance}} south-west of the centre', zh: '市中心西南 {{distance}}' },
+  westOfCentre: { en: '{{distance}} west of the centre', zh: '市中心以西 {{distance}}' },
+  northWestOfCentre: { en: '{{distance}} north-west of the centre', zh: '市中心西北 {{distance}}' },
 });

@@ -7,7 +7,7 @@ import { EmptyState, PagedList, Screen } from '../../ui';
 import { GuideCard } from './GuideCard';
 import { useStrings } from './strings';
 
-export function CityGuidesScreen({ route }: ScreenProps<'CityGuides'>): ReactNode {
+export function CityGuidesScreen({ route, navigation }: ScreenProps<'CityGuides'>): ReactNode {
   const t = useStrings();
   const { cityId, kind } = route.params;
   const query = usePagedQuery(guides.listByCity, { cityId, kind });
@@ -18,7 +18,17 @@ export function CityGuidesScreen({ route }: ScreenProps<'CityGuides'>): ReactNod
         keyOf={({ id }) => id}
         renderItem={(guide) => <GuideCard guide={guide} layout="compact" />}
         estimatedHeight={126}
-        empty={<EmptyState icon={BookOpen} title={t('noneInCity')} />}
+        empty={
+          <EmptyState
+            icon={BookOpen}
+            title={t('noneInCity')}
+            action={{
+              label: t('browsePlaces'),
+              variant: 'secondary',
+              onPress: () => navigation.navigate('Search'),
+            }}
+          />
+        }
       />
     </Screen>
   );

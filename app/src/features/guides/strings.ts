@@ -15,7 +15,7 @@ export const useStrings = defineStrings('guides', {
     zh: '这份清单因被举报已隐藏，仅自己可见。',
   },
   closed: { en: 'Permanently closed', zh: '已停业' },
-  share: { en: 'Share', zh: '分享' },
+  browsePlaces: { en: 'Find places', zh: '去找地点' },
   noneInCity: { en: 'Nothing published for this city yet', zh: '这座城市还没有相关内容' },
 
   listsAndGuides: { en: 'Lists and guides', zh: '清单与攻略' },

@@ -9,14 +9,14 @@ import { Tiles } from './Tiles';
 
 interface PhotoGridProps {
   photos: FormPhoto[];
-  /** Always three across, where the words matter more than the pictures. */
+  /** Forces three columns of thumbnails. */
   isCompact?: boolean;
 }
 
 /** One photo large, four as two by two, otherwise three across. A press opens the viewer. */
 export function PhotoGrid({ photos, isCompact }: PhotoGridProps): ReactNode {
   const t = useStrings();
-  const [viewing, setViewing] = useState<number>();
+  const [viewedIndex, setViewedIndex] = useState<number>();
   const [first] = photos;
   if (!first) return null;
 
@@ -25,7 +25,7 @@ export function PhotoGrid({ photos, isCompact }: PhotoGridProps): ReactNode {
     <Touchable
       key={photo.id}
       label={t('photoNumber', { number: index + 1, total: photos.length })}
-      onPress={() => setViewing(index)}
+      onPress={() => setViewedIndex(index)}
       style={styles.tile}
     >
       <Picture
@@ -45,8 +45,8 @@ export function PhotoGrid({ photos, isCompact }: PhotoGridProps): ReactNode {
           {tiles}
         </Tiles>
       )}
-      {viewing !== undefined && (
-        <PhotoViewer photos={photos} startAt={viewing} onClose={() => setViewing(undefined)} />
+      {viewedIndex !== undefined && (
+        <PhotoViewer photos={photos} startAt={viewedIndex} onClose={() => setViewedIndex(undefined)} />
       )}
     </View>
   );

@@ -2,11 +2,11 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import X from 'lucide-react-native/icons/x';
 import { type ReactNode, useRef, useState } from 'react';
-import { FlatList, Modal, ScrollView, useWindowDimensions, View } from 'react-native';
+import { FlatList, ScrollView, StatusBar, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { FormPhoto } from '../../data';
 import { useCommonStrings } from '../../i18n';
-import { IconButton, Picture, radius, Row, space, Text, themedStyles } from '../../ui';
+import { IconButton, Picture, QueuedModal, radius, Row, space, Text, themedStyles } from '../../ui';
 import { useStrings } from './strings';
 
 interface PhotoViewerProps {
@@ -17,7 +17,7 @@ interface PhotoViewerProps {
   onClose: () => void;
 }
 
-/** Photos at full screen, for as long as it is rendered. */
+/** A full-screen photo pager. It is open while it is mounted. */
 export function PhotoViewer({ photos, startAt, matchId, onClose }: PhotoViewerProps): ReactNode {
   const t = useStrings();
   const common = useCommonStrings();
@@ -26,14 +26,11 @@ export function PhotoViewer({ photos, startAt, matchId, onClose }: PhotoViewerPr
   const { width, height } = useWindowDimensions();
   const pager = useRef<FlatList<FormPhoto>>(null);
   const [index, setIndex] = useState(startAt);
-  const turn = (by: number): void => pager.current?.scrollToIndex({ index: index + by });
+  const showPhoto = (photoIndex: number): void => pager.current?.scrollToIndex({ index: photoIndex });
 
   return (
-    <Modal
-      statusBarTranslucent
-      aria-label={t('photoNumber', { number: index + 1, total: photos.length })}
-      onRequestClose={onClose}
-    >
+    <QueuedModal label={t('photoNumber', { number: index + 1, total: photos.length })} onClose={onClose}>
+      <StatusBar barStyle="light-content" />
       <View style={styles.viewer}>
         <FlatList
           ref={pager}
@@ -44,7 +41,11 @@ export function PhotoViewer({ photos, startAt, matchId, onClose }: PhotoViewerPr
           initialScrollIndex={startAt}
           initialNumToRender={1}
           windowSize={3}
-          getItemLayout={(_photos, at) => ({ index: at, length: width, offset: width * at })}
+          getItemLayout={(_photos, itemIndex) => ({
+            index: itemIndex,
+            length: width,
+            offset: width * itemIndex,
+          })}
           onScroll={({ nativeEvent }) => setIndex(Math.round(nativeEvent.contentOffset.x / width))}
           renderItem={({ item }) => (
             <ScrollView maximumZoomScale={4} centerContent style={{ width }}>
@@ -66,7 +67,7 @@ export function PhotoViewer({ photos, startAt, matchId, onClose }: PhotoViewerPr
               label={t('previousPhoto')}
               tone="white"
               isDisabled={index <= 0}
-              onPress={() => turn(-1)}
+              onPress={() => showPhoto(index - 1)}
             />
             <Text variant="label" tone="white">
               {index + 1} / {photos.length}
@@ -76,12 +77,12 @@ export function PhotoViewer({ photos, startAt, matchId, onClose }: PhotoViewerPr
               label={t('nextPhoto')}
               tone="white"
               isDisabled={index >= photos.length - 1}
-              onPress={() => turn(1)}
+              onPress={() => showPhoto(index + 1)}
             />
           </Row>
         )}
       </View>
-    </Modal>
+    </QueuedModal>
   );
 }
 

@@ -33,17 +33,18 @@ export function PhotosField({ value: photos, onChange, most, ...field }: PhotosF
   const styles = useStyles();
   const pickMedia = usePickMedia();
   const { showMenu } = useDialogs();
-  const [viewing, setViewing] = useState<number>();
-  const nameOf = (index: number): string => t('photoNumber', { number: index + 1, total: photos.length });
-  const without = (photo: FormPhoto): FormPhoto[] => photos.filter(({ id }) => id !== photo.id);
+  const [viewedIndex, setViewedIndex] = useState<number>();
+  const getPhotoLabel = (index: number): string =>
+    t('photoNumber', { number: index + 1, total: photos.length });
+  const omitPhoto = (photo: FormPhoto): FormPhoto[] => photos.filter(({ id }) => id !== photo.id);
 
-  function offerActions(photo: FormPhoto, index: number): void {
-    if (index === 0) return setViewing(index);
+  function handlePhotoPress(photo: FormPhoto, index: number): void {
+    if (index === 0) return setViewedIndex(index);
     showMenu({
-      title: nameOf(index),
+      title: getPhotoLabel(index),
       items: [
-        { label: t('view'), icon: Expand, onPress: () => setViewing(index) },
-        { label: t('moveToFront'), icon: ArrowUpLeft, onPress: () => onChange([photo, ...without(photo)]) },
+        { label: t('view'), icon: Expand, onPress: () => setViewedIndex(index) },
+        { label: t('moveToFront'), icon: ArrowUpLeft, onPress: () => onChange([photo, ...omitPhoto(photo)]) },
       ],
     });
   }
@@ -58,14 +59,18 @@ export function PhotosField({ value: photos, onChange, most, ...field }: PhotosF
       <Tiles columns={3} gap={space.sm}>
         {photos.map((photo, index) => (
           <Fragment key={photo.id}>
-            <Touchable label={nameOf(index)} onPress={() => offerActions(photo, index)} style={styles.tile}>
+            <Touchable
+              label={getPhotoLabel(index)}
+              onPress={() => handlePhotoPress(photo, index)}
+              style={styles.tile}
+            >
               <Picture photo={photo} size="thumb" style={styles.tile} />
             </Touchable>
             <IconButton
               icon={X}
               label={t('removePhoto', { number: index + 1 })}
               ground="scrim"
-              onPress={() => onChange(without(photo))}
+              onPress={() => onChange(omitPhoto(photo))}
               style={styles.remove}
             />
           </Fragment>
@@ -87,8 +92,8 @@ export function PhotosField({ value: photos, onChange, most, ...field }: PhotosF
           </Touchable>
         )}
       </Tiles>
-      {viewing !== undefined && (
-        <PhotoViewer photos={photos} startAt={viewing} onClose={() => setViewing(undefined)} />
+      {viewedIndex !== undefined && (
+        <PhotoViewer photos={photos} startAt={viewedIndex} onClose={() => setViewedIndex(undefined)} />
       )}
     </Field>
   );

@@ -3,7 +3,7 @@ import type { ReviewStats } from '@expat/contract/reviews';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useFormat, useLocale } from '../../i18n';
-import { Card, Column, Divider, Pill, ProgressBar, Row, Text } from '../../ui';
+import { Button, Card, Column, Divider, Pill, ProgressBar, Row, Text } from '../../ui';
 import { ratingValues, Stars } from './Stars';
 import { useStrings } from './strings';
 
@@ -11,9 +11,10 @@ interface RatingSummaryProps {
   average: number;
   reviewCount: number;
   stats: ReviewStats;
+  onReadReviews: () => void;
 }
 
-export function RatingSummary({ average, reviewCount, stats }: RatingSummaryProps): ReactNode {
+export function RatingSummary({ average, reviewCount, stats, onReadReviews }: RatingSummaryProps): ReactNode {
   const t = useStrings();
   const format = useFormat();
   const locale = useLocale();
@@ -50,6 +51,7 @@ export function RatingSummary({ average, reviewCount, stats }: RatingSummaryProp
           ))}
         </Row>
       )}
+      <Button label={t('readReviews')} variant="secondary" isCompact onPress={onReadReviews} />
     </Card>
   );
 }

@@ -22,6 +22,7 @@ export const useStrings = defineStrings('reviews', {
     en: 'Hidden after reports. Only you can see it.',
     zh: '这条点评因被举报已隐藏，仅自己可见。',
   },
+  readReviews: { en: 'Read the reviews', zh: '看看大家怎么说' },
   readMore: { en: 'Read more', zh: '展开全文' },
   reviewOptions: { en: 'Review options', zh: '点评选项' },
   deleteTitle: { en: 'Delete this review?', zh: '删除这条点评？' },

@@ -8,7 +8,6 @@ import Plus from 'lucide-react-native/icons/plus';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { type ReactNode, useState } from 'react';
 import { usePagedQuery } from '../../data';
-import { useLocale } from '../../i18n';
 import type { ScreenProps } from '../../navigation';
 import {
   Button,
@@ -20,16 +19,15 @@ import {
   SearchField,
   useDebouncedValue,
 } from '../../ui';
-import { formatCityName, useCity, useDevicePosition } from '../geo';
+import { useCity, useDevicePosition } from '../geo';
 import { VenueResultsMap } from '../maps';
-import { SaveVenueButton, VenueRow, venueRowHeight } from '../venues';
+import { SaveVenueButton, VenueResultRow, venueRowHeight } from '../venues';
 import { countFilters, noFilters } from './filters';
 import { SearchControls } from './SearchControls';
 import { useStrings } from './strings';
 
 export function SearchScreen({ navigation, route: { params } }: ScreenProps<'Search'>): ReactNode {
   const t = useStrings();
-  const locale = useLocale();
   const { city: currentCity, isDetecting } = useCity();
   const { position } = useDevicePosition();
   const [text, setText] = useState(params?.query ?? '');
@@ -69,11 +67,7 @@ export function SearchScreen({ navigation, route: { params } }: ScreenProps<'Sea
       keyOf={(venue) => venue.id}
       estimatedHeight={venueRowHeight}
       renderItem={(venue) => (
-        <VenueRow
-          venue={venue}
-          note={city ? null : formatCityName(venue.city, locale)}
-          trailing={<SaveVenueButton venue={venue} />}
-        />
+        <VenueResultRow venue={venue} isWorldwide={!city} trailing={<SaveVenueButton venue={venue} />} />
       )}
       empty={
         <EmptyState

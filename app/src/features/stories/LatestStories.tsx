@@ -6,17 +6,12 @@ import { NoStories } from './NoStories';
 import { storyDraftKind } from './story-draft';
 import { PagedStoryGrid } from './StoryGrid';
 
-export function LatestStories({ header }: { header?: ReactNode }): ReactNode {
+export function LatestStories(): ReactNode {
   const query = usePagedQuery(stories.listLatest, {}, { offline: true });
   return (
     <PagedStoryGrid
       query={query}
-      header={
-        <>
-          {header}
-          <WaitingNotice kind={storyDraftKind.name} />
-        </>
-      }
+      header={<WaitingNotice kind={storyDraftKind.name} />}
       empty={<NoStories />}
     />
   );

@@ -2,3 +2,4 @@ export { storiesFeature } from './feature';
 export { LatestStories } from './LatestStories';
 export { StoryCard } from './StoryCard';
 export { StoryGrid } from './StoryGrid';
+export { StoryRow } from './StoryRow';

@@ -5,12 +5,13 @@ import SearchX from 'lucide-react-native/icons/search-x';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useAction, usePagedQuery } from '../../data';
-import { useLocale } from '../../i18n';
+import { useNavigation } from '../../navigation';
 import { Column, EmptyState, PagedList, Row, SearchField, Sheet, Text, useDebouncedValue } from '../../ui';
-import { formatCityName, useCity } from '../geo';
+import { useCity } from '../geo';
 import { CityScopeChip } from './CityScopeChip';
 import { useSavedVenues } from './saved-venues';
 import { useStrings } from './strings';
+import { VenueResultRow } from './VenueResultRow';
 import { VenueRow, venueRowHeight } from './VenueRow';
 
 export interface VenuePickerSheetProps {
@@ -35,7 +36,7 @@ export function VenuePickerSheet({
   ...props
 }: VenuePickerSheetProps): ReactNode {
   const t = useStrings();
-  const locale = useLocale();
+  const navigation = useNavigation();
   const { city: currentCity, isDetecting } = useCity();
   const [selectedCity, setSelectedCity] = useState<City | null>();
   const [text, setText] = useState('');
@@ -57,6 +58,11 @@ export function VenuePickerSheet({
     if (!('city' in venue)) return loadVenue.run({ venueId: venue.id });
     onSelect(venue);
     onClose();
+  }
+
+  function addVenue(): void {
+    onClose();
+    navigation.navigate('AddVenue', { name: query });
   }
 
   const sections = [
@@ -108,13 +114,18 @@ export function VenuePickerSheet({
         estimatedHeight={venueRowHeight}
         scrollResetKey={`${cityId} ${query}`}
         header={header}
-        empty={!header && <EmptyState icon={SearchX} title={t('noResults')} detail={t('noResultsHint')} />}
+        empty={
+          !header && (
+            <EmptyState
+              icon={SearchX}
+              title={t('noResults')}
+              detail={t('noResultsHint')}
+              action={{ label: t('addVenue'), variant: 'secondary', onPress: addVenue }}
+            />
+          )
+        }
         renderItem={(venue) => (
-          <VenueRow
-            venue={venue}
-            note={cityId ? null : formatCityName(venue.city, locale)}
-            onPress={() => selectVenue(venue)}
-          />
+          <VenueResultRow venue={venue} isWorldwide={!cityId} onPress={() => selectVenue(venue)} />
         )}
       />
     </Sheet>

@@ -9,7 +9,7 @@ import { VenuePicture } from './VenuePicture';
 
 export const venueRowHeight = 84;
 
-interface VenueRowProps {
+export interface VenueRowProps {
   venue: VenueSummary;
   /** Replaces opening the venue's page. */
   onPress?: () => void;

@@ -13,4 +13,5 @@ export { VenueName } from './VenueName';
 export { VenuePickerField } from './VenuePickerField';
 export { VenuePickerSheet } from './VenuePickerSheet';
 export { VenuePicture } from './VenuePicture';
+export { VenueResultRow } from './VenueResultRow';
 export { VenueRow, venueRowHeight } from './VenueRow';

@@ -28,6 +28,7 @@ export const useStrings = defineStrings('venues', {
   changeCity: { en: 'Change city', zh: '切换城市' },
   noResults: { en: 'No places found', zh: '没有找到相关地点' },
   noResultsHint: { en: 'Try another spelling or another city.', zh: '换个关键词或城市试试。' },
+  addVenue: { en: 'Add a missing place', zh: '添加新地点' },
   partnerLinks: { en: 'Partner links', zh: '合作方链接' },
   partnerLinksHint: { en: 'Each link opens in the browser.', zh: '链接将在浏览器中打开。' },
   addPartnerLink: { en: 'Add a partner link', zh: '添加合作方链接' },

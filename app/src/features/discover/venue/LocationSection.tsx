@@ -9,19 +9,20 @@ import { DirectionsButtons, VenueMap } from '../../maps';
 import { useStrings } from '../strings';
 import { buildPhoneUrl, formatOpeningHours } from './contact-formats';
 
-export function LocationSection({
-  address,
-  hours,
-}: {
+interface LocationSectionProps {
   address: VenueAddress;
   hours: string | null;
-}): ReactNode {
+  /** Shown if the venue has no street address. */
+  areaText: string | null;
+}
+
+export function LocationSection({ address, hours, areaText }: LocationSectionProps): ReactNode {
   const t = useStrings();
   const locale = useLocale();
   const openUrl = useOpenUrl();
   const { addressEn, addressLocal, phone } = address;
   const addressLines = locale === 'en' ? [addressEn, addressLocal] : [addressLocal, addressEn];
-  const [firstLine, secondLine] = new Set(addressLines.filter((line) => line !== null));
+  const [firstLine = areaText, secondLine] = new Set(addressLines.filter((line) => line !== null));
 
   return (
     <Section title={t('gettingThere')}>

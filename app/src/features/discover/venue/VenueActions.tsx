@@ -1,23 +1,26 @@
 import type { VenuePage } from '@expat/contract/discover';
 import type { VenueAddress } from '@expat/contract/maps';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
-import Flag from 'lucide-react-native/icons/flag';
 import Pencil from 'lucide-react-native/icons/pencil';
-import Share from 'lucide-react-native/icons/share';
 import SquarePen from 'lucide-react-native/icons/square-pen';
 import type { ReactNode } from 'react';
 import { useAccount } from '../../../data';
 import { useCommonStrings, useLocale } from '../../../i18n';
 import { useNavigation } from '../../../navigation';
-import { useDevice } from '../../../ports/device';
 import { IconButton, type MenuItem, useDialogs } from '../../../ui';
+import { ShareButton, useMenuItems } from '../../content-actions';
 import { getVenueName, SaveVenueButton } from '../../venues';
 import { useStrings } from '../strings';
 
 /** Includes every name and address, because the recipient may read either language. */
-function buildShareText({ id, nameEn, nameZh, nameLocal, addressEn, addressLocal }: VenueAddress): string {
-  const names = [nameEn, nameZh, nameLocal].filter(Boolean).join(' · ');
-  return [names, addressEn, addressLocal, `expatsocial://venues/${id}`].filter(Boolean).join('\n');
+function buildShareLines({
+  nameEn,
+  nameZh,
+  nameLocal,
+  addressEn,
+  addressLocal,
+}: VenueAddress): (string | null)[] {
+  return [[nameEn, nameZh, nameLocal].filter(Boolean).join(' · '), addressEn, addressLocal];
 }
 
 export function VenueActions({ page: { venue, address, status } }: { page: VenuePage }): ReactNode {
@@ -25,7 +28,7 @@ export function VenueActions({ page: { venue, address, status } }: { page: Venue
   const common = useCommonStrings();
   const navigation = useNavigation();
   const { role } = useAccount();
-  const { otherApps } = useDevice();
+  const { buildReportItem } = useMenuItems();
   const { showMenu } = useDialogs();
   const title = getVenueName(venue, useLocale());
   const venueId = venue.id;
@@ -41,20 +44,12 @@ export function VenueActions({ page: { venue, address, status } }: { page: Venue
       icon: Pencil,
       onPress: () => navigation.navigate('VenueEdit', { venueId }),
     },
-    {
-      label: common('report'),
-      icon: Flag,
-      onPress: () => navigation.navigate('Report', { targetType: 'venue', targetId: venueId }),
-    },
+    buildReportItem('venue', venueId),
   ];
   return (
     <>
       <SaveVenueButton venue={venue} />
-      <IconButton
-        icon={Share}
-        label={t('share')}
-        onPress={() => void otherApps.share(buildShareText(address))}
-      />
+      <ShareButton lines={buildShareLines(address)} path={`venues/${venueId}`} />
       <IconButton icon={Ellipsis} label={common('more')} onPress={() => showMenu({ title, items })} />
     </>
   );

@@ -4,13 +4,15 @@ import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import Users from 'lucide-react-native/icons/users';
 import type { ReactNode } from 'react';
 import { useLocale } from '../../../i18n';
+import { useNavigation } from '../../../navigation';
 import { Column, Notice, Pill, Row, RowGroup, Section, Text } from '../../../ui';
 import { WaitingNotice } from '../../drafts';
 import { EventRow } from '../../events';
+import { useAreaText } from '../../geo';
 import { GuideCard } from '../../guides';
 import { PartnerLinks } from '../../partners';
 import { RatingSummary, reviewDraftKind } from '../../reviews';
-import { StoryCard } from '../../stories';
+import { StoryRow } from '../../stories';
 import { getVenueNames, VenueFacts, VenueName } from '../../venues';
 import { RailSection } from '../RailSection';
 import { useStrings } from '../strings';
@@ -19,7 +21,9 @@ import { LocationSection } from './LocationSection';
 
 export function VenueOverview({ page }: { page: VenuePage }): ReactNode {
   const t = useStrings();
+  const navigation = useNavigation();
   const { venue, stats } = page;
+  const areaText = useAreaText(venue);
   return (
     <>
       <Column gap="lg">
@@ -28,10 +32,15 @@ export function VenueOverview({ page }: { page: VenuePage }): ReactNode {
         <Gallery venue={venue} photos={page.gallery} />
         <VenueHeading page={page} />
         {stats && venue.avgRating !== null && (
-          <RatingSummary average={venue.avgRating} reviewCount={venue.reviewCount} stats={stats} />
+          <RatingSummary
+            average={venue.avgRating}
+            reviewCount={venue.reviewCount}
+            stats={stats}
+            onReadReviews={() => navigation.push('VenueReviews', { venueId: venue.id })}
+          />
         )}
       </Column>
-      <LocationSection address={page.address} hours={page.hours} />
+      <LocationSection address={page.address} hours={page.hours} areaText={areaText} />
       {page.status === 'visible' && <PartnerLinks links={page.partnerLinks} />}
       {page.events.length > 0 && (
         <Section title={t('eventsHere')}>
@@ -50,12 +59,15 @@ export function VenueOverview({ page }: { page: VenuePage }): ReactNode {
           <GuideCard key={guide.id} guide={guide} layout="compact" width={width} />
         )}
       />
-      <RailSection
-        title={t('storiesHere')}
-        items={page.stories}
-        cardWidth={156}
-        renderCard={(story, width) => <StoryCard key={story.id} story={story} width={width} />}
-      />
+      {page.stories.length > 0 && (
+        <Section title={t('storiesHere')}>
+          <RowGroup>
+            {page.stories.map((story) => (
+              <StoryRow key={story.id} story={story} />
+            ))}
+          </RowGroup>
+        </Section>
+      )}
     </>
   );
 }

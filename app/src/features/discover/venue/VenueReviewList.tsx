@@ -9,15 +9,15 @@ import { Column, EmptyState, PagedList, Section } from '../../../ui';
 import { LanguageFilter, ReviewCard } from '../../reviews';
 import { useStrings } from '../strings';
 import { useVenueReviews } from './use-venue-reviews';
-import { VenueOverview } from './VenueOverview';
 
 interface VenueReviewListProps {
   page: VenuePage;
   pageQuery: Loadable<VenuePage>;
+  /** Scrolls above the reviews. */
+  overview?: ReactNode;
 }
 
-/** The scrolling body of the venue page: the overview as the list's header, then the reviews. */
-export function VenueReviewList({ page, pageQuery }: VenueReviewListProps): ReactNode {
+export function VenueReviewList({ page, pageQuery, overview }: VenueReviewListProps): ReactNode {
   const t = useStrings();
   const [filter, setFilter] = useState<Locale | 'all'>(useLocale());
   const query = useVenueReviews(page, pageQuery, filter);
@@ -25,7 +25,7 @@ export function VenueReviewList({ page, pageQuery }: VenueReviewListProps): Reac
 
   const header = (
     <Column gap="xl">
-      <VenueOverview page={page} />
+      {overview}
       <Section title={t('reviews')}>
         {counts && <LanguageFilter counts={counts} value={filter} onChange={setFilter} />}
       </Section>

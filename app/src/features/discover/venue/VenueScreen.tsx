@@ -1,18 +1,17 @@
-import { discover, type VenuePage } from '@expat/contract/discover';
-import CalendarHeart from 'lucide-react-native/icons/calendar-heart';
-import PenLine from 'lucide-react-native/icons/pen-line';
+import { discover } from '@expat/contract/discover';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { type ReactNode, useEffect } from 'react';
-import { StyleSheet } from 'react-native';
 import { useApiQuery, useIsOnline, useServices } from '../../../data';
 import { useLocale } from '../../../i18n';
-import { type ScreenProps, useNavigation } from '../../../navigation';
-import { Button, CardSkeleton, Loaded, Notice, Row, Screen, Scroll } from '../../../ui';
+import { type ScreenProps } from '../../../navigation';
+import { CardSkeleton, Loaded, Notice, Screen, Scroll } from '../../../ui';
 import { useVenueAddress } from '../../maps';
 import { VenueName } from '../../venues';
 import { useStrings } from '../strings';
 import { LocationSection } from './LocationSection';
 import { VenueActions } from './VenueActions';
+import { VenueFooter } from './VenueFooter';
+import { VenueOverview } from './VenueOverview';
 import { VenueReviewList } from './VenueReviewList';
 
 export function VenueScreen({ route, navigation }: ScreenProps<'Venue'>): ReactNode {
@@ -33,41 +32,23 @@ export function VenueScreen({ route, navigation }: ScreenProps<'Venue'>): ReactN
   return (
     <Screen
       actions={page && <VenueActions page={page} />}
-      footer={page?.status === 'visible' && <MainActions page={page} />}
+      footer={page?.status === 'visible' && <VenueFooter page={page} />}
     >
       {page || isOnline ? (
         <Loaded query={query} skeleton={<CardSkeleton aspectRatio={3 / 2} />}>
           {(loadedPage) => (
-            <VenueReviewList key={`${loadedPage.venue.id} ${lang}`} page={loadedPage} pageQuery={query} />
+            <VenueReviewList
+              key={`${loadedPage.venue.id} ${lang}`}
+              page={loadedPage}
+              pageQuery={query}
+              overview={<VenueOverview page={loadedPage} />}
+            />
           )}
         </Loaded>
       ) : (
         <OfflineVenue venueId={venueId} />
       )}
     </Screen>
-  );
-}
-
-function MainActions({ page }: { page: VenuePage }): ReactNode {
-  const t = useStrings();
-  const navigation = useNavigation();
-  const venueId = page.venue.id;
-  return (
-    <Row align="stretch">
-      <Button
-        label={t('meetHere')}
-        icon={CalendarHeart}
-        variant="secondary"
-        onPress={() => navigation.navigate('ProposeMeetup', { venueId })}
-        style={styles.action}
-      />
-      <Button
-        label={page.hasOwnReview ? t('editReview') : t('review')}
-        icon={PenLine}
-        onPress={() => navigation.navigate('ReviewEditor', { venueId })}
-        style={styles.action}
-      />
-    </Row>
   );
 }
 
@@ -79,12 +60,10 @@ function OfflineVenue({ venueId }: { venueId: string }): ReactNode {
       {(address) => (
         <Scroll>
           <VenueName venue={address} variant="display" />
-          <LocationSection address={address} hours={null} />
+          <LocationSection address={address} hours={null} areaText={null} />
           <Notice tone="muted" icon={WifiOff} text={t('offlineDetails')} />
         </Scroll>
       )}
     </Loaded>
   );
 }
-
-const styles = StyleSheet.create({ action: { flex: 1, paddingHorizontal: 8 } });

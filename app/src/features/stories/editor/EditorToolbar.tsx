@@ -62,7 +62,7 @@ export function EditorToolbar({ editor, activeFormats, onInsertMedia }: EditorTo
       <ScrollView
         horizontal
         role="toolbar"
-        aria-label={t('formatting')}
+        accessibilityLabel={t('formatting')}
         keyboardShouldPersistTaps="always"
         showsHorizontalScrollIndicator={false}
         style={styles.toolbar}

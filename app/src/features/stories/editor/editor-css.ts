@@ -39,6 +39,7 @@ export function buildEditorCss(palette: Palette, placeholder: string, fontScale:
     #content img {
       display: inline-block;
       width: 100%;
+      margin-top: ${space.md}px;
       max-width: none;
       min-height: 80px;
       max-height: 420px;

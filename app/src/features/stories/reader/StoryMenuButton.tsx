@@ -2,14 +2,12 @@ import { stories, type Story } from '@expat/contract/stories';
 import { useStore } from 'jotai';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
-import Flag from 'lucide-react-native/icons/flag';
-import Pencil from 'lucide-react-native/icons/pencil';
-import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
 import { draftsAtom, useAccount, useAction, useServices } from '../../../data';
 import { useCommonStrings } from '../../../i18n';
 import { useNavigation } from '../../../navigation';
-import { IconButton, type MenuItem, toast, useDialogs } from '../../../ui';
+import { IconButton, toast, useDialogs } from '../../../ui';
+import { useMenuItems } from '../../content-actions';
 import { storyDraftKind, storyQueries } from '../story-draft';
 import { useStrings } from '../strings';
 
@@ -19,7 +17,8 @@ export function StoryMenuButton({ story }: { story: Story }): ReactNode {
   const navigation = useNavigation();
   const store = useStore();
   const { outbox } = useServices();
-  const { confirm, showMenu } = useDialogs();
+  const { showMenu } = useDialogs();
+  const { buildEditItem, buildDeleteItem, buildReportItem } = useMenuItems();
   const isAuthor = useAccount().id === story.author.id;
   const storyId = story.id;
 
@@ -34,30 +33,21 @@ export function StoryMenuButton({ story }: { story: Story }): ReactNode {
     },
   });
 
-  function confirmDeletion(): void {
-    confirm({
+  const authorItems = [
+    buildEditItem(() => navigation.push('StoryEditor', { storyId })),
+    buildDeleteItem({
       title: t('deleteStory'),
       message: t(story.state === 'draft' ? 'deleteDraftWarning' : 'deleteWarning'),
-      confirmLabel: common('delete'),
       onConfirm: () => deleteStory.run({ storyId }),
-    });
-  }
-
-  const authorItems: MenuItem[] = [
-    { label: common('edit'), icon: Pencil, onPress: () => navigation.push('StoryEditor', { storyId }) },
-    { label: common('delete'), icon: Trash, isDestructive: true, onPress: confirmDeletion },
+    }),
   ];
-  const readerItems: MenuItem[] = [
+  const readerItems = [
     {
       label: t('moreByAuthor'),
       icon: BookOpen,
       onPress: () => navigation.push('MemberStories', { memberId: story.author.id }),
     },
-    {
-      label: common('report'),
-      icon: Flag,
-      onPress: () => navigation.navigate('Report', { targetType: 'story', targetId: storyId }),
-    },
+    buildReportItem('story', storyId),
   ];
 
   return (

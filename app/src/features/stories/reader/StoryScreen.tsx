@@ -8,6 +8,7 @@ import { useApiQuery } from '../../../data';
 import { useCommonStrings, useFormat } from '../../../i18n';
 import { type ScreenProps, useNavigation } from '../../../navigation';
 import { Button, CardSkeleton, Loaded, Notice, Row, Screen, StaleNotice, Text } from '../../../ui';
+import { ShareButton } from '../../content-actions';
 import { WaitingNotice } from '../../drafts';
 import { FollowButton } from '../../follows';
 import { MemberRow } from '../../profiles';
@@ -57,6 +58,15 @@ function AuthorNotices({ story }: { story: Story }): ReactNode {
   );
 }
 
+function StoryActions({ story }: { story: Story }): ReactNode {
+  return (
+    <>
+      {story.state === 'published' && <ShareButton lines={[story.title]} path={`stories/${story.id}`} />}
+      <StoryMenuButton story={story} />
+    </>
+  );
+}
+
 export function StoryScreen({ route, navigation }: ScreenProps<'Story'>): ReactNode {
   const t = useStrings();
   const common = useCommonStrings();
@@ -88,7 +98,7 @@ export function StoryScreen({ route, navigation }: ScreenProps<'Story'>): ReactN
 
   return (
     <Screen
-      actions={query.data && <StoryMenuButton story={query.data} />}
+      actions={query.data && <StoryActions story={query.data} />}
       footer={query.data && renderFooter(query.data)}
     >
       <Loaded query={query} skeleton={<CardSkeleton aspectRatio={4 / 3} />}>

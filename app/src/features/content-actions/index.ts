@@ -1,0 +1,2 @@
+export { ShareButton } from './ShareButton';
+export { useMenuItems } from './use-menu-items';
