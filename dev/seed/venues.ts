@@ -23,6 +23,8 @@ const partnerKinds: Partial<Record<DemoVenueKey, PartnerKind[]>> = {
   tamarindHouse: ['reservation'],
 };
 
+const savedVenueKeys: DemoVenueKey[] = ['pepperAlleyHotpot', 'signalTower', 'halfDayTea', 'stoneGateKitchen'];
+
 /** Editors' venues are inserted directly, so that they do not fill the action log. */
 async function insertEditorVenues({ environment }: Demo): Promise<void> {
   const { sql, clock } = environment.server.ctx;
@@ -45,6 +47,10 @@ async function insertEditorVenues({ environment }: Demo): Promise<void> {
 export async function seedVenues(demo: Demo): Promise<void> {
   demo.goBack({ days: 75 });
   await insertEditorVenues(demo);
+
+  for (const key of savedVenueKeys) {
+    await demo.members.emma.call(venues.saveVenue, { venueId: demoVenues[key].id });
+  }
 
   // The editors' queue gets a new place to verify and a duplicate to merge.
   demo.goBack({ days: 2 });

@@ -8,6 +8,7 @@ import type { ScreenProps } from '../../navigation';
 import { Button, Column, Icon, Loaded, Row, Screen, space, Text, themedStyles } from '../../ui';
 import { getVenueName } from '../venues';
 import { getDriverRequest, getLocalName } from './local-text';
+import { NearbyLandmark } from './NearbyLandmark';
 import { useStrings } from './strings';
 import { useDirections } from './use-directions';
 import { useVenueAddress } from './use-venue-address';
@@ -59,7 +60,9 @@ function DriverCard({ venue }: { venue: VenueAddress }): ReactNode {
           <Text tone="black" selectable style={styles.address}>
             {localAddress}
           </Text>
-        ) : null}
+        ) : (
+          <NearbyLandmark venue={venue} />
+        )}
         {venue.phone ? (
           <Row>
             <Icon shape={Phone} size={24} tone="black" />

@@ -1,4 +1,4 @@
-import type { VenueAddress } from '@expat/contract/maps';
+import type { VenueAddress, VenueMarker } from '@expat/contract/maps';
 
 const chineseSpeakingRegions = ['CN', 'HK', 'MO', 'TW'];
 
@@ -19,7 +19,12 @@ export function getDriverRequest({ regionCode }: VenueAddress): string {
 }
 
 /** The name that a driver in the venue's region is most likely to read. */
-export function getLocalName({ regionCode, nameEn, nameZh, nameLocal }: VenueAddress): string {
+export function getLocalName({
+  regionCode,
+  nameEn,
+  nameZh,
+  nameLocal,
+}: VenueMarker & { regionCode: string }): string {
   const names = chineseSpeakingRegions.includes(regionCode)
     ? [nameZh, nameLocal, nameEn]
     : [nameLocal, nameEn, nameZh];

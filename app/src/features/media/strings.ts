@@ -1,4 +1,4 @@
-import type { mediaContract } from '@expat/contract/media';
+import { type mediaContract, mediaLimits } from '@expat/contract/media';
 import { defineStrings, type ErrorWording } from '../../i18n';
 
 export const useStrings = defineStrings('media', {
@@ -35,8 +35,8 @@ export const errors: ErrorWording<typeof mediaContract> = {
     zh: '照片已损坏，或不是 JPEG、PNG、WebP、HEIC 格式，请换一张。',
   },
   photo_too_large: {
-    en: 'A photo can be up to {{photoMegabytes}} MB and {{photoMegapixels}} megapixels. Choose a smaller one.',
-    zh: '照片不能超过 {{photoMegabytes}} MB 或 {{photoMegapixels}} MP，请换一张小一些的。',
+    en: `A photo can be up to {{photoMegabytes}} MB and ${mediaLimits.photoMegapixels} megapixels. Choose a smaller one.`,
+    zh: `照片不能超过 {{photoMegabytes}} MB 或 ${mediaLimits.photoMegapixels / 100} 亿像素，请换一张小一些的。`,
   },
   video_unreadable: {
     en: 'That video is damaged or isn’t an MP4 or MOV. Choose another.',
