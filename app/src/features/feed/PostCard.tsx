@@ -30,7 +30,7 @@ export const PostCard = memo(function PostCard({ post }: { post: Post }): ReactN
     <Card role="article">
       <PostLayout
         post={post}
-        trailing={<PostMenuButton post={post} style={styles.menu} />}
+        trailing={<PostMenuButton post={post} tone="muted" style={styles.menu} />}
         text={
           <Touchable label={null} role="link" onPress={openPost} style={styles.text}>
             <Text numberOfLines={isCollapsed ? collapsedLineCount : undefined}>{post.text}</Text>

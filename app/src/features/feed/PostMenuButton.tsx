@@ -7,7 +7,7 @@ import type { ReactNode } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 import { useAccount, useAction, useServices } from '../../data';
 import { useNavigation } from '../../navigation';
-import { IconButton, toast, useDialogs } from '../../ui';
+import { IconButton, toast, type Tone, useDialogs } from '../../ui';
 import { useMenuItems } from '../content-actions';
 import { useBlockMember } from '../safety';
 import { removeListedPost } from './post-cache';
@@ -17,10 +17,11 @@ interface PostMenuButtonProps {
   post: Post;
   /** Runs after the post is deleted or its author is blocked. */
   onRemoved?: () => void;
+  tone?: Tone;
   style?: StyleProp<ViewStyle>;
 }
 
-export function PostMenuButton({ post, onRemoved, style }: PostMenuButtonProps): ReactNode {
+export function PostMenuButton({ post, onRemoved, tone, style }: PostMenuButtonProps): ReactNode {
   const t = useStrings();
   const navigation = useNavigation();
   const { cache } = useServices();
@@ -59,7 +60,7 @@ export function PostMenuButton({ post, onRemoved, style }: PostMenuButtonProps):
     <IconButton
       icon={Ellipsis}
       label={t('postOptions')}
-      tone="muted"
+      tone={tone}
       onPress={() => showMenu({ title: t('postOptions'), items: isAuthor ? authorItems : readerItems })}
       style={style}
     />

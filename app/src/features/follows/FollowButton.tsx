@@ -2,8 +2,6 @@ import { feed } from '@expat/contract/feed';
 import { follows } from '@expat/contract/follows';
 import { members } from '@expat/contract/members';
 import { stories } from '@expat/contract/stories';
-import Check from 'lucide-react-native/icons/check';
-import Plus from 'lucide-react-native/icons/plus';
 import { type ReactNode, useState } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 import { useAccount, useAction } from '../../data';
@@ -52,7 +50,6 @@ function FollowToggle({ memberId, isFollowing: serverValue, style }: FollowButto
   return (
     <Button
       label={t(isFollowing ? 'isFollowing' : 'follow')}
-      icon={isFollowing ? Check : Plus}
       variant="secondary"
       tone={isFollowing ? undefined : 'brand'}
       isCompact

@@ -1,14 +1,15 @@
 import type { VenueSummary } from '@expat/contract/venues';
+import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
 import { type ReactNode, useMemo, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useCommonStrings, useLocale } from '../../i18n';
 import type { Position } from '../../ports/location';
 import type { MapMarker } from '../../ports/maps';
-import { Card, IconButton, space } from '../../ui';
+import { Button, Card, IconButton, radius, space } from '../../ui';
 import { getVenueName, VenueRow } from '../venues';
 import { type Cluster, createClusterIndex } from './clusters';
-import { getScreenOffset } from './geometry';
+import { fitCamera, getScreenOffset } from './geometry';
 import { MapFallback } from './MapFallback';
 import { MapFrame } from './MapFrame';
 import { NumberMarker, PlaceMarker } from './markers';
@@ -23,14 +24,25 @@ interface VenueResultsMapProps {
   fallback: ReactNode;
   /** Numbers the markers in the order of `venues`. */
   isNumbered?: boolean;
+  /** Adds a "Search this area" button once the map has been moved away from the results. */
+  onSearchArea?: (center: Position) => void;
 }
 
+const minPanPoints = 60;
+
 /** A clustered map that fills its parent. Pressing a marker shows that venue's row. */
-export function VenueResultsMap({ venues, center, fallback, isNumbered }: VenueResultsMapProps): ReactNode {
+export function VenueResultsMap({
+  venues,
+  center,
+  fallback,
+  isNumbered,
+  onSearchArea,
+}: VenueResultsMapProps): ReactNode {
   const t = useStrings();
   const common = useCommonStrings();
   const locale = useLocale();
-  const viewport = useMapViewport(venues.length > 0 ? venues : [center]);
+  const focusPositions = venues.length > 0 ? venues : [center];
+  const viewport = useMapViewport(focusPositions);
   const getClusters = useMemo(() => createClusterIndex(venues), [venues]);
   const [selectedIds, setSelectedIds] = useState<string[]>([]);
   const selectedVenues = venues.filter(({ id }) => selectedIds.includes(id));
@@ -64,6 +76,8 @@ export function VenueResultsMap({ venues, center, fallback, isNumbered }: VenueR
         return Math.abs(x) < view.width && Math.abs(y) < view.height;
       })
     : [];
+  const panOffset = view && getScreenOffset(fitCamera(focusPositions, view).center, view.current);
+  const hasMoved = panOffset && Math.hypot(panOffset.x, panOffset.y) > minPanPoints;
 
   return (
     <MapFrame
@@ -72,6 +86,15 @@ export function VenueResultsMap({ venues, center, fallback, isNumbered }: VenueR
       isInteractive
       fallback={<MapFallback>{fallback}</MapFallback>}
     >
+      {onSearchArea && hasMoved && (
+        <Button
+          label={t('searchArea')}
+          icon={Search}
+          isCompact
+          onPress={() => onSearchArea(view.current.center)}
+          style={styles.searchButton}
+        />
+      )}
       {selectedVenues.length > 0 && (
         <View testID="map-selection" style={styles.selection}>
           <IconButton
@@ -96,6 +119,7 @@ export function VenueResultsMap({ venues, center, fallback, isNumbered }: VenueR
 
 const styles = StyleSheet.create({
   selection: { position: 'absolute', left: space.md, right: space.md, bottom: 36, pointerEvents: 'box-none' },
+  searchButton: { position: 'absolute', top: space.md, alignSelf: 'center', borderRadius: radius.round },
   closeButton: { alignSelf: 'flex-end' },
   selectedList: { maxHeight: 240 },
   selectedRows: { gap: space.md, padding: space.md },

@@ -30,6 +30,7 @@ export const useStrings = defineStrings('maps', {
   apple: { en: 'Apple Maps', zh: 'Apple 地图' },
   google: { en: 'Google Maps', zh: 'Google 地图' },
   showDriver: { en: 'Show the driver', zh: '给司机看' },
+  searchArea: { en: 'Search this area', zh: '搜索此区域' },
   noAddress: {
     en: 'We have no street address for this place. Use Directions to show where it is.',
     zh: '暂无详细地址，可以打开导航给司机看位置。',

@@ -50,7 +50,9 @@ export function SearchControls({
   const filterCount = countFilters(filters);
 
   async function selectSort(selected: SearchSort): Promise<void> {
-    if (selected !== 'distance' || position || (await requestPosition())) onSortChange(selected);
+    // Without a device position, distances are measured from the city centre.
+    const hasOrigin = selected !== 'distance' || (position ?? (await requestPosition()) ?? city) !== null;
+    if (hasOrigin) onSortChange(selected);
   }
 
   function showSortMenu(): void {

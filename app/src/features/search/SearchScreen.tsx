@@ -1,4 +1,4 @@
-import type { City } from '@expat/contract/geo';
+import type { City, Position } from '@expat/contract/geo';
 import { transportLimits } from '@expat/contract/core/limits';
 import { category } from '@expat/contract/labels/categories';
 import { search, type SearchSort } from '@expat/contract/search';
@@ -23,6 +23,7 @@ import { useCity, useDevicePosition } from '../geo';
 import { VenueResultsMap } from '../maps';
 import { SaveVenueButton, VenueResultRow, venueRowHeight } from '../venues';
 import { countFilters, noFilters } from './filters';
+import { buildSearchOrder } from './search-order';
 import { SearchControls } from './SearchControls';
 import { useStrings } from './strings';
 
@@ -32,8 +33,9 @@ export function SearchScreen({ navigation, route: { params } }: ScreenProps<'Sea
   const { position } = useDevicePosition();
   const [text, setText] = useState(params?.query ?? '');
   const [selectedCity, setSelectedCity] = useState<City | null>();
-  const [selectedSort, setSort] = useState<SearchSort>('relevance');
+  const [sort, setSort] = useState<SearchSort>('relevance');
   const [isMapShown, setMapShown] = useState(params?.view === 'map');
+  const [areaCenter, setAreaCenter] = useState<Position | null>(null);
   const [filters, setFilters] = useState({
     ...noFilters,
     categories: category.options.filter((id) => id === params?.category),
@@ -41,24 +43,29 @@ export function SearchScreen({ navigation, route: { params } }: ScreenProps<'Sea
 
   const query = useDebouncedValue(text.trim());
   const city = selectedCity === undefined ? currentCity : selectedCity;
-  const sort = selectedSort === 'distance' && !position ? 'relevance' : selectedSort;
+  const order = buildSearchOrder({
+    sort,
+    isMapShown,
+    areaCenter,
+    devicePosition: position,
+    cityCenter: city,
+  });
   const criteria = { query, cityId: city?.id, sort, ...filters };
   const results = usePagedQuery(
     search.findVenues,
-    isDetecting
-      ? null
-      : {
-          ...criteria,
-          ...(sort === 'distance' && position),
-          ...(isMapShown && { limit: transportLimits.pageRows }),
-        },
+    isDetecting ? null : { ...criteria, ...order, ...(isMapShown && { limit: transportLimits.pageRows }) },
     { keepPrevious: true },
   );
+
+  function selectCity(selected: City | null): void {
+    setSelectedCity(selected);
+    setAreaCenter(null);
+  }
 
   const widenSearch =
     countFilters(filters) > 0
       ? { label: t('clearFilters'), onPress: () => setFilters(noFilters) }
-      : city && { label: t('searchWorldwide'), onPress: () => setSelectedCity(null) };
+      : city && { label: t('searchWorldwide'), onPress: () => selectCity(null) };
 
   const list = (
     <PagedList
@@ -66,6 +73,7 @@ export function SearchScreen({ navigation, route: { params } }: ScreenProps<'Sea
       query={results}
       keyOf={(venue) => venue.id}
       estimatedHeight={venueRowHeight}
+      gap="lg"
       renderItem={(venue) => (
         <VenueResultRow venue={venue} isWorldwide={!city} trailing={<SaveVenueButton venue={venue} />} />
       )}
@@ -117,12 +125,17 @@ export function SearchScreen({ navigation, route: { params } }: ScreenProps<'Sea
         city={city}
         sort={sort}
         filters={filters}
-        onCityChange={setSelectedCity}
+        onCityChange={selectCity}
         onSortChange={setSort}
         onFiltersChange={setFilters}
       />
       {isMapShown && results.data && firstVenue ? (
-        <VenueResultsMap venues={results.data} center={city ?? firstVenue} fallback={list} />
+        <VenueResultsMap
+          venues={results.data}
+          center={city ?? firstVenue}
+          fallback={list}
+          onSearchArea={sort === 'rating' ? undefined : setAreaCenter}
+        />
       ) : (
         list
       )}

@@ -77,7 +77,7 @@ export function VenuePickerSheet({
   const header = sections.length > 0 && (
     <>
       {sections.map(({ heading, items }) => (
-        <Column key={heading} gap="md">
+        <Column key={heading} gap="lg">
           <Text variant="label" tone="muted" role="heading">
             {heading}
           </Text>
@@ -112,6 +112,7 @@ export function VenuePickerSheet({
         query={{ ...results, data: otherVenues }}
         keyOf={(venue) => venue.id}
         estimatedHeight={venueRowHeight}
+        gap="lg"
         scrollResetKey={`${cityId} ${query}`}
         header={header}
         empty={

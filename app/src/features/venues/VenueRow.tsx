@@ -7,7 +7,7 @@ import { VenueFacts } from './VenueFacts';
 import { VenueName } from './VenueName';
 import { VenuePicture } from './VenuePicture';
 
-export const venueRowHeight = 84;
+export const venueRowHeight = 96;
 
 export interface VenueRowProps {
   venue: VenueSummary;

@@ -121,4 +121,4 @@ export function StoryScreen({ route, navigation }: ScreenProps<'Story'>): ReactN
 }
 
 // On a narrow phone, Follow moves to its own line instead of truncating the name.
-const styles = StyleSheet.create({ author: { flexGrow: 1, flexBasis: 200 } });
+const styles = StyleSheet.create({ author: { flexGrow: 1, flexBasis: 180 } });
