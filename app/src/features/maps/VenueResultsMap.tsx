@@ -5,11 +5,11 @@ import { type ReactNode, useMemo, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useCommonStrings, useLocale } from '../../i18n';
 import type { Position } from '../../ports/location';
-import type { MapMarker } from '../../ports/maps';
+import type { MapCamera, MapMarker } from '../../ports/maps';
 import { Button, Card, IconButton, radius, space } from '../../ui';
 import { getVenueName, VenueRow } from '../venues';
 import { type Cluster, createClusterIndex } from './clusters';
-import { fitCamera, getScreenOffset } from './geometry';
+import { fitCamera, getScreenOffset, isInView, type Size } from './geometry';
 import { MapFallback } from './MapFallback';
 import { MapFrame } from './MapFrame';
 import { NumberMarker, PlaceMarker } from './markers';
@@ -42,10 +42,22 @@ export function VenueResultsMap({
   const common = useCommonStrings();
   const locale = useLocale();
   const focusPositions = venues.length > 0 ? venues : [center];
-  const viewport = useMapViewport(focusPositions);
+  const [searchedCamera, setSearchedCamera] = useState<MapCamera>();
+  const viewport = useMapViewport(focusPositions, computeCamera);
   const getClusters = useMemo(() => createClusterIndex(venues), [venues]);
   const [selectedIds, setSelectedIds] = useState<string[]>([]);
   const selectedVenues = venues.filter(({ id }) => selectedIds.includes(id));
+
+  /** The camera stays on a searched area unless no result is inside it. */
+  function computeCamera(size: Size): MapCamera {
+    const hasResultInArea = searchedCamera && venues.some((venue) => isInView(venue, searchedCamera, size));
+    return hasResultInArea ? searchedCamera : fitCamera(focusPositions, size);
+  }
+
+  function searchArea(camera: MapCamera): void {
+    setSearchedCamera(camera);
+    onSearchArea?.(camera.center);
+  }
 
   function buildMarker({ position, items, expansionZoom }: Cluster<VenueSummary>): MapMarker {
     const [venue] = items;
@@ -71,12 +83,11 @@ export function VenueResultsMap({
   const { view } = viewport;
   // Each marker is a native view, so only those within half a screen of the edges are mounted.
   const nearbyClusters = view
-    ? getClusters(view.current.zoom).filter(({ position }) => {
-        const { x, y } = getScreenOffset(position, view.current);
-        return Math.abs(x) < view.width && Math.abs(y) < view.height;
-      })
+    ? getClusters(view.current.zoom).filter(({ position }) =>
+        isInView(position, view.current, { width: 2 * view.width, height: 2 * view.height }),
+      )
     : [];
-  const panOffset = view && getScreenOffset(fitCamera(focusPositions, view).center, view.current);
+  const panOffset = view && getScreenOffset(computeCamera(view).center, view.current);
   const hasMoved = panOffset && Math.hypot(panOffset.x, panOffset.y) > minPanPoints;
 
   return (
@@ -91,7 +102,7 @@ export function VenueResultsMap({
           label={t('searchArea')}
           icon={Search}
           isCompact
-          onPress={() => onSearchArea(view.current.center)}
+          onPress={() => searchArea(view.current)}
           style={styles.searchButton}
         />
       )}

@@ -41,6 +41,11 @@ export function getScreenOffset(position: Position, { center, zoom }: MapCamera)
   return { x: (point.x - origin.x) * scale, y: (point.y - origin.y) * scale };
 }
 
+export function isInView(position: Position, camera: MapCamera, { width, height }: Size): boolean {
+  const { x, y } = getScreenOffset(position, camera);
+  return Math.abs(x) < width / 2 && Math.abs(y) < height / 2;
+}
+
 /** The closest camera, up to street level, that shows all `positions`. The array must not be empty. */
 export function fitCamera(positions: Position[], { width, height }: Size): MapCamera {
   const points = positions.map(projectPosition);
