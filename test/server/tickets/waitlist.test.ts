@@ -12,6 +12,8 @@ import {
   joinTestEvent,
   updateTestEvent,
 } from '../../support/events.ts';
+import { runBehindLocks } from '../../support/locks.ts';
+import { deleteTestAccount } from '../../support/safety.ts';
 import { expectRefusal, useWorld } from '../../support/use-world.ts';
 
 const world = useWorld();
@@ -105,6 +107,16 @@ test('a declined offer passes to the next member', async () => {
   await cancelTestTicket(first, (await getTestEvent(first, event)).myTicket);
 
   expect(await getTestEvent(second, event)).toMatchObject({ myTicket: offer });
+});
+
+test('a seat freed while the first member deletes their account goes to the second', async () => {
+  const { event, first, second, freeSeat } = await createFullEvent();
+  const lockEvent = (tx) => tx`select from events where id = ${event.id} for no key update`;
+
+  // The cancellation locks the event and then the member, and the deletion locks them in the opposite order.
+  await runBehindLocks(world, lockEvent, [freeSeat, () => deleteTestAccount(world, first)]);
+
+  expect(await getTestEvent(second, event)).toMatchObject({ myTicket: offer, seatsTaken: 1 });
 });
 
 test('a refused payment keeps the offer, as a new ticket with the same expiry', async () => {
