@@ -48,11 +48,11 @@ async function createPublicContent(member, { venue, event }) {
     title: { en: `${marker}-list`, zh: `${marker}-list` },
   });
 
-  // The review's photo is not listed: like the average rating, a venue's cover is unsigned and shared by all.
   return {
     memberId: member.id,
     photoId: photo.id,
     postPhotoId: postPhoto.id,
+    reviewPhotoId: reviewPhoto.id,
     videoId: video.id,
     postId: post.id,
     commentId: comment.id,

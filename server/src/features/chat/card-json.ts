@@ -11,6 +11,11 @@ export function countIndependentReviews(sql: Sql, memberIdColumn: string): Fragm
     where venue_id = v.id and status = 'visible' and author_id in (${sql(memberIdColumn)}, v.added_by)))`;
 }
 
+/** The audience of a card: one JSON value is published to both members of its match. */
+function selectMatchMemberIds(sql: Sql, matchIdColumn: string): Fragment {
+  return sql`select unnest(array[user_a, user_b]) from matches where id = ${sql(matchIdColumn)}`;
+}
+
 /** The `background` of `meet_proposals proposal`. */
 function buildBackgroundJson(sql: Sql): Fragment {
   return sql`(
@@ -36,7 +41,7 @@ export function buildProposalJson(sql: Sql, idColumn: string, now: Date): Fragme
         select cities.time_zone from venues join cities on cities.id = venues.city_id
         where venues.id = proposal.venue_id),
       'state', case when proposal.state = 'pending' and proposal.at <= ${now} then 'expired' else proposal.state end,
-      'venue', ${venueSummaryJson(sql, 'proposal.venue_id')},
+      'venue', ${venueSummaryJson(sql, 'proposal.venue_id', selectMatchMemberIds(sql, 'proposal.match_id'))},
       'address', ${buildVenueAddressJson(sql, 'proposal.venue_id')},
       'background', ${buildBackgroundJson(sql)})
     from meet_proposals proposal where proposal.id = ${sql(idColumn)})`;
@@ -50,6 +55,6 @@ export function buildEventInviteJson(sql: Sql, now: Date): Fragment {
     where pair.id = m.match_id and tickets.state in ('paid', 'checkedIn')`;
   return sql`
     json_build_object(
-      'id', m.id, 'event', ${buildEventSummaryJson(sql, 'm.event_id', now)},
+      'id', m.id, 'event', ${buildEventSummaryJson(sql, 'm.event_id', selectMatchMemberIds(sql, 'm.match_id'), now)},
       'ticketHolderIds', ${jsonArray(sql, ticketHolderIds)})`;
 }

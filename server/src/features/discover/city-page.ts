@@ -21,16 +21,16 @@ function buildCityPage(
       and (select status = 'visible' and city_id = t.city_id from venues where id = t.venue_id)
     order by t.score desc, t.venue_id limit 8`;
   const otherVenues = sql`
-    select ${venueSummaryJson(sql, 'v.id')} from venues v
+    select ${venueSummaryJson(sql, 'v.id', viewer.id)} from venues v
     where v.city_id = ${cityId} and v.status = 'visible' and v.id <> all(array(select venue_id from trending))
     order by v.popularity_order, v.id limit 6`;
 
   return sql`
     with trending as (${trending})
     select json_build_object(
-      'trendingVenues', ${jsonArray(sql, sql`select ${venueSummaryJson(sql, 'trending.venue_id')} from trending`)},
+      'trendingVenues', ${jsonArray(sql, sql`select ${venueSummaryJson(sql, 'trending.venue_id', viewer.id)} from trending`)},
       'otherVenues', ${jsonArray(sql, otherVenues)},
-      'events', ${buildEventsRail(ctx, sql`e.city_id = ${cityId}`)},
+      'events', ${buildEventsRail(ctx, viewer.id, sql`e.city_id = ${cityId}`)},
       'lists', ${buildGuidesRail(sql, viewer.id, sql`g.city_id = ${cityId} and g.kind = 'list'`)},
       'guides', ${buildGuidesRail(sql, viewer.id, sql`g.city_id = ${cityId} and g.kind = 'guide'`)},
       'stories', ${buildStoriesRail(sql, selectCityStoryIds(sql, viewer.id, cityId))})

@@ -12,10 +12,10 @@ const railLength = 5;
 const limitToRail = (sql: Sql, rows: Fragment): Fragment => sql`${rows} limit ${literal(sql, railLength)}`;
 
 /** The next events that meet `condition` on the alias `e`, as an `EventSummary[]`. */
-export function buildEventsRail({ sql, clock }: Context, condition: Fragment): Fragment {
+export function buildEventsRail({ sql, clock }: Context, viewerId: string, condition: Fragment): Fragment {
   const now = clock.now();
   const events = sql`
-    select ${buildEventSummaryJson(sql, 'e.id', now)} from events e
+    select ${buildEventSummaryJson(sql, 'e.id', viewerId, now)} from events e
     where ${condition} and e.cancelled_at is null and e.starts_at > ${now} order by e.starts_at`;
   return jsonArray(sql, limitToRail(sql, events));
 }

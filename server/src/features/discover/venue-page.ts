@@ -36,7 +36,7 @@ function buildVenuePage(
   const listsVenue = sql`g.id = any(array(select guide_id from guide_venues where venue_id = v.id))`;
   return sql`
     select json_build_object(
-      'venue', ${venueSummaryJson(sql, 'v.id')}, 'address', ${buildVenueAddressJson(sql, 'v.id')},
+      'venue', ${venueSummaryJson(sql, 'v.id', viewer.id)}, 'address', ${buildVenueAddressJson(sql, 'v.id')},
       'hours', v.hours, 'partnerLinks', ${buildPartnerLinksJson(sql, 'v')}, 'status', v.status,
       'provenance', case
         when v.verified_at is not null then 'verified' when v.source = 'import' then 'imported' else 'community' end,
@@ -44,7 +44,7 @@ function buildVenuePage(
       'gallery', ${buildGalleryJson(sql, viewer.id)},
       'hasOwnReview', exists (select from reviews where author_id = ${viewer.id} and venue_id = v.id),
       'reviews', (${selectReviewPage(sql, viewer.id, sql`v.id`, { lang, limit: embeddedReviewCount })}),
-      'events', ${buildEventsRail(ctx, sql`e.venue_id = v.id`)},
+      'events', ${buildEventsRail(ctx, viewer.id, sql`e.venue_id = v.id`)},
       'guides', ${buildGuidesRail(sql, viewer.id, listsVenue)},
       'stories', ${buildStoriesRail(sql, selectTaggedStoryIds(sql, viewer.id, sql`tag.venue_id = v.id`))})
     from venues v where ${isRequestedVenue(sql, venueId, viewer.id)}`;

@@ -13,7 +13,7 @@ export function selectEventDetail(
   const now = clock.now();
   return sql`
     select json_build_object(
-      ${buildSummaryFields(sql)},
+      ${buildSummaryFields(sql, viewer.id)},
       'description', json_build_object('en', event.description_en, 'zh', event.description_zh),
       'address', ${buildVenueAddressJson(sql, 'event.venue_id')},
       'seatsVersion', event.seats_version,

@@ -21,8 +21,8 @@ export function buildPostFields({ sql, clock }: Context, viewerId: string): Frag
     'photos', ${photosJson(sql, 'p.photos')},
     'video', case when p.video_id is not null then ${buildVideoJson(sql, 'p.video_id')} end,
     'venue', case when p.venue_id is not null and (select status from venues where id = p.venue_id) <> 'hidden'
-      then ${venueSummaryJson(sql, 'p.venue_id')} end,
-    'event', case when p.event_id is not null then ${buildEventSummaryJson(sql, 'p.event_id', clock.now())} end,
+      then ${venueSummaryJson(sql, 'p.venue_id', viewerId)} end,
+    'event', case when p.event_id is not null then ${buildEventSummaryJson(sql, 'p.event_id', viewerId, clock.now())} end,
     'city', ${citySummaryJson(sql, 'p.city_id')},
     'likeCount', coalesce((select like_count from post_stats where post_id = p.id), 0),
     'commentCount', coalesce((select comment_count from post_stats where post_id = p.id), 0),

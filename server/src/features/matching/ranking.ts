@@ -77,10 +77,10 @@ function selectSharedVenues(sql: Sql): Fragment {
     group by s.id, theirs.kind`;
 }
 
-function buildReasonsJson(sql: Sql): Fragment {
+function buildReasonsJson(sql: Sql, viewerId: string): Fragment {
   const venuesJson = jsonArray(
     sql,
-    sql`select ${venueSummaryJson(sql, 'shared.id')} from unnest(venue_ids) shared (id)`,
+    sql`select ${venueSummaryJson(sql, 'shared.id', viewerId)} from unnest(venue_ids) shared (id)`,
   );
   return jsonArray(
     sql,
@@ -127,7 +127,7 @@ export function buildRankedCardsJson(
       select (
         select json_build_object(
           'profile', ${buildProfileJson(ctx, viewerId)}, 'matchKind', ${buildMatchKind(sql, 'me.id', 'u.id')},
-          'reasons', ${buildReasonsJson(sql)}, 'trip', ${tripJson ?? sql`null`})
+          'reasons', ${buildReasonsJson(sql, viewerId)}, 'trip', ${tripJson ?? sql`null`})
         from users u where u.id = ranked.id)
       from ranked`,
   );

@@ -15,7 +15,7 @@ export function selectAlternatives(
   viewer: Viewer,
 ): Fragment {
   const alternatives = sql`
-    select ${venueSummaryJson(sql, 'v.id')}
+    select ${venueSummaryJson(sql, 'v.id', viewer.id)}
     from (${selectPopularVenueIds(sql, 'proposed.city_id')}) candidate join venues v using (id)
     where v.id <> proposed.id and v.avg_rating >= 3.5 and v.category <> 'hotel' and ${isRecommendable(sql)}
       and v.added_by is distinct from pair.proposer_id and ${countIndependentReviews(sql, 'pair.proposer_id')} > 0

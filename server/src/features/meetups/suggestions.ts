@@ -56,9 +56,9 @@ function buildReasonJson(sql: Sql): Fragment {
 }
 
 /** Venues with the same reason are ordered by their average rating, smoothed with two ratings of 3.5. */
-function selectVenueSuggestions(sql: Sql): Fragment {
+function selectVenueSuggestions(sql: Sql, viewerId: string): Fragment {
   return sql`
-    select json_build_object('venue', ${venueSummaryJson(sql, 'suggestion.id')}, 'reason', ${buildReasonJson(sql)})
+    select json_build_object('venue', ${venueSummaryJson(sql, 'suggestion.id', viewerId)}, 'reason', ${buildReasonJson(sql)})
     from (
       select v.id, v.cuisines, ${buildReasonKind(sql)} as reason_kind
       from (
@@ -73,10 +73,10 @@ function selectVenueSuggestions(sql: Sql): Fragment {
 }
 
 /** Among the city's next ten events with two seats left, the one whose venue has the strongest reason. */
-function selectEventSuggestion(sql: Sql, now: Date): Fragment {
+function selectEventSuggestion(sql: Sql, viewerId: string, now: Date): Fragment {
   return sql`
     select json_build_object(
-      'event', ${buildEventSummaryJson(sql, 'suggestion.id', now)}, 'reason', ${buildReasonJson(sql)})
+      'event', ${buildEventSummaryJson(sql, 'suggestion.id', viewerId, now)}, 'reason', ${buildReasonJson(sql)})
     from (
       select upcoming.id, v.cuisines, coalesce(nullif(${buildReasonKind(sql)}, 'cafe'), 'seatsForTwo') as reason_kind
       from (
@@ -101,7 +101,7 @@ export function selectSuggestions(
     with pair as materialized (${selectPairProfile(sql, matchId, viewer.id, now)})
     select json_build_object(
       'city', ${cityJson(sql, 'pair.city_id')},
-      'venues', ${jsonArray(sql, selectVenueSuggestions(sql))},
-      'event', (${selectEventSuggestion(sql, now)}))
+      'venues', ${jsonArray(sql, selectVenueSuggestions(sql, viewer.id))},
+      'event', (${selectEventSuggestion(sql, viewer.id, now)}))
     from pair`;
 }

@@ -50,7 +50,7 @@ export function selectMemberReviews(
     limit,
     sql`
       select json_build_object(
-          'review', ${buildReviewJson(sql, 'r')}, 'venue', ${venueSummaryJson(sql, 'r.venue_id')}) as item,
+          'review', ${buildReviewJson(sql, 'r')}, 'venue', ${venueSummaryJson(sql, 'r.venue_id', viewer.id)}) as item,
         ${keyset.cursor} as cursor
       from reviews r
       where r.author_id = ${memberId} and ${keyset.isPastCursor} and ${visibleTo(sql, viewer.id, reviewColumns)}
@@ -66,7 +66,7 @@ export function selectOwnReview(
 ): Fragment {
   return sql`
     select json_build_object(
-      'venue', ${venueSummaryJson(sql, 'v.id')},
+      'venue', ${venueSummaryJson(sql, 'v.id', viewer.id)},
       'review', (select ${buildReviewJson(sql, 'r')} from reviews r where r.venue_id = v.id and r.author_id = ${viewer.id}),
       'visitMark', ${selectVisitMark(sql, viewer.id)})
     from venues v where ${isRequestedVenue(sql, venueId, viewer.id)}`;

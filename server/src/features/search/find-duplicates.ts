@@ -4,6 +4,7 @@ import type { search } from '@expat/contract/search';
 import type { VenueWithCity } from '@expat/contract/venues';
 import type { Context } from '../../platform/context.ts';
 import { fetchJson, jsonArray } from '../../platform/db/json.ts';
+import type { Viewer } from '../../platform/http/route.ts';
 import { convertToSyllables, splitSearchWords } from '../../platform/search-text.ts';
 import { roundPosition } from '../geo/index.ts';
 import { buildVenueWithCityJson } from '../venues/index.ts';
@@ -29,6 +30,7 @@ function measureSimilarity(a: Set<string>, b: Set<string>): number {
 export async function findDuplicates(
   { sql }: Context,
   { name, excludedVenueId, ...position }: ParsedInputOf<typeof search.findDuplicates>,
+  viewer: Viewer,
 ): Promise<VenueWithCity[]> {
   const { lat, lng } = roundPosition(position);
   const neighbours = await sql<(Position & { id: string; names: string[] })[]>`
@@ -53,7 +55,7 @@ export async function findDuplicates(
     sql,
     jsonArray(
       sql,
-      sql`select ${buildVenueWithCityJson(sql, 'result.id')} from unnest(${ids}::uuid[]) result (id)`,
+      sql`select ${buildVenueWithCityJson(sql, 'result.id', viewer.id)} from unnest(${ids}::uuid[]) result (id)`,
     ),
   );
 }

@@ -4,6 +4,7 @@ import type { Context } from '../../platform/context.ts';
 import type { Fragment, Sql } from '../../platform/db/connection.ts';
 import { literal, pageJson } from '../../platform/db/paging.ts';
 import { precompile } from '../../platform/db/precompile.ts';
+import type { Viewer } from '../../platform/http/route.ts';
 import { roundPosition } from '../geo/index.ts';
 import { buildVenueWithCityJson, formatFacet } from '../venues/index.ts';
 import { createColumnOrder, createDistanceOrder, type SortKey, type SortOrder } from './sort-order.ts';
@@ -93,7 +94,7 @@ function parseCursor(cursor: string | undefined): { tierIndex: number; after: So
   return { tierIndex: Number(tierIndex), after: { value: Number(value), id } };
 }
 
-function buildResultPage({ sql }: Context, input: ResolvedSearch): Fragment {
+function buildResultPage({ sql }: Context, input: ResolvedSearch, viewer: Viewer): Fragment {
   const selects = input.tiers.map((tier, index) => {
     const matches = selectTierMatches(sql, input, tier, index === 0 ? input.after : firstSortKey);
     return sql`select ${literal(sql, input.firstTierIndex + index)} as tier, * from (${matches}) matches`;
@@ -106,7 +107,7 @@ function buildResultPage({ sql }: Context, input: ResolvedSearch): Fragment {
     sql,
     input.limit,
     sql`
-      select ${buildVenueWithCityJson(sql, 'result.id')} as item, concat_ws('_', tier, sort_value, id) as cursor
+      select ${buildVenueWithCityJson(sql, 'result.id', viewer.id)} as item, concat_ws('_', tier, sort_value, id) as cursor
       from (${results} limit ${literal(sql, input.limit + 1)}) result
       order by tier, sort_value, id`,
   );
@@ -114,20 +115,10 @@ function buildResultPage({ sql }: Context, input: ResolvedSearch): Fragment {
 
 const selectResultPage = precompile(buildResultPage, ['cityId', 'tags', 'minRating', 'tiers', 'after']);
 
-export function selectVenueResults(ctx: Context, input: SearchInput): Fragment {
+export function selectVenueResults(ctx: Context, input: SearchInput, viewer: Viewer): Fragment {
   const { sort, cityId, lat, lng, tags, minRating, limit } = input;
   const { tierIndex: firstTierIndex, after } = parseCursor(input.cursor);
   const tiers = buildTiers(input).slice(firstTierIndex);
-  return selectResultPage(ctx, {
-    sort,
-    cityId,
-    lat,
-    lng,
-    tags,
-    minRating,
-    limit,
-    tiers,
-    firstTierIndex,
-    after,
-  });
+  const resolvedSearch = { sort, cityId, lat, lng, tags, minRating, limit, tiers, firstTierIndex, after };
+  return selectResultPage(ctx, resolvedSearch, viewer);
 }

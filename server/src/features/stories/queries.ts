@@ -64,7 +64,7 @@ export function selectStory(
   const selectMedia = (kind: string, json: Fragment): Fragment =>
     jsonArray(sql, sql`select ${json} from media m where m.id = any(story.media) and m.kind = ${kind}`);
   const venues = sql`
-    select ${venueSummaryJson(sql, 'tag.venue_id')} from story_venues tag join venues v on v.id = tag.venue_id
+    select ${venueSummaryJson(sql, 'tag.venue_id', viewer.id)} from story_venues tag join venues v on v.id = tag.venue_id
     where tag.story_id = story.id and v.status <> 'hidden' order by tag.position`;
 
   return sql`

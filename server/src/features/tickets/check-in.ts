@@ -45,7 +45,7 @@ export async function checkInGuest(
   if (match.eventId !== eventId) {
     const event = await fetchJson<EventSummary>(
       sql,
-      sql`select ${buildEventSummaryJson(sql, 't.event_id', clock.now())} from tickets t where t.id = ${match.id}`,
+      sql`select ${buildEventSummaryJson(sql, 't.event_id', editor.id, clock.now())} from tickets t where t.id = ${match.id}`,
     );
     return { outcome: 'wrongEvent', event };
   }

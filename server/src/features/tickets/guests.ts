@@ -4,6 +4,7 @@ import type { Context } from '../../platform/context.ts';
 import type { Fragment, Sql } from '../../platform/db/connection.ts';
 import { fetchJson } from '../../platform/db/json.ts';
 import { byTime, pageJson } from '../../platform/db/paging.ts';
+import type { Viewer } from '../../platform/http/route.ts';
 import { buildEventSummaryJson } from '../events/index.ts';
 import { memberSummaryJson } from '../profiles/index.ts';
 
@@ -28,6 +29,7 @@ function hasNameMatch(sql: Sql, search: string): Fragment {
 export function selectGuestPage(
   { sql, clock }: Context,
   { eventId, search, cursor, limit }: ParsedInputOf<typeof tickets.listGuests>,
+  editor: Viewer,
 ): Fragment {
   const keyset = byTime(sql, ['t.created_at', 't.id'], cursor);
   const isGuest = sql`t.event_id = ${eventId} and t.state in ('paid', 'checkedIn')`;
@@ -40,7 +42,7 @@ export function selectGuestPage(
     from tickets t where ${isGuest} and ${matchesSearch} and ${keyset.isPastCursor}
     order by ${keyset.order}`;
   const extraFields = sql`
-    'event', ${buildEventSummaryJson(sql, 'e.id', clock.now())},
+    'event', ${buildEventSummaryJson(sql, 'e.id', editor.id, clock.now())},
     'guestCount', (select count(*) from tickets t where ${isGuest}),
     'checkedInCount', (select count(*) from tickets t where ${isGuest} and t.state = 'checkedIn')`;
   return sql`select (${pageJson(sql, limit, rows, extraFields)}) from events e where e.id = ${eventId}`;

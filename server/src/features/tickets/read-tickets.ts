@@ -16,13 +16,13 @@ import { buildVenueAddressJson } from '../maps/index.ts';
 import { qrPrefix } from './ticket-codes.ts';
 
 /** A `Ticket`, over the aliases `t` and `e`. */
-function buildTicketJson(sql: Sql, now: Date): Fragment {
+function buildTicketJson(sql: Sql, viewer: Viewer, now: Date): Fragment {
   return sql`json_build_object(
     ${buildTicketStatusFields(sql, now)},
     'admission', case when t.state in ('paid', 'checkedIn')
       then json_build_object('qrContent', ${qrPrefix} || t.token, 'shortCode', t.short_code) end,
     'checkedInAt', t.checked_in_at,
-    'event', ${buildEventSummaryJson(sql, 'e.id', now)},
+    'event', ${buildEventSummaryJson(sql, 'e.id', viewer.id, now)},
     'address', ${buildVenueAddressJson(sql, 'e.venue_id')})`;
 }
 
@@ -32,7 +32,7 @@ export function selectTicket(
   viewer: Viewer,
 ): Fragment {
   return sql`
-    select ${buildTicketJson(sql, clock.now())}
+    select ${buildTicketJson(sql, viewer, clock.now())}
     from tickets t join events e on e.id = t.event_id
     where t.id = ${ticketId} and t.user_id = ${viewer.id}`;
 }
@@ -45,12 +45,12 @@ export function selectUpcomingTickets({ sql, clock }: Context, _input: object, v
   const now = clock.now();
   const limit = literal(sql, transportLimits.pageRows);
   const liveTickets = sql`
-    select ${buildTicketJson(sql, now)}
+    select ${buildTicketJson(sql, viewer, now)}
     from tickets t join events e on e.id = t.event_id
     where t.user_id = ${viewer.id} and ${isSeatOccupied(sql, 't', now)} and e.starts_at > ${getEndedCutoff(now)}
     order by e.starts_at, e.id limit ${limit}`;
   const waitlistedEvents = sql`
-    select ${buildEventSummaryJson(sql, 'e.id', now)}
+    select ${buildEventSummaryJson(sql, 'e.id', viewer.id, now)}
     from waitlist_entries w join events e on e.id = w.event_id
     where w.member_id = ${viewer.id} and e.starts_at > ${now}
     order by e.starts_at, e.id limit ${limit}`;
@@ -70,7 +70,7 @@ export function selectTicketHistory(
     sql,
     limit,
     sql`
-      select ${buildTicketJson(sql, now)} as item, ${keyset.cursor} as cursor
+      select ${buildTicketJson(sql, viewer, now)} as item, ${keyset.cursor} as cursor
       from tickets t join events e on e.id = t.event_id
       where t.user_id = ${viewer.id} and ${keyset.isPastCursor}
         and (t.state in ('refunding', 'refunded')

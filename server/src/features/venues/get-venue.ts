@@ -13,6 +13,6 @@ export function selectCurrentVenueId(sql: Sql, venueId: string): Fragment {
 
 export function selectVenue(sql: Sql, venueId: string, viewerId: string): Fragment {
   return sql`
-    select ${buildVenueWithCityJson(sql, 'v.id')} from venues v
+    select ${buildVenueWithCityJson(sql, 'v.id', viewerId)} from venues v
     where v.id = ${selectCurrentVenueId(sql, venueId)} and ${isVenueReadable(sql, viewerId)}`;
 }

@@ -12,5 +12,5 @@ export {
   splitBilingualText,
   type VenueNames,
 } from './split-names.ts';
-export { buildVenueWithCityJson, venueSummaryJson } from './venue-json.ts';
+export { buildVenueCoverJson, buildVenueWithCityJson, venueSummaryJson } from './venue-json.ts';
 export { buildVenueRow } from './venue-row.ts';

@@ -9,9 +9,9 @@ import { buildVenueAddressJson } from '../maps/index.ts';
 import { isVenueReadable, selectCurrentVenueId } from './get-venue.ts';
 import { buildVenueWithCityJson } from './venue-json.ts';
 
-function buildSavedVenueJson(sql: Sql): Fragment {
+function buildSavedVenueJson(sql: Sql, viewerId: string): Fragment {
   return sql`json_build_object(
-    'venue', ${buildVenueWithCityJson(sql, 'v.id')}, 'address', ${buildVenueAddressJson(sql, 'v.id')},
+    'venue', ${buildVenueWithCityJson(sql, 'v.id', viewerId)}, 'address', ${buildVenueAddressJson(sql, 'v.id')},
     'isClosed', v.status = 'closed')`;
 }
 
@@ -19,7 +19,7 @@ export function selectSavedVenues({ sql }: Context, _input: object, viewer: View
   return sql`select ${jsonArray(
     sql,
     sql`
-      select ${buildSavedVenueJson(sql)} from saved_venues s join venues v on v.id = s.venue_id
+      select ${buildSavedVenueJson(sql, viewer.id)} from saved_venues s join venues v on v.id = s.venue_id
       where s.member_id = ${viewer.id} and ${isVenueReadable(sql, viewer.id)}
       order by s.created_at desc, s.venue_id desc`,
   )}`;
@@ -35,7 +35,7 @@ export async function saveVenue(
     // FOR SHARE waits for a merge in progress, which would otherwise miss the new row.
     const { item, otherCount } = found(
       await tx<{ item: SavedVenue; otherCount: number }[]>`
-        select ${buildSavedVenueJson(tx)} as item,
+        select ${buildSavedVenueJson(tx, viewer.id)} as item,
           (select count(*) from saved_venues where member_id = ${viewer.id} and venue_id <> v.id) as other_count
         from venues v
         where v.id = ${selectCurrentVenueId(tx, venueId)} and ${isVenueReadable(tx, viewer.id)}

@@ -20,6 +20,16 @@ export function visibleTo(sql: Sql, viewerId: string, { member, status }: Subjec
     : isUnblocked;
 }
 
+/** The members who receive a response: one member's id, or a select of several ids. */
+export type Audience = string | Fragment;
+
+/** Whether the member in `memberColumn` has no block with anyone in `audience`. It probes the index per row. */
+export function isUnblockedFor(sql: Sql, audience: Audience, memberColumn: string): Fragment {
+  return sql`not exists (
+    select from blocks_either_way block
+    where block.member_id in (${audience}) and block.other_id = ${sql(memberColumn)})`;
+}
+
 /** Whether a member exists, has a profile and may be seen or reached by the viewer. */
 export async function canReach(sql: Sql, viewerId: string, memberId: string): Promise<boolean> {
   const members = await sql`
