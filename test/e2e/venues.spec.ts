@@ -131,7 +131,7 @@ test('an editor merges a queued duplicate and adds a partner link to the venue t
   await getButton(phone, 'Add a partner link').click();
   await phone.getByLabel('Web address').fill('http://example.com/table');
   await getButton(phone, 'Done').click();
-  await expect(phone.getByText('starts with https://')).toBeVisible();
+  await expect(phone.getByText('starting with https://')).toBeVisible();
   await phone.getByLabel('Web address').fill('https://example.com/table');
   await getButton(phone, 'Done').click();
   await expect(getButton(phone, 'Reserve a table example.com')).toBeVisible();

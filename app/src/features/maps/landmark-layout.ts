@@ -8,8 +8,8 @@ export const namedMarkerSize = { width: 108, height: 48 };
 /** Keeps a landmark's name inside the frame and above the scale bar. */
 const frameMargins = { side: 44, top: 18, bottom: 60 };
 const sufficientLandmarkCount = 5;
-/** From 16 down to 12. */
-const candidateZooms = Array.from({ length: 17 }, (_, index) => 16 - index / 4);
+/** From 17 down to 12. */
+const candidateZooms = Array.from({ length: 21 }, (_, index) => 17 - index / 4);
 
 /** Keeps each candidate whose marker is in view and overlaps neither an earlier one nor one at `reserved`. */
 export function selectLandmarks<Item extends Position>(
