@@ -60,6 +60,10 @@ export async function startPreview(serverUrl: string, port: number): Promise<Pre
     plugins: [react(), offlineSwitch(), secondOrigin()],
     server: hostOptions(serverUrl, port),
   });
+  // Outside its root Vite watches single files, and loses one that git replaces.
+  host.watcher.add(
+    ['app/src', 'app/adapters', 'contract/src'].map((path) => join(import.meta.dirname, '..', path)),
+  );
   return toPreview(await host.listen());
 }
 

@@ -18,6 +18,8 @@ const tabPaths: ScreenPath[] = [
   { name: 'Chats', path: 'chats' },
 ];
 
+const pathOverrides: Record<string, string> = { MetTonight: 'events/:attendedEventId/met' };
+
 /** Reads the `screen(name, component, path)` calls as text, because Node cannot import the app's modules. */
 function readDeclaredScreens(): ScreenPath[] {
   const featureFiles = globSync(join(import.meta.dirname, '../app/src/features/*/feature.ts')).sort();
@@ -39,7 +41,10 @@ async function selectPathParameters(sql: Sql): Promise<Record<string, string | n
         (select id from stories where state = 'published' order by tip_total_fen desc limit 1) as story_id,
         (select post_id from comments group by post_id order by count(*) desc limit 1) as post_id,
         (select match_id from messages where sender_id = emma.id group by match_id order by count(*) desc limit 1) as match_id,
-        (select id from meet_proposals where proposer_id = emma.id order by at desc limit 1) as proposal_id,
+        (select p.id from meet_proposals p join matches m on m.id = p.match_id
+          where emma.id in (m.user_a, m.user_b) and p.state = 'accepted' order by p.at desc limit 1) as proposal_id,
+        (select event_id from tickets where user_id = emma.id and state = 'checkedIn'
+          order by checked_in_at desc limit 1) as attended_event_id,
         (select id from moderation_cases limit 1) as case_id,
         'profile' as target_type, (select id from users where address = ${demoAddress('tom')}) as target_id,
         ticket.id as ticket_id, ticket.event_id,
@@ -62,6 +67,6 @@ export async function listScreenPaths(sql: Sql): Promise<ScreenPath[]> {
 
   return [...tabPaths, ...readDeclaredScreens()].map(({ name, path }) => ({
     name,
-    path: path.replace(/:(\w+)[^/]*/g, getParameter),
+    path: (pathOverrides[name] ?? path).replace(/:(\w+)[^/]*/g, getParameter),
   }));
 }

@@ -1,7 +1,7 @@
 /** Finds untranslated and overflowing text. The tour serialises this function, so it can use nothing outside itself. */
 export function inspectVisibleText(): string[] {
   const untranslatedPattern =
-    /^[a-z]+([A-Z][a-z]+|_[a-z]+)+$|\{\{|\b(undefined|NaN|Invalid DateTime)\b|\[object /;
+    /^[a-z]+([A-Z][a-z]+|_one|_other)+$|\{\{|\b(undefined|NaN|Invalid DateTime)\b|\[object /;
 
   function isInHorizontalScroller(element: Element | null): boolean {
     if (!element) return false;
