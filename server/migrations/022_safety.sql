@@ -53,6 +53,7 @@ create table case_photos (
 );
 
 -- For the editors' member search.
+create index on users using gin (string_to_array(lower(display_name), null));
 create index on users (created_at, id);
 create index on users (created_at, id) where is_expert;
 create index on users (created_at, id) where suspended_at is not null;

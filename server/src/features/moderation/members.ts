@@ -31,8 +31,13 @@ function selectMatchingUsers(sql: Sql, query: string): Fragment {
   if (!query) return sql`select * from users`;
   const address = parseAddress(query);
   if (address) return sql`select * from users where address = ${address.value}`;
-  // OFFSET 0 forces one sequential scan. Walking the created_at index instead reads a page per member.
-  return sql`select * from users where strpos(lower(display_name), lower(${query})) > 0 offset 0`;
+  // The first condition uses the index of each name's characters. OFFSET 0 keeps the planner from walking the
+  // created_at index instead, which reads a page per member.
+  return sql`
+    select * from users
+    where string_to_array(lower(display_name), null) @> string_to_array(lower(${query}), null)
+      and strpos(lower(display_name), lower(${query})) > 0
+    offset 0`;
 }
 
 export function selectMemberPage(
