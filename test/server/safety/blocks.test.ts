@@ -1,9 +1,11 @@
 import { follows } from '@expat/contract/follows';
 import { safety } from '@expat/contract/safety';
 import { expect, test } from 'vitest';
-import { createTestChat, createTestProposal } from '../../support/chat.ts';
+import { createTestChat, createTestProposal, fetchAllMessages } from '../../support/chat.ts';
 import { createTestFollow } from '../../support/feed.ts';
 import { sendLike } from '../../support/matching.ts';
+import { uploadTestPhoto } from '../../support/media.ts';
+import { createTestReview } from '../../support/reviews.ts';
 import { blockTestMember, listTestInbox } from '../../support/safety.ts';
 import { expectRefusal, useWorld } from '../../support/use-world.ts';
 import { createTestVenue } from '../../support/venues.ts';
@@ -80,4 +82,18 @@ test('a like or a follow concurrent with a block does not survive it', async () 
     where exists (select from matches where user_a = b.member_id and user_b = b.other_id and state = 'active')
       or exists (select from follows where follower_id = b.member_id and followee_id = b.other_id)`;
   expect(survivingRows).toHaveLength(0);
+});
+
+test('a proposal card omits a venue cover uploaded by a member whom its recipient blocked', async () => {
+  const { emma, haoran, match } = await createTestChat(world);
+  const [reviewer, venue] = await Promise.all([world.member(), createTestVenue(world)]);
+  const photo = await uploadTestPhoto(reviewer);
+  await createTestReview(reviewer, venue, { photoIds: [photo.id] });
+  await createTestProposal(world, emma, match, venue);
+  const getCover = async () => (await fetchAllMessages(haoran, match))[0].content.proposal.venue.cover;
+  expect(await getCover()).toEqual(photo);
+
+  await blockTestMember(haoran, reviewer);
+
+  expect(await getCover()).toBeNull();
 });
