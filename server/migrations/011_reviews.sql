@@ -21,6 +21,8 @@ create index on reviews (venue_id, created_at, id);
 create index on reviews (venue_id, lang, created_at, id);
 create index reviews_with_photos on reviews (venue_id, created_at, id) where photos <> '{}' and status = 'visible';
 create index on reviews (author_id, created_at, id);
+-- The People stack compares members' favourite venues from this index alone.
+create index on reviews (author_id, venue_id) where rating >= 4 and status = 'visible';
 
 -- A hidden review that its author deleted. A repost takes its id and stays hidden.
 create table hidden_review_tombstones (

@@ -31,3 +31,4 @@ create table guide_venues (
   primary key (guide_id, venue_id)
 );
 create index on guide_venues (venue_id);
+create index on guide_venues (guide_id, position) include (venue_id);

@@ -10,9 +10,10 @@ export function photoJson(sql: Sql, idColumn: string, condition?: Fragment): Fra
 
 /** The `Photo[]` of the ids in an array column, such as `r.photos`, in their order. */
 export function photosJson(sql: Sql, idsColumn: string): Fragment {
+  // unnest in a select list streams its rows, whereas in FROM it allocates a tuple store for each outer row.
   return jsonArray(
     sql,
-    sql`select ${photoJson(sql, 'listed.id')} from unnest(${sql(idsColumn)}) listed (id)`,
+    sql`select ${photoJson(sql, 'listed.id')} from (select unnest(${sql(idsColumn)})) listed (id)`,
   );
 }
 

@@ -25,10 +25,13 @@ interface ResolvedSearch extends Pick<
 > {
   tiers: (TextQuery | null)[];
   firstTierIndex: number;
+  /** Whether tier 0 matches whole names, which are never common. */
+  hasWholeNameTier: boolean;
   /** The position within the first of `tiers`. */
   after: SortKey;
 }
 
+const sampleRowCount = 120;
 const firstSortKey: SortKey = { value: -(2 ** 31), id: '00000000-0000-0000-0000-000000000000' };
 
 /** The disjoint conditions whose matches are listed one after another. Null matches every venue. */
@@ -54,17 +57,14 @@ function createSortOrder(sql: Sql, { sort, cityId, lat = 0, lng = 0 }: ResolvedS
 }
 
 /**
- * Selects the first `limit + 1` matches that follow `after`. A common term fills the page from the head of the
- * sort order. Only otherwise does the GIN branch run, and then the term has few matches to fetch and sort.
- * The materialized CTEs keep the two strategies apart. Subselects hide the values, so one cached plan serves all.
+ * Selects the first `limit + 1` matches of the tier at `index`. A term that is common in a sample fills the page
+ * from the head of the sort order. Only otherwise does the GIN branch run, and then the term has few matches to sort.
+ * The materialized CTEs are read on demand and keep the two strategies apart. Subselects hide the values from the planner.
  */
-function selectTierMatches(
-  sql: Sql,
-  input: ResolvedSearch,
-  tier: TextQuery | null,
-  after: SortKey,
-): Fragment {
+function selectTierMatches(sql: Sql, input: ResolvedSearch, index: number): Fragment {
   const { cityId, tags, minRating } = input;
+  const tier = input.tiers[index];
+  const after = index === 0 ? input.after : firstSortKey;
   const order = createSortOrder(sql, input);
   const rowCount = literal(sql, input.limit + 1);
   const isMatch = sql`
@@ -72,20 +72,26 @@ function selectTierMatches(
     ${tier ? sql`and v.search_words @@ (select ${tier.words}::tsquery)` : sql``}
     ${tags.length > 0 ? sql`and v.tags @> ${tags}::text[]` : sql``}`;
 
-  return sql`
-    with head_matches as materialized (
-      select id, sort_value from (${order.selectHead(after)}) v where ${isMatch} limit ${rowCount}),
-    all_matches as materialized (
+  const indexedMatches = sql`
+    with all_matches as materialized (
       select v.id, ${order.value} as sort_value from venues v
       where v.status = 'visible' and ${isMatch}
         ${tier ? sql`and v.search_keys @@ (select ${tier.keys}::tsquery)` : sql``}
         ${cityId ? sql`and array[v.city_id] @> (select array[${cityId}::integer])` : sql``})
+    select * from all_matches where (sort_value, id) > (${after.value}::integer, ${after.id}::uuid)
+    order by sort_value, id limit ${rowCount}`;
+  if (input.hasWholeNameTier && input.firstTierIndex + index === 0) return indexedMatches;
+
+  return sql`
+    with head as materialized (select id, sort_value, ${isMatch} as is_match from (${order.selectHead(after)}) v),
+    head_matches as materialized (
+      select id, sort_value from head
+      where is_match and exists (
+        select from (select is_match from head limit ${literal(sql, sampleRowCount)}) sample where is_match offset 1)
+      limit ${rowCount})
     select * from head_matches where (select count(*) from head_matches) = ${rowCount}
-    union all (
-      select * from all_matches
-      where (select count(*) from head_matches) < ${rowCount}
-        and (sort_value, id) > (${after.value}::integer, ${after.id}::uuid)
-      order by sort_value, id limit ${rowCount})`;
+    union all
+    select * from (${indexedMatches}) matches where (select count(*) from head_matches) < ${rowCount}`;
 }
 
 function parseCursor(cursor: string | undefined): { tierIndex: number; after: SortKey } {
@@ -95,8 +101,8 @@ function parseCursor(cursor: string | undefined): { tierIndex: number; after: So
 }
 
 function buildResultPage({ sql }: Context, input: ResolvedSearch, viewer: Viewer): Fragment {
-  const selects = input.tiers.map((tier, index) => {
-    const matches = selectTierMatches(sql, input, tier, index === 0 ? input.after : firstSortKey);
+  const selects = input.tiers.map((_, index) => {
+    const matches = selectTierMatches(sql, input, index);
     return sql`select ${literal(sql, input.firstTierIndex + index)} as tier, * from (${matches}) matches`;
   });
   if (selects.length === 0) return sql`select json_build_object('items', '[]'::json, 'next', null)`;
@@ -119,6 +125,7 @@ export function selectVenueResults(ctx: Context, input: SearchInput, viewer: Vie
   const { sort, cityId, lat, lng, tags, minRating, limit } = input;
   const { tierIndex: firstTierIndex, after } = parseCursor(input.cursor);
   const tiers = buildTiers(input).slice(firstTierIndex);
-  const resolvedSearch = { sort, cityId, lat, lng, tags, minRating, limit, tiers, firstTierIndex, after };
-  return selectResultPage(ctx, resolvedSearch, viewer);
+  const hasWholeNameTier = sort === 'relevance' && input.query !== '';
+  const options = { sort, cityId, lat, lng, tags, minRating, limit };
+  return selectResultPage(ctx, { ...options, tiers, firstTierIndex, hasWholeNameTier, after }, viewer);
 }

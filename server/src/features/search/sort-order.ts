@@ -16,7 +16,8 @@ export interface SortOrder {
   selectHead(after: SortKey): Fragment;
 }
 
-const headRowCount = 400;
+const headRowCount = 1200;
+const neighbourCount = 400;
 
 export function createColumnOrder(
   sql: Sql,
@@ -48,7 +49,7 @@ export function createDistanceOrder(sql: Sql, origin: Position, cityId: number |
         from (
           select v.id, v.city_id, v.search_words, v.tags, v.avg_rating, ${value} as sort_value,
             point(v.lng, v.lat) <-> point(${origin.lng}::float8, ${origin.lat}::float8) as degrees
-          from venues v where v.status = 'visible' order by degrees limit ${literal(sql, headRowCount)}) neighbours) v
+          from venues v where v.status = 'visible' order by degrees limit ${literal(sql, neighbourCount)}) neighbours) v
       where (sort_value, id) > (${after.value}::integer, ${after.id}::uuid)
         ${cityId ? sql`and city_id = ${cityId}` : sql``}
         and sort_value + 1 < covered_degrees * ${literal(sql, metresPerDegree)}
