@@ -9,7 +9,7 @@ create table users (
   suspended_at timestamptz(3),
   last_active_at timestamptz(3) not null,
   created_at timestamptz(3) not null
-);
+) with (fillfactor = 90);
 
 create table sessions (
   id uuid primary key default gen_random_uuid(),

@@ -17,7 +17,8 @@ subscribe('tracing:fastify.request.handler:start', ({ reply, route }) => {
 /** Endpoints that remove data or access run after those that need it. */
 function getPhase({ name, endpoint }) {
   if (/signOut|setSuspension/.test(name)) return 4;
-  if (/lockMember|endMatch|mergeVenue|setVenueClosed|cancelEvent|setStatus|setExpertBadge/.test(name)) return 3;
+  if (/lockMember|endMatch|mergeVenue|setVenueClosed|cancelEvent|setStatus|setExpertBadge/.test(name))
+    return 3;
   if (endpoint.method === 'DELETE' || name.includes('cancel')) return 2;
   return endpoint.method === 'GET' ? 0 : 1;
 }
@@ -40,10 +41,18 @@ function summarizeEndpoint({ name, endpoint }) {
   const responses = samples.filter(({ method, url }) => method === endpoint.method && url === endpoint.path);
   const successes = responses.filter(({ status }) => status < 300);
   const [label, timed] = successes.length > 0 ? [name, successes] : [`${name} (refused)`, responses];
-  return [label, percentile(timed.map(({ ms }) => ms), 0.5)];
+  return [
+    label,
+    percentile(
+      timed.map(({ ms }) => ms),
+      0.5,
+    ),
+  ];
 }
 
-const world = await startWorld({ settings: { DATABASE_URL: process.env.DATABASE_URL, DATABASE_POOL_SIZE: '2' } });
+const world = await startWorld({
+  settings: { DATABASE_URL: process.env.DATABASE_URL, DATABASE_POOL_SIZE: '2' },
+});
 try {
   for (let round = 0; round < roundCount; round++) await walkApi(world);
   const figures = endpoints.map(summarizeEndpoint);

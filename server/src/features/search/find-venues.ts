@@ -7,7 +7,13 @@ import { precompile } from '../../platform/db/precompile.ts';
 import type { Viewer } from '../../platform/http/route.ts';
 import { roundPosition } from '../geo/index.ts';
 import { buildVenueWithCityJson, formatFacet } from '../venues/index.ts';
-import { createColumnOrder, createDistanceOrder, type SortKey, type SortOrder } from './sort-order.ts';
+import {
+  createColumnOrder,
+  createDistanceOrder,
+  getSampleSize,
+  type SortKey,
+  type SortOrder,
+} from './sort-order.ts';
 import {
   buildTierQueries,
   combineQueries,
@@ -31,7 +37,6 @@ interface ResolvedSearch extends Pick<
   after: SortKey;
 }
 
-const sampleRowCount = 120;
 const firstSortKey: SortKey = { value: -(2 ** 31), id: '00000000-0000-0000-0000-000000000000' };
 
 /** The disjoint conditions whose matches are listed one after another. Null matches every venue. */
@@ -87,7 +92,7 @@ function selectTierMatches(sql: Sql, input: ResolvedSearch, index: number): Frag
     head_matches as materialized (
       select id, sort_value from head
       where is_match and exists (
-        select from (select is_match from head limit ${literal(sql, sampleRowCount)}) sample where is_match offset 1)
+        select from (select is_match from head limit ${literal(sql, getSampleSize(cityId))}) sample where is_match offset 1)
       limit ${rowCount})
     select * from head_matches where (select count(*) from head_matches) = ${rowCount}
     union all

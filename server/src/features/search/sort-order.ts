@@ -16,7 +16,11 @@ export interface SortOrder {
   selectHead(after: SortKey): Fragment;
 }
 
-const headRowCount = 1200;
+/** How many leading venues are tested to tell whether a term is common. Worldwide, a rarer term still has many matches. */
+export const getSampleSize = (cityId: number | undefined): number => (cityId ? 120 : 500);
+
+// Two matches in the sample predict a full page within this many samples.
+const samplesPerHead = 10;
 const neighbourCount = 400;
 
 export function createColumnOrder(
@@ -33,7 +37,7 @@ export function createColumnOrder(
       select v.id, v.search_words, v.tags, v.avg_rating, ${value} as sort_value from venues v
       where v.status = 'visible' ${cityId ? sql`and v.city_id = (select ${cityId}::integer)` : sql``}
         and (${value}, v.id) > ((select ${after.value}::integer), ${after.id}::uuid)
-      order by ${value}, v.id limit (select ${literal(sql, headRowCount)})`,
+      order by ${value}, v.id limit (select ${literal(sql, getSampleSize(cityId) * samplesPerHead)})`,
   };
 }
 
