@@ -20,7 +20,7 @@ test('acceptance 1: after sign-up, Discover shows the detected city and the empt
   const phone = await openPhone();
   await signUpAndCompleteProfile(world, phone);
 
-  await expect(phone.getByRole('button', { name: 'Shanghai. Change city' })).toBeVisible();
+  await expect(phone.getByRole('button', { name: 'Shanghai 上海. Change city' })).toBeVisible();
   await expect(phone.getByText('No venues yet in this city')).toBeVisible();
   await expect(phone.getByRole('button', { name: 'Add the first review' })).toBeVisible();
 });

@@ -146,16 +146,16 @@ test('a chosen city survives a restart, and denied location falls back to the IP
   await createTestVenue(world, { cityId: cities.chengdu });
   const phone = await openPhone({ member: await world.member(), permissions: { location: 'denied' } });
 
-  await getButton(phone, 'Shanghai. Change city').click();
+  await getButton(phone, 'Shanghai 上海. Change city').click();
   await phone.getByRole('searchbox').fill('成都');
   await expect(getButton(phone, 'Use my location')).toBeHidden();
   await getButton(phone, /^Chengdu/).click();
   await expect(getButton(phone, /^Plane Tree Coffee/)).toBeVisible();
   await phone.reload();
 
-  await getButton(phone, 'Chengdu. Change city').click();
+  await getButton(phone, 'Chengdu 成都. Change city').click();
   await getButton(phone, 'Use my location').click();
-  await expect(getButton(phone, 'Shanghai. Change city')).toBeVisible();
+  await expect(getButton(phone, 'Shanghai 上海. Change city')).toBeVisible();
 });
 
 test('an unknown IP address leads to the picker, where granted location finds the city', async ({
@@ -168,5 +168,5 @@ test('an unknown IP address leads to the picker, where granted location finds th
 
   await getButton(phone, 'Use my location').click();
 
-  await expect(getButton(phone, 'Bangkok. Change city')).toBeVisible();
+  await expect(getButton(phone, 'Bangkok 曼谷. Change city')).toBeVisible();
 });

@@ -12,12 +12,14 @@ export function CityTitle({ city, onPress }: { city: City; onPress: () => void }
   const locale = useLocale();
   const name = formatCityName(city, locale);
   const otherName = formatCityName(city, locale === 'en' ? 'zh' : 'en');
+  const hasOtherName = otherName !== name;
+  const label = t('changeCity', { city: hasOtherName ? `${name} ${otherName}` : name });
   return (
-    <Touchable label={t('changeCity', { city: name })} onPress={onPress} style={styles.title}>
+    <Touchable label={label} onPress={onPress} style={styles.title}>
       <Text variant="display" role="heading" numberOfLines={1}>
         {name}
       </Text>
-      {otherName !== name && (
+      {hasOtherName && (
         <Text tone="muted" numberOfLines={1} style={styles.otherName}>
           {otherName}
         </Text>

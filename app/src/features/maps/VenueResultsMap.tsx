@@ -77,7 +77,8 @@ export function VenueResultsMap({
     const variant = selectedIds.includes(venue.id) ? 'selected' : 'result';
     const number = isNumbered ? venues.indexOf(venue) + 1 : undefined;
     const content = <PlaceMarker name={name} category={venue.category} variant={variant} number={number} />;
-    return { key: venue.id, position, label: name, content, onPress: selectItems };
+    const label = number ? `${number}. ${name}` : name;
+    return { key: venue.id, position, label, content, onPress: selectItems };
   }
 
   const { view } = viewport;

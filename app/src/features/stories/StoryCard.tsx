@@ -16,7 +16,7 @@ export function StoryCard({ story, width }: { story: StorySummary; width?: numbe
 
   return (
     <Touchable
-      label={t('cardLabel', { title, name: story.author.displayName })}
+      label={null}
       onPress={() => navigation.push('Story', { storyId: story.id })}
       style={[styles.card, { width }]}
     >

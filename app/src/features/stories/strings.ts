@@ -21,7 +21,6 @@ export const useStrings = defineStrings('stories', {
   untitled: { en: 'Untitled', zh: '无标题' },
   draft: { en: 'Draft', zh: '草稿' },
   hidden: { en: 'Hidden', zh: '已隐藏' },
-  cardLabel: { en: '{{title}}, by {{name}}', zh: '{{title}}，作者 {{name}}' },
 
   readingTime: { en: '{{minutes}} min read', zh: '阅读约 {{minutes}} 分钟' },
   edited: { en: 'Edited', zh: '已编辑' },
