@@ -1,6 +1,6 @@
 import { Provider as StoreProvider } from 'jotai';
 import { type ReactNode, useEffect, useState } from 'react';
-import { StatusBar, View } from 'react-native';
+import { StatusBar, useColorScheme, View } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import type { Runtime } from './data/services';
 import { type Device, DeviceContext } from './ports/device';
@@ -8,8 +8,9 @@ import { CrashBoundary, CrashScreen } from './shell/CrashBoundary';
 import { Navigator } from './shell/Navigator';
 import { ServicesProvider } from './shell/ServicesProvider';
 import { startRuntime } from './shell/start-runtime';
-import { themedStyles, useScheme } from './ui';
 import { ToastHost } from './ui/feedback/ToastHost';
+import { SchemeContext } from './ui/theme/styles';
+import { palettes } from './ui/theme/tokens';
 
 function Started({ device }: { device: Device }): ReactNode {
   const [start, setStart] = useState<Runtime | 'starting' | 'failed'>('starting');
@@ -36,16 +37,17 @@ function Started({ device }: { device: Device }): ReactNode {
 }
 
 export function App({ device }: { device: Device }): ReactNode {
+  const scheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   return (
     <DeviceContext value={device}>
-      <SafeAreaProvider>
-        <StatusBar barStyle={useScheme() === 'dark' ? 'light-content' : 'dark-content'} />
-        <View style={useStyles().app}>
-          <Started device={device} />
-        </View>
-      </SafeAreaProvider>
+      <SchemeContext value={scheme}>
+        <SafeAreaProvider>
+          <StatusBar barStyle={scheme === 'dark' ? 'light-content' : 'dark-content'} />
+          <View style={{ flex: 1, backgroundColor: palettes[scheme].background }}>
+            <Started device={device} />
+          </View>
+        </SafeAreaProvider>
+      </SchemeContext>
     </DeviceContext>
   );
 }
-
-const useStyles = themedStyles((palette) => ({ app: { flex: 1, backgroundColor: palette.background } }));

@@ -18,6 +18,8 @@ interface QueryOptions extends QueryTraits {
 export interface Loadable<Data> {
   data: Data | undefined;
   error: Error | null;
+  /** True while `data` is the previous input's result, under `keepPrevious`. */
+  isPlaceholder?: boolean;
   reload: () => Promise<unknown>;
 }
 
@@ -29,6 +31,7 @@ export interface LoadablePages<Item> extends Loadable<Item[]> {
 interface QueryState {
   error: Error | null;
   isPaused: boolean;
+  isPlaceholderData: boolean;
   refetch: () => Promise<unknown>;
 }
 
@@ -36,14 +39,17 @@ const offlineError = new ApiError({ code: 'offline' });
 
 function toLoadable<Data>(
   data: Data | undefined,
-  { error, isPaused, refetch }: QueryState,
+  { error, isPaused, isPlaceholderData, refetch }: QueryState,
   probe: () => void,
 ): Loadable<Data> {
   // What the server now withholds, after a block or a deletion, must not linger from the cache.
   const isWithheld = ['not_found', 'forbidden'].includes(toFailure(error).code);
+  // A previous input's result must not pass for the answer to a request that cannot complete.
+  const isStuckOnPlaceholder = isPlaceholderData && (isPaused || error !== null);
   return {
-    data: isWithheld ? undefined : data,
+    data: isWithheld || isStuckOnPlaceholder ? undefined : data,
     error: isPaused ? offlineError : error,
+    isPlaceholder: isPlaceholderData && !isStuckOnPlaceholder,
     reload() {
       if (isPaused) probe();
       return refetch();

@@ -47,5 +47,5 @@ const useStyles = themedStyles((palette) => ({
     borderWidth: 3,
     borderColor: palette.inset,
   },
-  selected: { backgroundColor: palette.surface },
+  selected: { backgroundColor: palette.raised },
 }));

@@ -1,12 +1,13 @@
 import type { ReactNode } from 'react';
-import { ActivityIndicator, StyleSheet } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import type { Loadable, LoadablePages } from '../../data/queries/use-query';
 import { useCommonStrings } from '../../i18n/common';
 import { LoadFailure, StaleNotice } from '../feedback/Loaded';
 import { RowsSkeleton } from '../feedback/Skeleton';
 import { usePalette } from '../theme/styles';
 import { type Space, space } from '../theme/tokens';
-import { type ListEntry, RecyclingList } from './RecyclingList';
+import { RecyclingList } from './RecyclingList';
+import type { ListEntry } from './RecyclingRow';
 import { Column } from './stacks';
 import { usePullToRefresh } from './use-pull-to-refresh';
 
@@ -17,6 +18,8 @@ interface PagedListProps<Item> {
   estimatedHeight: number;
   /** Scrolls with the rows, and shows in every state. */
   header?: ReactNode;
+  /** Set it for a tall header, so that the rows below the screen stay out of the first render. */
+  estimatedHeaderHeight?: number;
   empty: ReactNode;
   skeleton?: ReactNode;
   gap?: Space;
@@ -31,6 +34,7 @@ export function PagedList<Item>({
   renderItem,
   estimatedHeight,
   header,
+  estimatedHeaderHeight = 100,
   empty,
   skeleton,
   gap = 'md',
@@ -49,13 +53,14 @@ export function PagedList<Item>({
     return error ? (
       <StaleNotice query={query} />
     ) : (
-      <ActivityIndicator aria-label={t('loading')} color={muted} />
+      <ActivityIndicator accessibilityLabel={t('loading')} color={muted} />
     );
   }
 
   const entries: ListEntry[] = [
     {
       key: 'start',
+      estimatedHeight: header ? estimatedHeaderHeight : space.sm,
       render: () => (
         <Column hasGutters gap="md" style={[styles.start, header ? spacing : null]}>
           {header}
@@ -65,6 +70,7 @@ export function PagedList<Item>({
     },
     ...(items ?? []).map((item, index) => ({
       key: keyOf(item),
+      estimatedHeight,
       render: () => (
         <Column hasGutters style={spacing}>
           {renderItem(item, index)}
@@ -73,6 +79,7 @@ export function PagedList<Item>({
     })),
     {
       key: 'end',
+      estimatedHeight,
       render: () => (
         <Column hasGutters style={styles.end}>
           {renderEnd()}
@@ -82,14 +89,16 @@ export function PagedList<Item>({
   ];
 
   return (
+    // If this view were flattened, changing its opacity would detach and reattach the native list.
+    <View collapsable={false} aria-busy={query.isPlaceholder} style={[styles.fill, query.isPlaceholder && styles.dimmed]}>
     <RecyclingList
       entries={entries}
       scrollResetKey={scrollResetKey}
-      estimatedHeight={estimatedHeight}
       refreshControl={usePullToRefresh(query.reload)}
       onEndReached={() => query.loadMore?.()}
-    />
+    /></View>
   );
 }
 
-const styles = StyleSheet.create({ start: { paddingTop: space.sm }, end: { paddingBottom: space.xxl } });
+const styles = StyleSheet.create({
+ fill: { flex: 1 }, dimmed: { opacity: 0.5 }, start: { paddingTop: space.sm }, end: { paddingBottom: space.xxl } });

@@ -1,48 +1,31 @@
-import {
-  type ComponentRef,
-  type ReactElement,
-  type ReactNode,
-  useEffect,
-  useMemo,
-  useRef,
-  useState,
-} from 'react';
-import { type RefreshControlProps, StyleSheet, View } from 'react-native';
+import { type ComponentRef, type ReactElement, type ReactNode, useCallback, useEffect, useMemo, useRef, useState } from 'react';
+import { type LayoutRectangle, type RefreshControlProps, StyleSheet, useWindowDimensions } from 'react-native';
 import { DataProvider, LayoutProvider, RecyclerListView } from 'recyclerlistview';
-
-export interface ListEntry {
-  key: string;
-  render: () => ReactNode;
-}
+import { type ListEntry, RecyclingRow } from './RecyclingRow';
 
 interface RecyclingListProps {
   entries: ListEntry[];
-  estimatedHeight: number;
   refreshControl: ReactElement<RefreshControlProps> | undefined;
   scrollResetKey: string | undefined;
   onEndReached: () => void;
 }
 
-const drawAheadPoints = 600;
+const renderAheadPoints = 600;
 
 /**
- * A recyclerlistview of rows of any height. The library remembers heights by position, which goes wrong
- * when a row is added or removed, so they are measured here and remembered by key.
+ * A recyclerlistview of rows of any height. The library caches heights by index, which goes wrong
+ * when a row is added or removed, so they are measured here and cached by key.
  */
-export function RecyclingList({
-  entries,
-  estimatedHeight,
-  refreshControl,
-  scrollResetKey,
-  onEndReached,
-}: RecyclingListProps): ReactNode {
+export function RecyclingList({ entries, refreshControl, scrollResetKey, onEndReached }: RecyclingListProps): ReactNode {
   const list = useRef<ComponentRef<typeof RecyclerListView>>(null);
-  const [width, setWidth] = useState(0);
+  const windowSize = useWindowDimensions();
   const [heights] = useState(() => new Map<string, number>());
-  const shown = useRef(entries);
-  shown.current = entries;
+  const latestEntries = useRef(entries);
+  latestEntries.current = entries;
 
-  useEffect(() => list.current?.scrollToTop(), [scrollResetKey]);
+  useEffect(() => {
+    if (list.current?.getCurrentScrollOffset()) list.current.scrollToTop();
+  }, [scrollResetKey]);
 
   const dataProvider = useMemo(() => new DataProvider((a, b) => a !== b).cloneWithRows(entries), [entries]);
   const layoutProvider = useMemo(
@@ -50,54 +33,58 @@ export function RecyclingList({
       new LayoutProvider(
         () => 'row',
         (_type, size, index) => {
-          size.width = width;
-          size.height = heights.get(shown.current[index]?.key ?? '') ?? estimatedHeight;
+          const entry = latestEntries.current[index];
+          // The library clamps this to the list's own width.
+          size.width = windowSize.width;
+          size.height = entry ? (heights.get(entry.key) ?? entry.estimatedHeight) : 0;
         },
       ),
-    [width, heights, estimatedHeight],
+    [windowSize.width, heights],
   );
 
-  function measure(key: string, size: { width: number; height: number }): void {
-    const height = Math.ceil(size.height);
-    // A screen that is covered by another may be laid out with no width.
-    if (size.width === 0 || heights.get(key) === height) return;
-    heights.set(key, height);
-    list.current?.forceRerender();
+  const handleMeasure = useCallback(
+    (key: string, layout: LayoutRectangle): void => {
+      const height = Math.ceil(layout.height);
+      // A screen that is covered by another may be laid out with no width.
+      if (layout.width === 0 || heights.get(key) === height) return;
+      heights.set(key, height);
+      list.current?.forceRerender();
+    },
+    [heights],
+  );
+
+  function isInViewport(index: number): boolean {
+    const layout = layoutProvider.getLayoutManager()?.getLayouts()[index];
+    if (!layout) return true;
+    const top = layout.y - (list.current?.getCurrentScrollOffset() ?? 0);
+    return top + layout.height > 0 && top < windowSize.height;
   }
 
   return (
-    <View style={styles.fill} onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width || width)}>
-      {width > 0 && (
-        <RecyclerListView
-          ref={list}
-          dataProvider={dataProvider}
-          layoutProvider={layoutProvider}
-          rowRenderer={(_type, { key, render }: ListEntry) => (
-            // The key keeps one row's state from turning up in the row that reuses its cell.
-            <View
-              key={key}
-              testID="list-row"
-              style={styles.row}
-              onLayout={({ nativeEvent }) => measure(key, nativeEvent.layout)}
-            >
-              {render()}
-            </View>
-          )}
-          renderAheadOffset={drawAheadPoints}
-          onEndReached={onEndReached}
-          onEndReachedThresholdRelative={2}
-          canChangeSize
-          suppressBoundedSizeException
-          scrollViewProps={{
-            refreshControl,
-            keyboardShouldPersistTaps: 'handled',
-            keyboardDismissMode: 'interactive',
-          }}
-          style={styles.fill}
-        />
+    <RecyclerListView
+      ref={list}
+      dataProvider={dataProvider}
+      layoutProvider={layoutProvider}
+      rowRenderer={(_type, entry: ListEntry, index) => (
+        // The key prevents one row's state from leaking into the row that reuses its cell.
+        <RecyclingRow key={entry.key} entry={entry} isInViewport={isInViewport(index)} onMeasure={handleMeasure} />
       )}
-    </View>
+      renderAheadOffset={renderAheadPoints}
+      onEndReached={onEndReached}
+      onEndReachedThresholdRelative={2}
+      // With an initial size, the first rows render with the screen instead of after a layout pass.
+      layoutSize={windowSize}
+      canChangeSize
+      suppressBoundedSizeException
+      scrollViewProps={{
+        testID: 'list-scroller',
+        refreshControl,
+        keyboardShouldPersistTaps: 'handled',
+        keyboardDismissMode: 'interactive',
+      }}
+      style={styles.fill}
+    />
   );
 }
 
-const styles = StyleSheet.create({ fill: { flex: 1 }, row: { position: 'absolute', left: 0, right: 0 } });
+const styles = StyleSheet.create({ fill: { flex: 1 } });

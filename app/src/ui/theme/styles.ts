@@ -1,8 +1,12 @@
-import { type ImageStyle, StyleSheet, type TextStyle, useColorScheme, type ViewStyle } from 'react-native';
+import { createContext, useContext } from 'react';
+import { type ImageStyle, StyleSheet, type TextStyle, type ViewStyle } from 'react-native';
 import { type Palette, palettes } from './tokens';
 
+/** Provided by `App`, so that each themed component needs no appearance subscription of its own. */
+export const SchemeContext = createContext<'light' | 'dark'>('light');
+
 export function useScheme(): 'light' | 'dark' {
-  return useColorScheme() === 'dark' ? 'dark' : 'light';
+  return useContext(SchemeContext);
 }
 
 export function usePalette(): Palette {

@@ -2,6 +2,8 @@ const light = {
   background: '#FAF7F2',
   surface: '#FFFFFF',
   inset: '#F1ECE4',
+  // Lighter than `inset` in both themes: the selected part of a control.
+  raised: '#FFFFFF',
   hairline: '#E7E0D5',
   outline: '#8A8177',
   ink: '#1D1A17',
@@ -27,6 +29,7 @@ const dark: Palette = {
   background: '#141210',
   surface: '#1F1C19',
   inset: '#2A2622',
+  raised: '#4A433C',
   hairline: '#332E29',
   outline: '#80776C',
   ink: '#F4EFE8',
