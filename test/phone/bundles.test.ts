@@ -42,6 +42,13 @@ describe.each(['ios', 'android'])('the %s release bundle', (platform) => {
     expect(app.errors).toEqual([]);
   });
 
+  test('opens the link that launched it', async () => {
+    const app = launchApp({ session: editorSession, initialUrl: 'expatsocial://settings' });
+
+    await expect.poll(app.getText).toContain('Sign out');
+    expect(app.errors).toEqual([]);
+  });
+
   test('renders every deep link of the demo without an error', async () => {
     const app = launchApp({ session: editorSession });
     await expect.poll(app.getText).toContain('Trending');

@@ -20,7 +20,7 @@ const removeApisMissingInHermes = `
  * Runs the release bundle that `npm run bundle:phone` wrote, in a context that has only a phone's globals.
  * All of its JavaScript is real, including React Native and the adapters; only native code is stubbed.
  */
-export function launchBundle({ platform, language, serverUrl, session }) {
+export function launchBundle({ platform, language, serverUrl, session, initialUrl }) {
   const errors = [];
   const callableModules = {};
   let isRunning = true;
@@ -49,7 +49,7 @@ export function launchBundle({ platform, language, serverUrl, session }) {
     HermesInternal: { hasPromise: () => true },
     nativeFabricUIManager: fabric.uiManager,
     nativeModuleProxy: createNativeModuleProxy(
-      { platform, language, serverUrl, session, errors },
+      { platform, language, serverUrl, session, initialUrl, errors },
       networking.modules,
     ),
     nativeLoggingHook: (message, level) => level === errorLogLevel && errors.push(message),

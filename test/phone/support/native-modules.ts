@@ -8,7 +8,7 @@ const unlinkedModules = {
 };
 
 /** Stubs every native module. A method that is not listed here does nothing and resolves to undefined. */
-export function createNativeModuleProxy({ platform, language, serverUrl, session, errors }, extraModules) {
+export function createNativeModuleProxy({ platform, language, serverUrl, session, initialUrl, errors }, extraModules) {
   const screen = { width: 390, height: 844, scale: 1, fontScale: 1 };
   const withConstants = (constants) => ({ getConstants: () => constants });
   const implementedModules = {
@@ -24,6 +24,8 @@ export function createNativeModuleProxy({ platform, language, serverUrl, session
           ),
         ),
     },
+    IntentAndroid: { getInitialURL: async () => initialUrl },
+    LinkingManager: { getInitialURL: async () => initialUrl },
     NativeMicrotasksCxx: { queueMicrotask },
     NativePerformanceCxx: { now: () => performance.now(), timeOrigin: () => performance.timeOrigin },
     PlatformConstants: withConstants({
