@@ -1,7 +1,10 @@
 // The benchmark serialises each of these functions into the page, so none can use anything outside itself.
 
 /** Clicks `button`, and returns the milliseconds until `minCount` new elements matching `selector` are painted. */
-export async function measureOpenMs(button: HTMLElement, { selector, minCount }: { selector: string; minCount: number }): Promise<number> {
+export async function measureOpenMs(
+  button: HTMLElement,
+  { selector, minCount }: { selector: string; minCount: number },
+): Promise<number> {
   const previousElements = new Set(document.querySelectorAll(selector));
   const isContentVisible = (): boolean =>
     [...document.querySelectorAll(selector)].filter(
@@ -11,7 +14,8 @@ export async function measureOpenMs(button: HTMLElement, { selector, minCount }:
   const startedAt = performance.now();
   button.click();
   do {
-    if (performance.now() - startedAt > 30_000) throw new Error(`Fewer than ${minCount} new elements match ${selector}.`);
+    if (performance.now() - startedAt > 30_000)
+      throw new Error(`Fewer than ${minCount} new elements match ${selector}.`);
     await new Promise(requestAnimationFrame);
   } while (!isContentVisible());
   // A task queued from an animation frame runs after that frame's layout and paint.

@@ -8,7 +8,10 @@ const unlinkedModules = {
 };
 
 /** Stubs every native module. A method that is not listed here does nothing and resolves to undefined. */
-export function createNativeModuleProxy({ platform, language, serverUrl, session, initialUrl, errors }, extraModules) {
+export function createNativeModuleProxy(
+  { platform, language, serverUrl, session, initialUrl, errors },
+  extraModules,
+) {
   const screen = { width: 390, height: 844, scale: 1, fontScale: 1 };
   const withConstants = (constants) => ({ getConstants: () => constants });
   const implementedModules = {
@@ -44,6 +47,7 @@ export function createNativeModuleProxy({ platform, language, serverUrl, session
     RNPermissions: {
       check: async () => 'denied',
       checkMultiple: async () => ({}),
+      requestMultiple: async () => ({}),
       checkNotifications: async () => ({ status: 'granted', settings: {} }),
     },
     SourceCode: withConstants({ scriptURL: 'file:///main.jsbundle' }),

@@ -90,15 +90,24 @@ export function PagedList<Item>({
 
   return (
     // If this view were flattened, changing its opacity would detach and reattach the native list.
-    <View collapsable={false} aria-busy={query.isPlaceholder} style={[styles.fill, query.isPlaceholder && styles.dimmed]}>
-    <RecyclingList
-      entries={entries}
-      scrollResetKey={scrollResetKey}
-      refreshControl={usePullToRefresh(query.reload)}
-      onEndReached={() => query.loadMore?.()}
-    /></View>
+    <View
+      collapsable={false}
+      aria-busy={query.isPlaceholder}
+      style={[styles.fill, query.isPlaceholder && styles.dimmed]}
+    >
+      <RecyclingList
+        entries={entries}
+        scrollResetKey={scrollResetKey}
+        refreshControl={usePullToRefresh(query.reload)}
+        onEndReached={() => query.loadMore?.()}
+      />
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
- fill: { flex: 1 }, dimmed: { opacity: 0.5 }, start: { paddingTop: space.sm }, end: { paddingBottom: space.xxl } });
+  fill: { flex: 1 },
+  dimmed: { opacity: 0.5 },
+  start: { paddingTop: space.sm },
+  end: { paddingBottom: space.xxl },
+});

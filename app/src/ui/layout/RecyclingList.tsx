@@ -1,5 +1,19 @@
-import { type ComponentRef, type ReactElement, type ReactNode, useCallback, useEffect, useMemo, useRef, useState } from 'react';
-import { type LayoutRectangle, type RefreshControlProps, StyleSheet, useWindowDimensions } from 'react-native';
+import {
+  type ComponentRef,
+  type ReactElement,
+  type ReactNode,
+  useCallback,
+  useEffect,
+  useMemo,
+  useRef,
+  useState,
+} from 'react';
+import {
+  type LayoutRectangle,
+  type RefreshControlProps,
+  StyleSheet,
+  useWindowDimensions,
+} from 'react-native';
 import { DataProvider, LayoutProvider, RecyclerListView } from 'recyclerlistview';
 import { type ListEntry, RecyclingRow } from './RecyclingRow';
 
@@ -16,7 +30,12 @@ const renderAheadPoints = 600;
  * A recyclerlistview of rows of any height. The library caches heights by index, which goes wrong
  * when a row is added or removed, so they are measured here and cached by key.
  */
-export function RecyclingList({ entries, refreshControl, scrollResetKey, onEndReached }: RecyclingListProps): ReactNode {
+export function RecyclingList({
+  entries,
+  refreshControl,
+  scrollResetKey,
+  onEndReached,
+}: RecyclingListProps): ReactNode {
   const list = useRef<ComponentRef<typeof RecyclerListView>>(null);
   const windowSize = useWindowDimensions();
   const [heights] = useState(() => new Map<string, number>());
@@ -67,7 +86,12 @@ export function RecyclingList({ entries, refreshControl, scrollResetKey, onEndRe
       layoutProvider={layoutProvider}
       rowRenderer={(_type, entry: ListEntry, index) => (
         // The key prevents one row's state from leaking into the row that reuses its cell.
-        <RecyclingRow key={entry.key} entry={entry} isInViewport={isInViewport(index)} onMeasure={handleMeasure} />
+        <RecyclingRow
+          key={entry.key}
+          entry={entry}
+          isInViewport={isInViewport(index)}
+          onMeasure={handleMeasure}
+        />
       )}
       renderAheadOffset={renderAheadPoints}
       onEndReached={onEndReached}

@@ -22,7 +22,11 @@ export function RecyclingRow({ entry, isInViewport, onMeasure }: RecyclingRowPro
   return useMemo(
     () =>
       isReady && (
-        <View testID="list-row" style={styles.row} onLayout={({ nativeEvent }) => onMeasure(entry.key, nativeEvent.layout)}>
+        <View
+          testID="list-row"
+          style={styles.row}
+          onLayout={({ nativeEvent }) => onMeasure(entry.key, nativeEvent.layout)}
+        >
           {entry.render()}
         </View>
       ),
