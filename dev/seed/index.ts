@@ -7,7 +7,6 @@ import { seedEvents } from './events.ts';
 import { seedFeed } from './feed.ts';
 import { seedGuides } from './guides.ts';
 import { seedMatching } from './matching.ts';
-import { seedReadNotifications } from './notifications.ts';
 import { seedProfiles } from './profiles.ts';
 import { seedEventReviews, seedReviews } from './reviews.ts';
 import { seedSafety } from './safety.ts';
@@ -29,7 +28,6 @@ const parts = [
   seedChat,
   seedWallet,
   seedSafety,
-  seedReadNotifications,
 ];
 
 export async function seedDemoOnce(environment: Environment): Promise<void> {

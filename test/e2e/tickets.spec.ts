@@ -102,6 +102,23 @@ test('a refused payment shows a toast, and a later attempt can be resumed and pa
   expect(rows.map(({ state }) => state)).toEqual(['failed', 'paid']);
 });
 
+test('a payment made as the connection drops opens its ticket on reconnection', async ({
+  world,
+  openPhone,
+}) => {
+  const event = await createTestEvent(world, { priceFen: 100 });
+  const phone = await openPhone({ member: await world.member(), path: `/events/${event.id}` });
+  await getButton(phone, 'Join').click();
+  await expect(getButton(phone, 'Pay')).toBeEnabled();
+
+  await phone.setOffline(true);
+  await answerCashier(phone, 'pay');
+  await expect(phone.getByText(/no need to pay again/)).toBeVisible();
+  await phone.setOffline(false);
+
+  await expect(phone.getByRole('img', { name: 'Ticket QR code' })).toBeVisible();
+});
+
 test('offline, payment is disabled and a ticket never opened before shows its QR code', async ({
   world,
   openPhone,

@@ -21,7 +21,10 @@ export function InviteToEventScreen({ route: { params } }: ScreenProps<'InviteTo
 
   return (
     <Screen title={t('inviteToEvent')}>
-      <MatchSelection matchId={params?.matchId}>
+      <MatchSelection
+        matchId={params?.matchId}
+        subject={eventQuery.data && <EventRow event={eventQuery.data} />}
+      >
         {(matchId, inviteeField) =>
           eventId ? (
             <Loaded query={eventQuery}>

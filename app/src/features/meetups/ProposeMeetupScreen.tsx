@@ -5,7 +5,7 @@ import { type ReactNode, useState } from 'react';
 import { useApiQuery } from '../../data';
 import type { ScreenProps } from '../../navigation';
 import { Loaded, Screen, Scroll, SearchButton } from '../../ui';
-import { VenuePickerSheet } from '../venues';
+import { VenuePickerSheet, VenueRow } from '../venues';
 import { MatchSelection } from './MatchSelection';
 import { MeetupSuggestions } from './MeetupSuggestions';
 import { ProposalForm } from './ProposalForm';
@@ -19,7 +19,10 @@ export function ProposeMeetupScreen({ route: { params } }: ScreenProps<'ProposeM
 
   return (
     <Screen title={t('proposeVenue')}>
-      <MatchSelection matchId={params?.matchId}>
+      <MatchSelection
+        matchId={params?.matchId}
+        subject={venueQuery.data && <VenueRow venue={venueQuery.data} />}
+      >
         {(matchId, inviteeField) =>
           venueId ? (
             <Loaded query={venueQuery}>

@@ -19,6 +19,10 @@ export function VenueWarning({ proposal, member }: MeetupPlan): ReactNode {
 
   const name = member.displayName;
   const isReceived = proposal.proposerId === member.id;
+  // In a new city no venue has reviews, so that warning alone does not suggest a scam at a park or a café.
+  const isScamPattern =
+    warnings.includes('addedByProposer') || ['bar', 'nightlife'].includes(proposal.venue.category);
+  const adviceText = t(isScamPattern ? 'scamAdvice' : 'generalAdvice');
   const warningTexts = {
     unlisted: t('unlisted'),
     addedByProposer: isReceived ? t('addedByOther', { name }) : t('addedByYou'),
@@ -31,7 +35,7 @@ export function VenueWarning({ proposal, member }: MeetupPlan): ReactNode {
         {warnings.map((warning) => (
           <IconLine key={warning} icon={TriangleAlert} tone="gold" text={warningTexts[warning]} />
         ))}
-        <Text variant="detail">{isReceived ? t('scamAdvice') : t('warningShownToOther', { name })}</Text>
+        <Text variant="detail">{isReceived ? adviceText : t('warningShownToOther', { name })}</Text>
         {isReceived && (
           <Button
             label={t('reportProposal')}

@@ -65,6 +65,10 @@ export const useStrings = defineStrings('meetups', {
     en: 'Luring a match to an overcharging bar is a known scam. See the prices before you order, or pick somewhere better known.',
     zh: '“酒托”“饭托”是常见骗局。点单前请先看清价格，或换一个更多人去过的地方。',
   },
+  generalAdvice: {
+    en: 'Look it up before you go, and check the prices before you order.',
+    zh: '出发前可以先查一查，消费前请看清价格。',
+  },
   warningShownToOther: { en: '{{name}} sees this note too.', zh: '{{name}} 也会看到这条提示。' },
   alternatives: { en: 'Propose another place instead', zh: '改约其他地点' },
   somewhereElse: { en: 'Choose a place', zh: '自己选一个' },

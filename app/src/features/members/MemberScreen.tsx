@@ -61,7 +61,7 @@ function MemberActions({ page: { profile, isFollowing, matchId } }: { page: Memb
           label={t('message')}
           icon={MessageCircle}
           isCompact
-          onPress={() => navigation.navigate('Chat', { matchId })}
+          onPress={() => navigation.navigate('Chat', { matchId }, { pop: true })}
           style={styles.action}
         />
       )}
