@@ -8,7 +8,7 @@ import { StyleSheet } from 'react-native';
 import { useAction } from '../../../data';
 import { useCommonStrings, useLocale } from '../../../i18n';
 import { useNavigation } from '../../../navigation';
-import { BilingualName, Button, Card, Column, IconButton, Pill, Row, useDialogs } from '../../../ui';
+import { BilingualName, Button, Card, Column, Icon, IconButton, Row, useDialogs } from '../../../ui';
 import { formatCityName, useCity } from '../../geo';
 import { filtersAtom } from '../filters';
 import { useStrings } from '../strings';
@@ -58,7 +58,10 @@ export function TripCard({ trip, onEdit }: { trip: Trip; onEdit: () => void }): 
         <IconButton icon={Trash} label={common('delete')} ground="inset" onPress={confirmDelete} />
       </Row>
       <Row>
-        <Pill icon={Plane} tone="gold" label={summary} />
+        <Icon shape={Plane} size={17} tone="gold" />
+        <Text variant="detail" tone="gold" isStrong>
+          {summary}
+        </Text>
       </Row>
       <Row wraps>
         <Button
