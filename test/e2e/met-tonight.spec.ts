@@ -11,8 +11,7 @@ test('two checked-in guests opt in to Met tonight and match there', async ({ wor
   const emmaPhone = await openPhone({ member: emma, path: '/people' });
   const haoranPhone = await openPhone({ member: haoran, language: 'zh', path: `/events/${event.id}/met` });
 
-  await expect(emmaPhone.getByText('Met tonight: Dumpling night')).toBeVisible();
-  await pressButton(emmaPhone, 'Open');
+  await pressButton(emmaPhone, 'Met tonight: Dumpling night');
   await pressButton(emmaPhone, 'Count me in');
   await expect(emmaPhone.getByText('No more guests for now')).toBeVisible();
 

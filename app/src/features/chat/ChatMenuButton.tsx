@@ -3,7 +3,6 @@ import { matching } from '@expat/contract/matching';
 import { meetups } from '@expat/contract/meetups';
 import Ban from 'lucide-react-native/icons/ban';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
-import Flag from 'lucide-react-native/icons/flag';
 import User from 'lucide-react-native/icons/user';
 import UserMinus from 'lucide-react-native/icons/user-minus';
 import type { ReactNode } from 'react';
@@ -11,6 +10,7 @@ import { useAction } from '../../data';
 import { useCommonStrings } from '../../i18n';
 import { useNavigation } from '../../navigation';
 import { IconButton, type MenuItem, useDialogs } from '../../ui';
+import { useMenuItems } from '../content-actions';
 import { useBlockMember } from '../safety';
 import { useStrings } from './strings';
 
@@ -25,6 +25,7 @@ export function ChatMenuButton({ header: { matchId, member }, onClosed }: ChatMe
   const common = useCommonStrings();
   const navigation = useNavigation();
   const { confirm, showMenu } = useDialogs();
+  const { buildReportItem } = useMenuItems();
   const blockMember = useBlockMember(onClosed);
   const endMatch = useAction(matching.endMatch, {
     refreshes: [chat.listChats, meetups.listPlans],
@@ -46,11 +47,7 @@ export function ChatMenuButton({ header: { matchId, member }, onClosed }: ChatMe
       icon: User,
       onPress: () => navigation.navigate('Member', { memberId: member.id }),
     },
-    {
-      label: common('report'),
-      icon: Flag,
-      onPress: () => navigation.navigate('Report', { targetType: 'profile', targetId: member.id }),
-    },
+    buildReportItem('profile', member.id),
     { label: t('unmatch'), icon: UserMinus, isDestructive: true, onPress: confirmUnmatch },
     { label: t('block'), icon: Ban, isDestructive: true, onPress: () => blockMember(member) },
   ];

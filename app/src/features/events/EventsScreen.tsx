@@ -10,11 +10,13 @@ import { useNavigation } from '../../navigation';
 import {
   Button,
   CardSkeleton,
+  Chip,
+  Column,
   EmptyState,
   IconButton,
   PagedList,
+  Rail,
   Screen,
-  Segmented,
   TitleWithFilter,
 } from '../../ui';
 import { CityPickerSheet, formatCityName, useCity } from '../geo';
@@ -42,14 +44,22 @@ export function EventsScreen(): ReactNode {
 
   const cityText = city ? formatCityName(city, locale) : t('chooseCity');
 
+  const kindOptions = [{ value: undefined, label: t('allKinds') }, ...optionsOf(eventKindLabels, locale)];
   const header = (
     <>
-      <Segmented
-        label={t('kind')}
-        options={[{ value: undefined, label: t('allKinds') }, ...optionsOf(eventKindLabels, locale)]}
-        value={kind}
-        onChange={setKind}
-      />
+      <Column role="radiogroup" aria-label={t('kind')}>
+        <Rail gap="sm">
+          {kindOptions.map(({ value, label }) => (
+            <Chip
+              key={label}
+              role="radio"
+              label={label}
+              isSelected={value === kind}
+              onPress={() => setKind(value)}
+            />
+          ))}
+        </Rail>
+      </Column>
       {role === 'editor' && (
         <Button
           icon={CalendarCog}

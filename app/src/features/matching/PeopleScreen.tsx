@@ -7,7 +7,7 @@ import { type ReactNode, useEffect, useState } from 'react';
 import { useApiQuery, useServices } from '../../data';
 import { useLocale } from '../../i18n';
 import { useNavigation } from '../../navigation';
-import { EmptyState, IconButton, Notice, Screen } from '../../ui';
+import { Chip, EmptyState, IconButton, Rail, Screen } from '../../ui';
 import { useOwnProfile } from '../profiles';
 import { ageBounds, filtersAtom } from './filters';
 import { FiltersSheet } from './FiltersSheet';
@@ -33,6 +33,7 @@ export function PeopleScreen(): ReactNode {
     maxAge: maxAge < ageBounds[1] ? maxAge : undefined,
   };
   const stack = useApiQuery(matching.getStack, input ?? null);
+  const metTonightEvents = stack.data?.metTonightEvents ?? [];
 
   // The tab stays mounted, and its cards go stale while another screen is open.
   const hasLoaded = stack.data !== undefined;
@@ -47,18 +48,20 @@ export function PeopleScreen(): ReactNode {
     >
       <CardStack
         query={city ? stack : { ...ownProfile, data: undefined }}
-        header={stack.data?.metTonightEvents.map((event) => (
-          <Notice
-            key={event.id}
-            tone="jade"
-            icon={PartyPopper}
-            text={t('metTonightAt', { title: event.title[locale] })}
-            action={{
-              label: t('open'),
-              onPress: () => navigation.navigate('MetTonight', { eventId: event.id }),
-            }}
-          />
-        ))}
+        header={
+          metTonightEvents.length > 0 && (
+            <Rail gap="sm">
+              {metTonightEvents.map((event) => (
+                <Chip
+                  key={event.id}
+                  icon={PartyPopper}
+                  label={t('metTonightAt', { title: event.title[locale] })}
+                  onPress={() => navigation.navigate('MetTonight', { eventId: event.id })}
+                />
+              ))}
+            </Rail>
+          )
+        }
         empty={
           <EmptyState
             icon={Users}

@@ -73,7 +73,6 @@ export const useStrings = defineStrings('matching', {
 
   metTonight: { en: 'Met tonight', zh: '今晚相遇' },
   metTonightAt: { en: 'Met tonight: {{title}}', zh: '今晚相遇：{{title}}' },
-  open: { en: 'Open', zh: '查看' },
   invitation: { en: 'Find the people you met', zh: '找到你在活动上遇见的人' },
   invitationDetail: {
     en: 'Only checked-in guests who opt in can see each other here, until {{time}}.',

@@ -31,7 +31,9 @@ export function MeScreen({ navigation }: ScreenProps<'Me'>): ReactNode {
             <OwnAvatar size={72} />
             <Column isFlexible gap="xs">
               <Row wraps>
-                <Text variant="section">{profile?.displayName}</Text>
+                <Text variant="section" numberOfLines={2}>
+                  {profile?.displayName}
+                </Text>
                 {isExpert && <ExpertMark />}
               </Row>
               <Row gap="none">

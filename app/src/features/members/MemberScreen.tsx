@@ -1,7 +1,6 @@
 import { type MemberPage, members } from '@expat/contract/members';
 import Ban from 'lucide-react-native/icons/ban';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
-import Flag from 'lucide-react-native/icons/flag';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Pencil from 'lucide-react-native/icons/pencil';
 import type { ReactNode } from 'react';
@@ -20,6 +19,7 @@ import {
   Screen,
   useDialogs,
 } from '../../ui';
+import { useMenuItems } from '../content-actions';
 import { FollowButton } from '../follows';
 import { ProfileDetails, ProfilePhotos, ProfileSummary } from '../profiles';
 import { useBlockMember } from '../safety';
@@ -31,14 +31,11 @@ function SafetyMenuButton({ profile }: Pick<MemberPage, 'profile'>): ReactNode {
   const t = useStrings();
   const common = useCommonStrings();
   const navigation = useNavigation();
+  const { buildReportItem } = useMenuItems();
   const { showMenu } = useDialogs();
   const blockMember = useBlockMember(() => navigation.goBack());
   const items = [
-    {
-      label: common('report'),
-      icon: Flag,
-      onPress: () => navigation.navigate('Report', { targetType: 'profile', targetId: profile.id }),
-    },
+    buildReportItem('profile', profile.id),
     { label: t('block'), icon: Ban, isDestructive: true, onPress: () => blockMember(profile) },
   ];
   return (

@@ -1,13 +1,25 @@
+import type { EventSummary } from '@expat/contract/events';
 import Pencil from 'lucide-react-native/icons/pencil';
 import ScanLine from 'lucide-react-native/icons/scan-line';
 import type { ReactNode } from 'react';
 import { useAccount } from '../../data';
+import { useFormat, useLocale } from '../../i18n';
 import { type ScreenProps, useNavigation } from '../../navigation';
 import { Button, CardSkeleton, IconButton, LoadedScroll, Screen } from '../../ui';
+import { ShareButton } from '../content-actions';
 import { EventDescription, EventOverview, useLiveEvent } from '../events';
+import { getVenueName } from '../venues';
 import { EventLinks } from './EventLinks';
 import { JoinActions } from './JoinActions';
 import { useStrings } from './strings';
+
+function ShareEventButton({ event }: { event: EventSummary }): ReactNode {
+  const format = useFormat();
+  const locale = useLocale();
+  const { id, title, startsAt, timeZone, venue } = event;
+  const lines = [title.en, title.zh, format.dateTime(startsAt, timeZone), getVenueName(venue, locale)];
+  return <ShareButton lines={lines} path={`events/${id}`} />;
+}
 
 function EditorActions({ eventId }: { eventId: string }): ReactNode {
   const t = useStrings();
@@ -37,8 +49,12 @@ export function EventScreen({ route }: ScreenProps<'Event'>): ReactNode {
 
   return (
     <Screen
-      title={t('event')}
-      actions={canManage && <EditorActions eventId={eventId} />}
+      actions={
+        <>
+          {canManage && <EditorActions eventId={eventId} />}
+          {query.data && <ShareEventButton event={query.data} />}
+        </>
+      }
       footer={query.data && <JoinActions event={query.data} />}
     >
       <LoadedScroll query={query} skeleton={<CardSkeleton aspectRatio={16 / 9} />}>

@@ -85,14 +85,16 @@ export function TicketStub({ ticket }: { ticket: Ticket }): ReactNode {
     <View style={styles.stub}>
       <Column gap="sm" style={styles.details}>
         <TicketPills ticket={ticket} />
-        <BilingualName name={event.title} variant="section" />
+        <BilingualName name={event.title} variant="section" numberOfLines={2} />
         <Row>
           <Icon shape={Clock} size={17} tone="muted" />
           <Text variant="label">{format.dateTime(event.startsAt, event.timeZone)}</Text>
         </Row>
         <Row>
           <Icon shape={MapPin} size={17} tone="muted" />
-          <Text variant="label">{getVenueName(event.venue, locale)}</Text>
+          <Text variant="label" numberOfLines={2}>
+            {getVenueName(event.venue, locale)}
+          </Text>
         </Row>
       </Column>
       <Perforation />

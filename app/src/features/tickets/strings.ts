@@ -2,7 +2,6 @@ import type { ticketsContract } from '@expat/contract/tickets';
 import { defineStrings, type ErrorWording } from '../../i18n';
 
 export const useStrings = defineStrings('tickets', {
-  event: { en: 'Event', zh: '活动详情' },
   editEvent: { en: 'Edit event', zh: '编辑活动' },
   openDoor: { en: 'Check guests in', zh: '现场签到' },
   inviteMatch: { en: 'Invite a match', zh: '邀请配对的人' },

@@ -8,7 +8,7 @@ import { StyleSheet } from 'react-native';
 import { useAction } from '../../../data';
 import { useCommonStrings, useLocale } from '../../../i18n';
 import { useNavigation } from '../../../navigation';
-import { BilingualName, Button, Card, Column, Icon, IconButton, Row, useDialogs } from '../../../ui';
+import { BilingualName, Button, Card, Column, Icon, IconButton, Row, Text, useDialogs } from '../../../ui';
 import { formatCityName, useCity } from '../../geo';
 import { filtersAtom } from '../filters';
 import { useStrings } from '../strings';
