@@ -62,6 +62,6 @@ export async function seedWallet(demo: Demo): Promise<void> {
   await requestDemoWithdrawal(demo, 'laotang', 7660, {
     method: 'wechat',
     accountName: '唐建国',
-    accountNumber: 'laotang_demo',
+    accountNumber: 'laotang2027',
   });
 }

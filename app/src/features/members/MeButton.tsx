@@ -10,16 +10,19 @@ export function MeButton(): ReactNode {
   const t = useStrings();
   const navigation = useNavigation();
   return (
-    <Touchable label={t('me')} onPress={() => navigation.navigate('Me')} style={styles.target}>
-      <OwnAvatar size={36} />
+    <View>
+      <Touchable label={t('me')} onPress={() => navigation.navigate('Me')} style={styles.target}>
+        <OwnAvatar size={36} />
+      </Touchable>
+      {/* Outside the button, whose label would hide the count from screen readers. */}
       <View style={styles.badge}>
         <UnreadBadge />
       </View>
-    </Touchable>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
   target: { width: touchTarget, height: touchTarget, alignItems: 'center', justifyContent: 'center' },
-  badge: { position: 'absolute', top: 0, right: 0 },
+  badge: { position: 'absolute', top: 0, right: 0, pointerEvents: 'none' },
 });

@@ -70,8 +70,8 @@ export const useStrings = defineStrings('moderation', {
   suspend: { en: 'Suspend', zh: '封禁账号' },
   suspendTitle: { en: 'Suspend {{name}}?', zh: '确定封禁 {{name}}？' },
   suspendMessage: {
-    en: 'They’re signed out at once and can’t sign in until an editor lifts the suspension.',
-    zh: '对方将立即退出登录，解除封禁前无法再登录。',
+    en: 'They’re signed out at once and can’t sign in until an editor lifts the suspension. Tickets that can still be cancelled are cancelled and refunded.',
+    zh: '对方将立即退出登录，解除封禁前无法再登录。仍可取消的门票会被取消并退款。',
   },
   liftSuspension: { en: 'Lift the suspension', zh: '解除封禁' },
   suspensionLifted: { en: 'Suspension lifted', zh: '已解除封禁' },

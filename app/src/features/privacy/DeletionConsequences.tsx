@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useAccount } from '../../data';
 import { useFormat } from '../../i18n';
 import { ListRow, Notice, RowGroup, Section, Text } from '../../ui';
+import { ExportDataRow } from './ExportDataRow';
 import { useStrings } from './strings';
 
 export function DeletionConsequences({ preview }: { preview: DeletionPreview }): ReactNode {
@@ -25,6 +26,9 @@ export function DeletionConsequences({ preview }: { preview: DeletionPreview }):
       {nonRefundableFen > 0 && (
         <Notice text={t('nonRefundable', { amount: format.money(nonRefundableFen) })} />
       )}
+      <RowGroup>
+        <ExportDataRow title={t('exportFirst')} />
+      </RowGroup>
       <Section title={t('removed')}>
         <RowGroup>
           <ListRow title={t('profile')} detail={t('profileDetail')} />

@@ -1,2 +1,2 @@
 export { privacyFeature } from './feature';
-export { useExportData } from './use-export-data';
+export { ExportDataRow } from './ExportDataRow';

@@ -7,6 +7,7 @@ export const useStrings = defineStrings('privacy', {
     en: 'This can’t be undone. If you sign in with {{address}} again, you’ll start from scratch.',
     zh: '注销后无法恢复。再次使用 {{address}} 登录会创建一个新账号。',
   },
+  exportFirst: { en: 'Save a copy of my data first', zh: '先导出一份我的数据' },
   removed: { en: 'What is deleted', zh: '将被删除' },
   profile: { en: 'Profile, photos and videos', zh: '个人资料、照片和视频' },
   profileDetail: {

@@ -1,27 +1,21 @@
 import Ban from 'lucide-react-native/icons/ban';
 import Bell from 'lucide-react-native/icons/bell';
-import Download from 'lucide-react-native/icons/download';
 import Info from 'lucide-react-native/icons/info';
 import LogOut from 'lucide-react-native/icons/log-out';
 import MonitorSmartphone from 'lucide-react-native/icons/monitor-smartphone';
 import UserX from 'lucide-react-native/icons/user-x';
 import type { ReactNode } from 'react';
-import { ActivityIndicator } from 'react-native';
 import { useAccount } from '../../data';
-import { useCommonStrings } from '../../i18n';
 import type { ScreenProps } from '../../navigation';
-import { Field, ListRow, RowGroup, Screen, Scroll, usePalette } from '../../ui';
+import { Field, ListRow, RowGroup, Screen, Scroll } from '../../ui';
 import { LanguageSwitch, useSignOut } from '../accounts';
-import { useExportData } from '../privacy';
+import { ExportDataRow } from '../privacy';
 import { useStrings } from './strings';
 
 export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactNode {
   const t = useStrings();
-  const common = useCommonStrings();
-  const { muted } = usePalette();
   const { address } = useAccount();
   const { confirmSignOut, confirmSignOutEverywhere } = useSignOut();
-  const { exportData, isExporting } = useExportData();
 
   return (
     <Screen title={t('title')}>
@@ -44,14 +38,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactNo
         </RowGroup>
         <Field label={t('account')} hint={t('signedInAs', { address })}>
           <RowGroup>
-            <ListRow
-              icon={Download}
-              title={t('exportData')}
-              trailing={
-                isExporting && <ActivityIndicator accessibilityLabel={common('loading')} color={muted} />
-              }
-              onPress={isExporting ? undefined : exportData}
-            />
+            <ExportDataRow title={t('exportData')} />
             <ListRow icon={LogOut} title={t('signOut')} trailing={null} onPress={confirmSignOut} />
             <ListRow
               icon={MonitorSmartphone}

@@ -42,7 +42,6 @@ function EditorActions({ eventId }: { eventId: string }): ReactNode {
 }
 
 export function EventScreen({ route }: ScreenProps<'Event'>): ReactNode {
-  const t = useStrings();
   const { eventId } = route.params;
   const query = useLiveEvent(eventId);
   const canManage = useAccount().role === 'editor' && query.data?.isCancelled === false;
