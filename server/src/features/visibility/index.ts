@@ -25,9 +25,10 @@ export type Audience = string | Fragment;
 
 /** Whether the member in `memberColumn` has no block with anyone in `audience`. It probes the index per row. */
 export function isUnblockedFor(sql: Sql, audience: Audience, memberColumn: string): Fragment {
+  // OFFSET 0 prevents an anti-join, which would read all the audience's blocks for each row.
   return sql`not exists (
     select from blocks_either_way block
-    where block.member_id in (${audience}) and block.other_id = ${sql(memberColumn)})`;
+    where block.member_id in (${audience}) and block.other_id = ${sql(memberColumn)} offset 0)`;
 }
 
 /** Whether a member exists, has a profile and may be seen or reached by the viewer. */
