@@ -13,6 +13,8 @@ interface ScrollProps {
 export function Scroll({ gap = 'xl', onRefresh, children }: ScrollProps): ReactNode {
   return (
     <ScrollView
+      // Lets a keyboard scroll a body that contains no controls.
+      tabIndex={0}
       keyboardShouldPersistTaps="handled"
       refreshControl={usePullToRefresh(onRefresh)}
       contentContainerStyle={[styles.content, { gap: space[gap] }]}
