@@ -28,7 +28,7 @@ export function useCity(): CurrentCity {
   const [manualCity, setManualCity] = useAtom(manualCityAtom);
   const [detectedCity, setDetectedCity] = useAtom(detectedCityAtom);
 
-  const { isLoading } = useQuery({
+  const { isLoading, isFetched } = useQuery({
     queryKey: ['detected city'],
     async queryFn() {
       const city = await detectCity(api, await queryClient.fetchQuery(createPositionQuery(device)));
@@ -37,12 +37,15 @@ export function useCity(): CurrentCity {
     },
     enabled: manualCity === null,
     staleTime: 30 * 60_000,
+    // Every search result row uses this hook, and each would repeat a failed request.
+    retryOnMount: false,
   });
 
   const city = manualCity ?? detectedCity;
   return {
     city,
-    isDetecting: city === null && isLoading,
+    // Only the first attempt counts, so that a retry does not replace an open form with a skeleton.
+    isDetecting: city === null && isLoading && !isFetched,
     setCity: (selected, source) => setManualCity(source === 'detected' ? null : selected),
   };
 }

@@ -1,6 +1,6 @@
 import type { VenueMarker } from '@expat/contract/maps';
 import Maximize2 from 'lucide-react-native/icons/maximize-2';
-import type { ReactNode } from 'react';
+import { type ReactNode, useDeferredValue } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useLocale } from '../../i18n';
 import { useNavigation } from '../../navigation';
@@ -23,6 +23,10 @@ interface MapPreviewProps {
 /** A static map for a scrolling page. It renders nothing if the map cannot load. */
 export function MapPreview({ viewport, markers, label, onPress }: MapPreviewProps): ReactNode {
   const styles = useStyles();
+  // A map is slow to mount, so the rest of the page renders first.
+  const isMapMounted = useDeferredValue(true, false);
+  if (!isMapMounted) return <View style={styles.preview} />;
+
   return (
     <MapFrame
       viewport={viewport}

@@ -53,6 +53,7 @@ export function VenueReviewList({ page, pageQuery, overview }: VenueReviewListPr
       keyOf={({ id }) => id}
       renderItem={(review) => <ReviewCard review={review} />}
       estimatedHeight={300}
+      estimatedHeaderHeight={overview ? 1500 : undefined}
       empty={empty}
     />
   );
