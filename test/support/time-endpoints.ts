@@ -18,7 +18,9 @@ subscribe('tracing:fastify.request.handler:start', ({ reply, route }) => {
 /** Endpoints that remove data or access run after those that need it. */
 function getPhase({ name, endpoint }) {
   if (/signOut|setSuspension|hideContent/.test(name)) return 4;
-  if (/lockMember|deletePost|endMatch|mergeVenue|setVenueClosed|cancelEvent|setStatus|setExpertBadge/.test(name))
+  if (
+    /lockMember|deletePost|endMatch|mergeVenue|setVenueClosed|cancelEvent|setStatus|setExpertBadge/.test(name)
+  )
     return 3;
   if (endpoint.method === 'DELETE' || name.includes('cancel')) return 2;
   return endpoint.method === 'GET' ? 0 : 1;
@@ -28,7 +30,10 @@ async function walkApi(world) {
   // The fixture's members have fixed addresses.
   await world.sql`update users set address = id || '@test.example' where address like '%-private@test.example'`;
   await world.sql`truncate codes, wrong_code_tries, rate_limits`;
-  const { alice, bob, editor, pastEvent, getIds } = await createApiFixture({ ...world, runJobs: () => undefined });
+  const { alice, bob, editor, pastEvent, getIds } = await createApiFixture({
+    ...world,
+    runJobs: () => undefined,
+  });
   await world.guest.call(accounts.requestCode, { address: editor.address });
   const fieldOverrides = {
     'accounts.signIn': { address: editor.address, code: world.lastCode(editor.address) },

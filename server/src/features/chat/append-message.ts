@@ -4,6 +4,7 @@ import { isSignedInMember } from '../../platform/auth/session-access.ts';
 import type { Claims } from '../../platform/auth/tokens.ts';
 import type { Context } from '../../platform/context.ts';
 import type { Fragment, Sql, Transaction } from '../../platform/db/connection.ts';
+import { executeWithGroupCommit } from '../../platform/db/group-commit.ts';
 import { precompile } from '../../platform/db/precompile.ts';
 import { found, Refusal } from '../../platform/refusal.ts';
 import { notifyNewMessage } from '../notifications/index.ts';
@@ -92,7 +93,10 @@ export async function appendPlainMessage(
   const message = { ...envelope, ...content };
   try {
     const { seq, createdAt, recipientId } = found(
-      await ctx.sql<InsertedMessage[]>`${buildAuthorizedMessageInsert(ctx, message, claims)}`,
+      await executeWithGroupCommit<InsertedMessage>(
+        ctx.sql,
+        buildAuthorizedMessageInsert(ctx, message, claims),
+      ),
     );
     return publishMessage(ctx, { ...envelope, seq, createdAt, content }, recipientId);
   } catch (error) {

@@ -3,7 +3,8 @@ import type { feed } from '@expat/contract/feed';
 import { isSignedInMember } from '../../platform/auth/session-access.ts';
 import type { Claims } from '../../platform/auth/tokens.ts';
 import type { Context } from '../../platform/context.ts';
-import type { Sql } from '../../platform/db/connection.ts';
+import type { Sql, Transaction } from '../../platform/db/connection.ts';
+import { executeWithGroupCommit } from '../../platform/db/group-commit.ts';
 import { precompile } from '../../platform/db/precompile.ts';
 import type { UnverifiedCaller } from '../../platform/http/route.ts';
 import type { RateRule } from '../../platform/rate-limits.ts';
@@ -41,14 +42,18 @@ export const buildPostInsert = precompile(
 /** Returns false for a retry. */
 async function insertPost(
   ctx: Context,
-  sql: Sql,
   post: NewPost,
   { claims, verifySession }: UnverifiedCaller,
+  tx?: Transaction,
 ): Promise<boolean> {
-  const { isInserted, errorCode } = found(await sql<InsertResult[]>`${buildPostInsert(ctx, post, claims)}`);
+  const statement = buildPostInsert(ctx, post, claims);
+  const { isInserted, errorCode } = found(
+    await (tx ? tx<InsertResult[]>`${statement}` : executeWithGroupCommit<InsertResult>(ctx.sql, statement)),
+  );
   if (isInserted) return true;
 
   await verifySession();
+  const sql: Sql = tx ?? ctx.sql;
   // A separate statement, whose snapshot includes a concurrent submission of the same id.
   const ownSubmissions =
     await sql`select from submissions where id = ${post.id} and member_id = ${claims.memberId}`;
@@ -60,12 +65,12 @@ export async function createPost(ctx: Context, post: NewPost, caller: Unverified
   const authorId = caller.claims.memberId;
   await ctx.limits.consume(postRateRule, authorId, caller.verifySession);
   if (post.photoIds.length === 0 && !post.videoId) {
-    await insertPost(ctx, ctx.sql, post, caller);
+    await insertPost(ctx, post, caller);
     return;
   }
   // Verified first, because inside the transaction it would wait for a second pooled connection.
   await caller.verifySession();
   await ctx.sql.begin(async (tx) => {
-    if (await insertPost(ctx, tx, post, caller)) await attachPostMedia(tx, post.id, authorId, post);
+    if (await insertPost(ctx, post, caller, tx)) await attachPostMedia(tx, post.id, authorId, post);
   });
 }

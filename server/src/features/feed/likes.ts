@@ -3,6 +3,7 @@ import type { feed } from '@expat/contract/feed';
 import { isSignedInMember } from '../../platform/auth/session-access.ts';
 import type { Claims } from '../../platform/auth/tokens.ts';
 import type { Context } from '../../platform/context.ts';
+import { executeWithGroupCommit } from '../../platform/db/group-commit.ts';
 import { precompile } from '../../platform/db/precompile.ts';
 import type { UnverifiedCaller } from '../../platform/http/route.ts';
 import { found } from '../../platform/refusal.ts';
@@ -29,7 +30,7 @@ export async function setLiked(
   { claims, verifySession }: UnverifiedCaller,
 ): Promise<void> {
   if (input.isLiked) {
-    found(await ctx.sql`${buildLikeInsert(ctx, input, claims)}`);
+    found(await executeWithGroupCommit(ctx.sql, buildLikeInsert(ctx, input, claims)));
     return;
   }
   await verifySession();
