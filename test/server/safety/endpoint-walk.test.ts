@@ -66,8 +66,8 @@ describe('access levels', () => {
 });
 
 describe('the wrong member, calling every endpoint with another member’s IDs', () => {
-  // Anyone may like, comment and follow, which changes these counters.
-  const counterTables = ['post_stats', 'follower_counts'];
+  // Anyone may like, comment, follow and review, which changes these counters.
+  const counterTables = ['post_stats', 'follower_counts', 'venues'];
   const privateIdNames = [
     'matchId',
     'proposalId',
