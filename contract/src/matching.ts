@@ -20,7 +20,6 @@ export const matchingLimits = {
 
 /** `dating` only while both members have that status. */
 export const matchKind = z.enum(['friends', 'dating']);
-export type MatchKind = z.infer<typeof matchKind>;
 
 /** `member` is the other person. The id is also the chat's id. */
 const match = z.object({ id, kind: matchKind, member: memberSummary });
@@ -67,7 +66,6 @@ const stackCard = z.object({
 export type StackCard = z.infer<typeof stackCard>;
 
 const metTonightEvent = z.object({ id, title: bilingual, closesAt: instant, hasJoined: z.boolean() });
-export type MetTonightEvent = z.infer<typeof metTonightEvent>;
 
 export const matching = {
   getStack: endpoint({

@@ -9,7 +9,6 @@ export {
   formVideo,
   isLocal,
   type LocalMedia,
-  localMedia,
   uploadAll,
 } from './local-media';
 export type { Draft, DraftKind } from './outbox/draft';
@@ -17,7 +16,7 @@ export { draftsAtom } from './outbox/draft-store';
 export { sendProgressAtom } from './outbox/outbox';
 export { preferenceAtom } from './preferences';
 export type { Cache } from './queries/cache';
-export { type Action, useAction } from './queries/use-action';
+export { useAction } from './queries/use-action';
 export {
   type Loadable,
   type LoadablePages,

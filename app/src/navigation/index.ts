@@ -1,2 +1,2 @@
 export type { AppFeature } from './feature';
-export { type Navigation, screen, type ScreenProps, useNavigation } from './routes';
+export { screen, type ScreenProps, useNavigation } from './routes';

@@ -43,7 +43,7 @@ export { type MenuItem, useDialogs } from './overlays/DialogHost';
 export { PromptSheet } from './overlays/PromptSheet';
 export { QueuedModal } from './overlays/QueuedModal';
 export { Sheet } from './overlays/Sheet';
-export { useEntrance, useMotionMs } from './theme/motion';
+export { useMotionMs } from './theme/motion';
 export { themedStyles, usePalette, useScheme } from './theme/styles';
 export {
   type Accent,

@@ -20,9 +20,8 @@ export type Bilingual = z.infer<typeof bilingual>;
 export const platform = z.enum(['ios', 'android']);
 export type Platform = z.infer<typeof platform>;
 
-/** Query strings hold only text, so GET inputs use these three for other types. */
+/** Query strings hold only text, so GET inputs use these two for other types. */
 export const queryNumber = z.coerce.number<number>();
-export const queryFlag = z.union([z.boolean(), z.stringbool()]);
 
 export function queryList<Item extends z.ZodType<string, string>>(
   item: Item,

@@ -1,5 +1,4 @@
 export { movePostsToVenue } from './change-post.ts';
 export { setCommentHidden, setPostHidden } from './hide.ts';
-export { buildPostJson } from './post-json.ts';
 export { selectMemberPosts } from './post-queries.ts';
 export { feedFeature } from './routes.ts';
