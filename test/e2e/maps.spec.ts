@@ -21,12 +21,12 @@ test('a cluster on the map expands into named markers that lead to their venue',
   openPhone,
 }) => {
   const phone = await openGuideMap(world, openPhone);
-  await expect(phone.getByRole('button', { name: 'East Bar', exact: true })).toBeVisible();
+  await expect(phone.getByRole('button', { name: '3. East Bar', exact: true })).toBeVisible();
   await expect(phone.getByRole('img', { name: 'Scale: 2 km' })).toBeVisible();
 
   await pressButton(phone, '2 places here');
   await expect(phone.getByRole('img', { name: /^Scale: \d+ m$/ })).toBeVisible();
-  await pressButton(phone, 'West Bakery');
+  await pressButton(phone, '2. West Bakery');
   await phone
     .getByTestId('map-selection')
     .getByRole('button', { name: /^West Bakery/ })
