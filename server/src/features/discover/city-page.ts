@@ -14,7 +14,7 @@ function buildCityPage(
   viewer: Viewer,
 ): Fragment {
   const { sql } = ctx;
-  // Scores are up to a minute old, so the venue's current status and city are checked here.
+  // Scores are up to five minutes old, so the venue's current status and city are checked here.
   const trending = sql`
     select t.venue_id from trending_venues t
     where t.city_id = ${cityId}

@@ -42,6 +42,6 @@ export async function refreshTrendingVenues(
 
 export const refreshTrendingJob: Job = {
   name: 'trending.refresh-venues',
-  cron: '* * * * *',
+  cron: '*/5 * * * *',
   run: (ctx) => refreshTrendingVenues(ctx, ctx.sql),
 };
