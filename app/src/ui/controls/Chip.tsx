@@ -34,7 +34,7 @@ export function Chip({
     >
       <View style={[styles.chip, isSelected && styles.selected]}>
         {icon && <Icon shape={icon} size={16} tone={tone} />}
-        <Text variant="label" tone={tone} style={styles.label}>
+        <Text variant="label" tone={tone} numberOfLines={1} style={styles.label}>
           {label}
         </Text>
       </View>
@@ -55,5 +55,5 @@ const useStyles = themedStyles((palette) => ({
     backgroundColor: palette.inset,
   },
   selected: { backgroundColor: palette.ink },
-  label: { fontWeight: '500' },
+  label: { flexShrink: 1, fontWeight: '500' },
 }));
