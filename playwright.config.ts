@@ -1,4 +1,5 @@
 import { existsSync } from 'node:fs';
+import { availableParallelism } from 'node:os';
 import { defineConfig } from '@playwright/test';
 import { chromiumOptions } from './dev/chromium.ts';
 
@@ -8,7 +9,7 @@ export default defineConfig({
   testDir: 'test/e2e',
   globalSetup: ['./test/support/template-database.ts', './test/support/build-preview.ts'],
   fullyParallel: true,
-  workers: '100%',
+  workers: availableParallelism(),
   timeout: 180_000,
   expect: { timeout: 30_000 },
   reporter: 'list',

@@ -43,7 +43,10 @@ test('acceptance 8: an own story has no Tip button, and a tip of ¥0 is rejected
   await expect(phone.getByText('A tip must be between ¥1 and ¥500.')).toBeVisible();
   expect(await world.sql`select from tips`).toHaveLength(0);
 
-  await phone.goto(`/stories/${ownStory.id}`, { waitUntil: 'networkidle' });
+  // Navigates without a reload, so the server configuration that enables tips is already loaded.
+  await phone.evaluate(
+    `history.replaceState(null, '', '/stories/${ownStory.id}'); dispatchEvent(new PopStateEvent('popstate'))`,
+  );
   await expect(phone.getByRole('heading', { name: 'My own story' })).toBeVisible();
   await expect(getButton(phone, 'Tip')).toHaveCount(0);
 });
