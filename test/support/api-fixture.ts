@@ -141,9 +141,11 @@ export async function createApiFixture(world) {
   });
   const sharedRows = { venue, event, pastEvent };
 
-  const members = await Promise.all(
-    ['alice', 'bobby', 'carol'].map((marker) => createPopulatedMember(world, marker, sharedRows)),
-  );
+  const members = [];
+  // Created in order, so that Alice's review photo is always the venue's cover.
+  for (const marker of ['alice', 'bobby', 'carol']) {
+    members.push(await createPopulatedMember(world, marker, sharedRows));
+  }
   const [alice, bob, carol] = members;
   for (const member of members) {
     for (const other of members) if (other !== member) await createInteractions(world, member, other);
