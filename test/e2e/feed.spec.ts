@@ -47,6 +47,7 @@ test('an author posts photos about a place abroad, edits the post, sees its poin
   await getButton(phone, 'Write a post').click();
   await getButton(phone, 'Add photos').click();
   await phone.pickFiles([await createTestImageFile(), await createTestImageFile()]);
+  await getButton(phone, 'Photo 2 of 2').waitFor();
   await phone.getByRole('button', { name: /^City/ }).click();
   await phone.getByRole('dialog').locator('input').fill('曼谷');
   await phone.getByRole('button', { name: /^Bangkok/ }).click();
