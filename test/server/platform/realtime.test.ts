@@ -4,6 +4,7 @@ import { closeCodes } from '@expat/contract/core/socket';
 import { expect, test, vi } from 'vitest';
 import { openBus } from '../../../server/src/platform/realtime/bus.ts';
 import { useWorld } from '../../support/use-world.ts';
+import { startWorld } from '../../support/world.ts';
 
 const world = useWorld();
 
@@ -58,4 +59,17 @@ test('after the server was deaf for a moment, sockets are told to reconnect', as
     where datname = current_database() and query ilike 'listen%'`;
 
   expect(await socket.closed).toBe(closeCodes.reconnect);
+});
+
+test('shutdown cuts off a socket that never answers its close frame, before any heartbeat', async () => {
+  const ownWorld = await startWorld();
+  const socket = await (await ownWorld.member()).openSocket();
+  const [serverSocket] = ownWorld.server.http.websocketServer.clients;
+  const ping = vi.spyOn(serverSocket, 'ping');
+  socket.raw.pause();
+
+  await ownWorld.close();
+
+  expect(ping).not.toHaveBeenCalled();
+  socket.raw.terminate();
 });

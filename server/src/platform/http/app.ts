@@ -13,6 +13,11 @@ import { sendError } from './errors.ts';
 import type { Route } from './route.ts';
 
 const idleConnectionMs = 120_000;
+const socketOptions = {
+  maxPayload: transportLimits.socketFrameBytes,
+  // A phone that lost its network never answers a close frame, and the default of 30 s outlasts the shutdown timeout.
+  closeTimeout: 1000,
+};
 
 function addRoute(scope: FastifyInstance, ctx: Context, route: Route): void {
   const { method, path, body, sendsFile } = route.endpoint;
@@ -66,7 +71,7 @@ export async function createHttp(ctx: Context, routes: Route[], hub: SocketHub):
   );
   await http.register(staticFiles, { serve: false });
   await http.register(websocket, {
-    options: { maxPayload: transportLimits.socketFrameBytes },
+    options: socketOptions,
     // A protocol violation, such as an oversized frame, is a client error and `ws` already closes the socket.
     errorHandler: (error) => ctx.log.info({ err: error }, 'socket error'),
   });
