@@ -6,6 +6,7 @@ import { startSession } from '../../server/src/features/accounts/index.ts';
 import { found } from '../../server/src/platform/refusal.ts';
 import { createClient } from '../client.ts';
 import type { Environment } from '../environment.ts';
+import { navigateInApp } from '../navigate.ts';
 import { collectPageErrors } from '../page-errors.ts';
 import { serveBuiltPreview } from '../preview.ts';
 import type { ScreenPath } from '../screen-paths.ts';
@@ -36,17 +37,9 @@ async function createStoredSession(
   return { name: 'session', value: JSON.stringify({ token, account }) };
 }
 
-async function applyAppearance(page: Page, { colorScheme, width }: Appearance): Promise<void> {
+async function applyAppearance(page: Page, { colorScheme, width, height }: Appearance): Promise<void> {
   await page.emulateMedia({ colorScheme });
-  await page.setViewportSize({ width, height: width === 320 ? 640 : 844 });
-  await page.waitForTimeout(relayoutDelayMs);
-}
-
-/** Navigates inside the running app, which is several times faster than a page load. */
-async function openPath(page: Page, path: string): Promise<void> {
-  await page.evaluate(
-    `history.replaceState(null, '', ${JSON.stringify(path)}); dispatchEvent(new PopStateEvent('popstate'))`,
-  );
+  await page.setViewportSize({ width, height });
   await page.waitForTimeout(relayoutDelayMs);
 }
 
@@ -60,13 +53,15 @@ async function waitForScreen(page: Page, { isLoading }: Scenario): Promise<void>
 export async function captureScreens(options: CaptureOptions): Promise<string[]> {
   const { browser, environment, scenario, screens, locale, outputDirectory } = options;
   const preview = await serveBuiltPreview(environment.url);
-  const localStorage = [{ name: 'permission.notifications', value: 'denied' }];
+  const localStorage = [{ name: 'permission.notifications', value: 'denied' },
+{ name: 'fontScale', value: String(scenario.fontScale ?? 1) }];
   if (scenario.accountAddress)
     localStorage.push(await createStoredSession(environment, scenario.accountAddress));
   const context = await browser.newContext({
     baseURL: preview.url,
     locale,
     viewport: { width: 390, height: 844 },
+    isMobile: scenario.fontScale !== undefined,
     timezoneId: 'Asia/Shanghai',
     reducedMotion: 'reduce',
     extraHTTPHeaders: scenario.ipAddress ? { 'x-forwarded-for': scenario.ipAddress } : {},
@@ -85,7 +80,8 @@ export async function captureScreens(options: CaptureOptions): Promise<string[]>
 
   const defects = new Set<string>();
   for (const screen of screens) {
-    await openPath(page, `/${screen.path}`);
+    await navigateInApp(page, `/${screen.path}`);
+    await page.waitForTimeout(relayoutDelayMs);
     await waitForScreen(page, scenario).catch(() => pageErrors.push('the screen did not finish loading'));
 
     for (const appearance of scenario.appearances) {

@@ -6,6 +6,7 @@ import { demoAddress } from '../seed/cast.ts';
 export interface Appearance {
   colorScheme: 'light' | 'dark';
   width: number;
+  height: number;
 }
 
 export interface Scenario {
@@ -19,20 +20,40 @@ export interface Scenario {
   prepareData?(sql: Sql): Promise<unknown>;
   /** Intercepts the API requests that load a screen's data. */
   handleRequest?: (route: Route) => unknown;
+  /** The phone's text size setting. The default is 1. */
+  fontScale?: number;
   isLoading?: boolean;
   isOffline?: boolean;
 }
 
-const standardAppearance: Appearance = { colorScheme: 'light', width: 390 };
-const narrowAppearance: Appearance = { colorScheme: 'light', width: 320 };
+const standardAppearance: Appearance = { colorScheme: 'light', width: 390, height: 844 };
+const narrowAppearance: Appearance = { colorScheme: 'light', width: 320, height: 640 };
+/** Shows the content that large text moves below the first screenful. */
+const tallAppearance: Appearance = { colorScheme: 'light', width: 360, height: 1800 };
 const allAppearances: Scenario['appearances'] = [
   standardAppearance,
-  { colorScheme: 'dark', width: 390 },
-  { colorScheme: 'dark', width: 320 },
+  { ...standardAppearance, colorScheme: 'dark' },
+  { ...narrowAppearance, colorScheme: 'dark' },
   narrowAppearance,
 ];
 
 const london = { cityId: 2643743, ipAddress: '81.2.69.142' };
+
+const signedOutScenario: Scenario = {
+  name: 'signed-out',
+  appearances: allAppearances,
+  selectScreens: () => [{ name: 'Welcome', path: 'welcome' }],
+};
+
+const noProfileScenario: Scenario = {
+  name: 'no-profile',
+  appearances: allAppearances,
+  accountAddress: 'new@tour.example',
+  selectScreens: () => [{ name: 'ProfileSetup', path: 'setup' }],
+  prepareData: (sql) => sql`
+    insert into users (address, last_active_at, created_at) values ('new@tour.example', now(), now())
+    on conflict do nothing`,
+};
 
 // Emma is made an editor, so that one account can open every screen.
 const demoScenario: Scenario = {
@@ -42,6 +63,15 @@ const demoScenario: Scenario = {
   selectScreens: (allScreens) => allScreens,
   prepareData: (sql) => sql`update users set role = 'editor' where address = ${demoAddress('emma')}`,
 };
+
+function createLargeTextScenario(scenario: Scenario): Scenario {
+  return {
+    ...scenario,
+    name: `${scenario.name}-large-text`,
+    fontScale: 2,
+    appearances: [standardAppearance, tallAppearance],
+  };
+}
 
 async function lengthenNamesAndRemovePhotos(sql: Sql): Promise<void> {
   await demoScenario.prepareData?.(sql);
@@ -58,20 +88,10 @@ async function lengthenNamesAndRemovePhotos(sql: Sql): Promise<void> {
 
 /** In execution order. The last one modifies the demo data. */
 export const scenarios: Scenario[] = [
-  {
-    name: 'signed-out',
-    appearances: allAppearances,
-    selectScreens: () => [{ name: 'Welcome', path: 'welcome' }],
-  },
-  {
-    name: 'no-profile',
-    appearances: allAppearances,
-    accountAddress: 'new@tour.example',
-    selectScreens: () => [{ name: 'ProfileSetup', path: 'setup' }],
-    prepareData: (sql) =>
-      sql`insert into users (address, last_active_at, created_at) values ('new@tour.example', now(), now())`,
-  },
+  signedOutScenario,
+  noProfileScenario,
   { ...demoScenario, appearances: allAppearances },
+  ...[signedOutScenario, noProfileScenario, demoScenario].map(createLargeTextScenario),
   { ...demoScenario, name: 'loading', isLoading: true, handleRequest: () => undefined },
   {
     ...demoScenario,

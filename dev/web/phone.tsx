@@ -11,6 +11,7 @@ import { obeyPanel } from './panel/messages';
 import { calendar } from './stand-ins/calendar';
 import { DateTimeInput } from './stand-ins/DateTimeInput';
 import { openFiles } from './stand-ins/files';
+import { simulateFontScale } from './stand-ins/font-scale';
 import { location } from './stand-ins/location';
 import { maps } from './stand-ins/maps';
 import { otherApps } from './stand-ins/other-apps';
@@ -54,5 +55,7 @@ export async function mount(root: HTMLElement): Promise<void> {
   // TanStack Query would take the browser's word on being online. On a phone it has only the app's.
   onlineManager.setEventListener(() => () => undefined);
   obeyPanel(secureStorage);
+  const fontScale = Number(localStorage.getItem('fontScale') ?? 1);
+  if (fontScale !== 1) simulateFontScale(fontScale);
   createRoot(root).render(<App device={device} />);
 }
