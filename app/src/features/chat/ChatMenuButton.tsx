@@ -49,7 +49,7 @@ export function ChatMenuButton({ header: { matchId, member }, onClosed }: ChatMe
     },
     buildReportItem('profile', member.id),
     { label: t('unmatch'), icon: UserMinus, isDestructive: true, onPress: confirmUnmatch },
-    { label: t('block'), icon: Ban, isDestructive: true, onPress: () => blockMember(member) },
+    { label: common('block'), icon: Ban, isDestructive: true, onPress: () => blockMember(member) },
   ];
 
   return (

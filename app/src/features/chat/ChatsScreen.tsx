@@ -1,5 +1,6 @@
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import type { ReactNode } from 'react';
+import { useCommonStrings } from '../../i18n';
 import { useNavigation } from '../../navigation';
 import { EmptyState, PagedList, Screen } from '../../ui';
 import { PlansButton } from '../meetups';
@@ -13,6 +14,7 @@ const maxRailLength = 12;
 
 export function ChatsScreen(): ReactNode {
   const t = useStrings();
+  const common = useCommonStrings();
   const navigation = useNavigation();
   const chats = useChats();
   const newMatches = chats.data?.filter(({ lastMessage }) => !lastMessage).slice(0, maxRailLength) ?? [];
@@ -25,7 +27,10 @@ export function ChatsScreen(): ReactNode {
       icon={MessageCircle}
       title={t('noMatches')}
       detail={t('noMatchesDetail')}
-      action={{ label: t('findPeople'), onPress: () => navigation.navigate('Tabs', { screen: 'People' }) }}
+      action={{
+        label: common('findPeople'),
+        onPress: () => navigation.navigate('Tabs', { screen: 'People' }),
+      }}
     />
   );
 

@@ -8,7 +8,6 @@ export const useStrings = defineStrings('chat', {
     en: 'When you and someone like each other, you can chat here.',
     zh: '互相喜欢即可配对，配对后就能在这里聊天。',
   },
-  findPeople: { en: 'Find people', zh: '去认识新朋友' },
   noConversations: { en: 'Pick a new match and say hello', zh: '和刚配对的人打个招呼吧' },
   sayHello: { en: 'Say hello', zh: '打个招呼吧' },
   unreadCount: {
@@ -32,7 +31,6 @@ export const useStrings = defineStrings('chat', {
     en: 'This closes the chat for both of you and calls off any meet-up. It can’t be undone.',
     zh: '解除后双方都将无法查看聊天，约好的见面也会取消，且无法恢复。',
   },
-  block: { en: 'Block', zh: '拉黑' },
   chatClosed: { en: 'This chat has closed', zh: '聊天已关闭' },
   backToChats: { en: 'Back to Chats', zh: '返回消息列表' },
 

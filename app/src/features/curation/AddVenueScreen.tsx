@@ -90,7 +90,7 @@ export function AddVenueScreen({ navigation, route: { params } }: ScreenProps<'A
       onPress: () =>
         void form.handleSubmit(
           (input) => createVenue.run(input),
-          () => toast.error(t('checkFields')),
+          () => toast.error(common('checkFields')),
         )(),
     },
   };
@@ -115,7 +115,7 @@ export function AddVenueScreen({ navigation, route: { params } }: ScreenProps<'A
             />
             <FormText control={form.control} name="otherName" label={t('otherName')} isOptional />
             <CityPickerField
-              label={t('city')}
+              label={common('city')}
               error={city ? undefined : form.formState.errors.position?.message}
               value={city}
               onChange={selectCity}

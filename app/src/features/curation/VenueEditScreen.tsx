@@ -45,7 +45,7 @@ function VenueEditForm({ venue, status, isVerified, fields }: EditableVenue): Re
   });
   const submitForm = form.handleSubmit(
     (values) => updateVenue.run({ venueId: venue.id, ...values }),
-    () => toast.error(t('checkFields')),
+    () => toast.error(common('checkFields')),
   );
 
   return (

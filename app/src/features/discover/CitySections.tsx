@@ -61,7 +61,7 @@ export function CitySections({ page, cityId, hasVenues }: CitySectionsProps): Re
         </Section>
       )}
       <RailSection
-        title={t('stories')}
+        title={common('stories')}
         items={page.stories}
         cardWidth={156}
         renderCard={(story, width) => <StoryCard key={story.id} story={story} width={width} />}

@@ -2,6 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import MapPinned from 'lucide-react-native/icons/map-pinned';
 import { type ReactNode, useState } from 'react';
 import { useIsOnline } from '../../data';
+import { useCommonStrings } from '../../i18n';
 import { EmptyState, Screen, Scroll } from '../../ui';
 import { CityPickerSheet, useCity } from '../geo';
 import { CityOverview } from './CityOverview';
@@ -11,6 +12,7 @@ import { useStrings } from './strings';
 
 export function DiscoverScreen(): ReactNode {
   const t = useStrings();
+  const common = useCommonStrings();
   const { city, isDetecting, setCity } = useCity();
   const isFocused = useIsFocused();
   const isOnline = useIsOnline();
@@ -33,7 +35,7 @@ export function DiscoverScreen(): ReactNode {
               icon={MapPinned}
               title={t('cityUnknown')}
               detail={t('cityUnknownDetail')}
-              action={{ label: t('chooseCity'), onPress: openPicker }}
+              action={{ label: common('chooseCity'), onPress: openPicker }}
             />
           )}
         </Scroll>

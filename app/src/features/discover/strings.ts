@@ -3,7 +3,6 @@ import { defineStrings } from '../../i18n';
 export const useStrings = defineStrings('discover', {
   discover: { en: 'Discover', zh: '发现' },
   changeCity: { en: '{{city}}. Change city', zh: '{{city}}，切换城市' },
-  chooseCity: { en: 'Choose a city', zh: '选择城市' },
   cityUnknown: { en: 'Where are you?', zh: '你在哪座城市？' },
   cityUnknownDetail: { en: 'We couldn’t work out your city.', zh: '暂时无法判断你所在的城市。' },
   search: { en: 'Search places, food or pinyin', zh: '搜地点、菜系或拼音' },
@@ -13,7 +12,6 @@ export const useStrings = defineStrings('discover', {
   events: { en: 'Upcoming events', zh: '近期活动' },
   lists: { en: 'Lists', zh: '精选清单' },
   guides: { en: 'Guides', zh: '城市攻略' },
-  stories: { en: 'Stories', zh: '故事' },
   emptyCity: { en: 'No venues yet in this city', zh: '这座城市还没有地点' },
   emptyCityDetail: {
     en: 'Add a place you know, and tell everyone what it’s like.',
@@ -40,7 +38,6 @@ export const useStrings = defineStrings('discover', {
   eventsHere: { en: 'Events here', zh: '这里的活动' },
   featuredIn: { en: 'Featured in', zh: '收录于' },
   storiesHere: { en: 'Stories about it', zh: '相关故事' },
-  reviews: { en: 'Reviews', zh: '点评' },
   noReviews: { en: 'Nobody has reviewed it yet', zh: '还没有人点评' },
   noReviewsDetail: { en: 'Been here? Yours would be the first.', zh: '去过这里？来写第一条吧。' },
   enReviewsMissing: { en: 'No reviews in English yet', zh: '还没有英文点评' },

@@ -5,7 +5,7 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import Tickets from 'lucide-react-native/icons/tickets';
 import { type ReactNode, useState } from 'react';
 import { useAccount, usePagedQuery } from '../../data';
-import { optionsOf, useLocale } from '../../i18n';
+import { optionsOf, useCommonStrings, useLocale } from '../../i18n';
 import { useNavigation } from '../../navigation';
 import {
   Button,
@@ -26,6 +26,7 @@ import { useUpcomingTickets } from './use-upcoming-tickets';
 
 export function EventsScreen(): ReactNode {
   const t = useStrings();
+  const common = useCommonStrings();
   const locale = useLocale();
   const navigation = useNavigation();
   const { role } = useAccount();
@@ -42,9 +43,9 @@ export function EventsScreen(): ReactNode {
   const hasTicket = (eventId: string): boolean =>
     myTickets.some(({ event, admission }) => event.id === eventId && admission);
 
-  const cityText = city ? formatCityName(city, locale) : t('chooseCity');
+  const cityText = city ? formatCityName(city, locale) : common('chooseCity');
 
-  const kindOptions = [{ value: undefined, label: t('allKinds') }, ...optionsOf(eventKindLabels, locale)];
+  const kindOptions = [{ value: undefined, label: common('all') }, ...optionsOf(eventKindLabels, locale)];
   const header = (
     <>
       <Column role="radiogroup" aria-label={t('kind')}>
@@ -74,7 +75,7 @@ export function EventsScreen(): ReactNode {
 
   function renderEmptyState(): ReactNode {
     if (!city) {
-      const action = { label: t('chooseCity'), onPress: openCityPicker };
+      const action = { label: common('chooseCity'), onPress: openCityPicker };
       return <EmptyState icon={MapPin} title={t('chooseCityPrompt')} action={action} />;
     }
     const action = kind
@@ -87,7 +88,7 @@ export function EventsScreen(): ReactNode {
     <Screen
       title={
         <TitleWithFilter
-          title={t('events')}
+          title={common('events')}
           icon={MapPin}
           valueText={cityText}
           label={cityText}

@@ -2,9 +2,6 @@ import type { eventsContract } from '@expat/contract/events';
 import { defineStrings, type ErrorWording } from '../../i18n';
 
 export const useStrings = defineStrings('events', {
-  events: { en: 'Events', zh: '活动' },
-  allKinds: { en: 'All', zh: '全部' },
-  chooseCity: { en: 'Choose a city', zh: '选择城市' },
   chooseCityPrompt: { en: 'Choose a city to see what’s on', zh: '选择城市，看看有什么活动' },
   noEvents: { en: 'Nothing is planned here yet', zh: '这里暂时还没有活动' },
   noEventsOfKind: { en: 'No events of this type are coming up', zh: '近期没有这类活动' },
@@ -42,13 +39,11 @@ export const useStrings = defineStrings('events', {
   newEvent: { en: 'New event', zh: '创建活动' },
   editEvent: { en: 'Edit event', zh: '编辑活动' },
 
-  cover: { en: 'Cover', zh: '封面' },
   titleEn: { en: 'Title in English', zh: '英文标题' },
   titleZh: { en: 'Title in Chinese', zh: '中文标题' },
   descriptionEn: { en: 'Description in English', zh: '英文介绍' },
   descriptionZh: { en: 'Description in Chinese', zh: '中文介绍' },
   kind: { en: 'Type', zh: '类型' },
-  venue: { en: 'Place', zh: '地点' },
   startsAt: { en: 'Starts', zh: '开始时间' },
   startsAtHint: { en: 'Use the place’s local time.', zh: '按活动地点的当地时间。' },
   moveHint: {
@@ -65,8 +60,6 @@ export const useStrings = defineStrings('events', {
   },
   publish: { en: 'Publish event', zh: '发布活动' },
   published: { en: 'Event published', zh: '活动已发布' },
-  saved: { en: 'Changes saved', zh: '修改已保存' },
-  checkFields: { en: 'Check the marked fields.', zh: '请检查标出的内容。' },
   cancelEvent: { en: 'Cancel event', zh: '取消活动' },
   cancelEventQuestion: { en: 'Cancel this event?', zh: '确定取消这场活动？' },
   cancelEventWarning: {

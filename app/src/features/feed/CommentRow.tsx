@@ -4,7 +4,7 @@ import EyeOff from 'lucide-react-native/icons/eye-off';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useAccount, useAction } from '../../data';
-import { useFormat } from '../../i18n';
+import { useCommonStrings, useFormat } from '../../i18n';
 import { Column, IconButton, Notice, space, Text, useDialogs } from '../../ui';
 import { useMenuItems } from '../content-actions';
 import { MemberRow } from '../profiles';
@@ -15,6 +15,7 @@ const avatarSize = 32;
 
 export function CommentRow({ comment, postAuthorId }: { comment: Comment; postAuthorId: string }): ReactNode {
   const t = useStrings();
+  const common = useCommonStrings();
   const format = useFormat();
   const { showMenu } = useDialogs();
   const { buildEditItem, buildDeleteItem, buildReportItem } = useMenuItems();
@@ -26,7 +27,7 @@ export function CommentRow({ comment, postAuthorId }: { comment: Comment; postAu
   const details = [
     comment.author.id === postAuthorId && t('author'),
     format.ago(comment.createdAt),
-    comment.editedAt && t('edited'),
+    comment.editedAt && common('edited'),
   ];
 
   function showOptions(): void {

@@ -7,6 +7,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { z } from 'zod';
 import { preferenceAtom } from '../../data';
+import { useCommonStrings } from '../../i18n';
 import { useNavigation } from '../../navigation';
 import { Column, IconButton, Screen, Segmented, space, useDialogs } from '../../ui';
 import { WaitingNotice } from '../drafts';
@@ -21,23 +22,29 @@ const feedViewAtom = preferenceAtom('feedView', feedView, 'following');
 
 export function FeedScreen(): ReactNode {
   const t = useStrings();
+  const common = useCommonStrings();
   const navigation = useNavigation();
   const { showMenu } = useDialogs();
   const [view, setView] = useAtom(feedViewAtom);
+  const viewLabels = { following: common('following'), trending: t('trending'), stories: common('stories') };
 
   function showComposeMenu(): void {
     showMenu({
       title: t('compose'),
       items: [
-        { label: t('writePost'), icon: SquarePen, onPress: () => navigation.navigate('PostComposer') },
-        { label: t('writeStory'), icon: BookOpen, onPress: () => navigation.navigate('StoryEditor') },
+        { label: common('writePost'), icon: SquarePen, onPress: () => navigation.navigate('PostComposer') },
+        { label: common('writeStory'), icon: BookOpen, onPress: () => navigation.navigate('StoryEditor') },
       ],
     });
   }
 
   const actions = (
     <>
-      <IconButton icon={Trophy} label={t('leaderboard')} onPress={() => navigation.navigate('Leaderboard')} />
+      <IconButton
+        icon={Trophy}
+        label={common('leaderboard')}
+        onPress={() => navigation.navigate('Leaderboard')}
+      />
       <IconButton icon={Plus} label={t('compose')} ground="brand" onPress={showComposeMenu} />
     </>
   );
@@ -47,7 +54,7 @@ export function FeedScreen(): ReactNode {
       <Column hasGutters gap="sm" style={styles.controls}>
         <Segmented
           label={t('title')}
-          options={feedView.options.map((value) => ({ value, label: t(value) }))}
+          options={feedView.options.map((value) => ({ value, label: viewLabels[value] }))}
           value={view}
           onChange={setView}
         />

@@ -2,7 +2,7 @@ import type { Post } from '@expat/contract/feed';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { useFormat, useLocale } from '../../i18n';
+import { useCommonStrings, useFormat, useLocale } from '../../i18n';
 import { Column, Notice, Row, space } from '../../ui';
 import { EventChip } from '../events';
 import { formatCityName } from '../geo';
@@ -25,10 +25,11 @@ interface PostLayoutProps {
 /** The parts of a post that its card and its screen share. */
 export function PostLayout({ post, trailing, text, onComment }: PostLayoutProps): ReactNode {
   const t = useStrings();
+  const common = useCommonStrings();
   const details = [
     useFormat().ago(post.createdAt),
     formatCityName(post.city, useLocale()),
-    post.editedAt && t('edited'),
+    post.editedAt && common('edited'),
   ];
   return (
     <Column gap="md">

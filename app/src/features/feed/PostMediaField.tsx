@@ -5,6 +5,7 @@ import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { type UseFormReturn, useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
+import { useCommonStrings } from '../../i18n';
 import { Button, Column, IconButton, Row, space, Text } from '../../ui';
 import { PhotosField, usePickMedia, VideoPlayer } from '../media';
 import type { PostDraft } from './post-draft';
@@ -13,6 +14,7 @@ import { useStrings } from './strings';
 /** Offers photos or a video until one is chosen, since a post cannot have both. */
 export function PostMediaField({ form }: { form: UseFormReturn<PostDraft, unknown, unknown> }): ReactNode {
   const t = useStrings();
+  const common = useCommonStrings();
   const pickMedia = usePickMedia();
   const [photos, video] = useWatch({ control: form.control, name: ['photos', 'video'] });
 
@@ -40,7 +42,7 @@ export function PostMediaField({ form }: { form: UseFormReturn<PostDraft, unknow
   if (photos.length > 0) {
     return (
       <PhotosField
-        label={t('photos')}
+        label={common('photos')}
         value={photos}
         most={feedLimits.postPhotos}
         onChange={(value) => setMedia({ photos: value })}

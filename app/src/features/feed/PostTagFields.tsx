@@ -1,6 +1,7 @@
 import type { CitySummary } from '@expat/contract/geo';
 import type { ReactNode } from 'react';
 import { type Control, useController } from 'react-hook-form';
+import { useCommonStrings } from '../../i18n';
 import { Column } from '../../ui';
 import { EventPickerField } from '../events';
 import { CityPickerField } from '../geo';
@@ -11,6 +12,7 @@ import { useStrings } from './strings';
 /** The city, venue and event of a post. The tags are always in the selected city. */
 export function PostTagFields({ control }: { control: Control<PostDraft, unknown, unknown> }): ReactNode {
   const t = useStrings();
+  const common = useCommonStrings();
   const { field: city, fieldState: cityState } = useController({ control, name: 'city' });
   const { field: venue } = useController({ control, name: 'venue' });
   const { field: event } = useController({ control, name: 'event' });
@@ -25,13 +27,13 @@ export function PostTagFields({ control }: { control: Control<PostDraft, unknown
   return (
     <Column gap="lg">
       <CityPickerField
-        label={t('city')}
+        label={common('city')}
         value={city.value}
         error={cityState.error?.message}
         onChange={setCity}
       />
       <VenuePickerField
-        label={t('venue')}
+        label={common('place')}
         isOptional
         cityId={city.value?.id}
         value={venue.value}

@@ -4,7 +4,7 @@ import Flame from 'lucide-react-native/icons/flame';
 import type { ReactNode } from 'react';
 import { z } from 'zod';
 import { preferenceAtom, usePagedQuery } from '../../data';
-import { useLocale } from '../../i18n';
+import { useCommonStrings, useLocale } from '../../i18n';
 import { useNavigation } from '../../navigation';
 import { EmptyState, Row, Section } from '../../ui';
 import { formatCityName, useCity } from '../geo';
@@ -16,6 +16,7 @@ const isWorldwideAtom = preferenceAtom('isTrendingWorldwide', z.boolean(), false
 
 export function TrendingFeed(): ReactNode {
   const t = useStrings();
+  const common = useCommonStrings();
   const locale = useLocale();
   const navigation = useNavigation();
   const { city: currentCity, isDetecting, setCity } = useCity();
@@ -45,7 +46,7 @@ export function TrendingFeed(): ReactNode {
         <EmptyState
           icon={Flame}
           title={city ? t('emptyCity', { city: formatCityName(city, locale) }) : t('noPosts')}
-          action={{ label: t('writePost'), onPress: () => navigation.navigate('PostComposer') }}
+          action={{ label: common('writePost'), onPress: () => navigation.navigate('PostComposer') }}
         />
       }
     />

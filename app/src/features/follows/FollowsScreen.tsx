@@ -2,22 +2,22 @@ import { follows, type FollowSide } from '@expat/contract/follows';
 import Users from 'lucide-react-native/icons/users';
 import type { ReactNode } from 'react';
 import { useAccount, usePagedQuery } from '../../data';
+import { useCommonStrings } from '../../i18n';
 import type { ScreenProps } from '../../navigation';
 import { EmptyState, Screen, Segmented } from '../../ui';
 import { FollowList } from './FollowList';
 import { useStrings } from './strings';
 
-const sides: FollowSide[] = ['followers', 'following'];
-
 export function FollowsScreen({ route, navigation }: ScreenProps<'Follows'>): ReactNode {
   const t = useStrings();
+  const common = useCommonStrings();
   const { memberId, side } = route.params;
   const isOwnList = useAccount().id === memberId;
   const query = usePagedQuery(follows.listFollows, { memberId, side });
   const emptyStates = {
     followers: {
       title: t('noFollowers'),
-      action: { label: t('writePost'), onPress: () => navigation.navigate('PostComposer') },
+      action: { label: common('writePost'), onPress: () => navigation.navigate('PostComposer') },
     },
     following: {
       title: t('noFollowing'),
@@ -31,9 +31,12 @@ export function FollowsScreen({ route, navigation }: ScreenProps<'Follows'>): Re
       <FollowList
         query={query}
         header={
-          <Segmented
+          <Segmented<FollowSide>
             label={t('title')}
-            options={sides.map((value) => ({ value, label: t(value) }))}
+            options={[
+              { value: 'followers', label: t('followers') },
+              { value: 'following', label: common('following') },
+            ]}
             value={side}
             onChange={(value) => navigation.setParams({ side: value })}
           />

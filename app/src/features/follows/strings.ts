@@ -6,11 +6,9 @@ export const useStrings = defineStrings('follows', {
   isFollowing: { en: 'Following', zh: '已关注' },
   title: { en: 'Connections', zh: '关注与粉丝' },
   followers: { en: 'Followers', zh: '粉丝' },
-  following: { en: 'Following', zh: '关注' },
   followerCount: { en: { one: '1 follower', other: '{{total}} followers' }, zh: '{{total}} 粉丝' },
   noFollowers: { en: 'No followers yet', zh: '还没有粉丝' },
   noFollowing: { en: 'Not following anyone yet', zh: '还没有关注任何人' },
-  writePost: { en: 'Write a post', zh: '发动态' },
   findExperts: { en: 'Find Experts', zh: '看看达人' },
   experts: { en: 'Experts to follow', zh: '推荐达人' },
   expertsDetail: {

@@ -1,11 +1,10 @@
 import type { City, CitySummary } from '@expat/contract/geo';
 import Building from 'lucide-react-native/icons/building';
 import { type ReactNode, useState } from 'react';
-import { useLocale } from '../../i18n';
+import { useCommonStrings, useLocale } from '../../i18n';
 import { type FieldProps, PickerField } from '../../ui';
 import { formatCityName } from './city-name';
 import { CityPickerSheet } from './CityPickerSheet';
-import { useStrings } from './strings';
 
 interface CityPickerFieldProps extends FieldProps {
   value: CitySummary | null | undefined;
@@ -13,7 +12,7 @@ interface CityPickerFieldProps extends FieldProps {
 }
 
 export function CityPickerField({ value, onChange, ...field }: CityPickerFieldProps): ReactNode {
-  const t = useStrings();
+  const common = useCommonStrings();
   const locale = useLocale();
   const [isOpen, setOpen] = useState(false);
   return (
@@ -22,7 +21,7 @@ export function CityPickerField({ value, onChange, ...field }: CityPickerFieldPr
         {...field}
         icon={Building}
         valueText={value && formatCityName(value, locale)}
-        placeholder={t('chooseCity')}
+        placeholder={common('chooseCity')}
         onPress={() => setOpen(true)}
       />
       {isOpen && <CityPickerSheet onSelect={(city) => onChange(city)} onClose={() => setOpen(false)} />}

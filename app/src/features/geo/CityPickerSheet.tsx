@@ -6,7 +6,7 @@ import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { type ReactNode, useState } from 'react';
 import { useApiQuery } from '../../data';
-import { useLocale } from '../../i18n';
+import { useCommonStrings, useLocale } from '../../i18n';
 import {
   Column,
   EmptyState,
@@ -45,6 +45,7 @@ export function CityPickerSheet({
   onClose,
 }: CityPickerSheetProps): ReactNode {
   const t = useStrings();
+  const common = useCommonStrings();
   const locale = useLocale();
   const [text, setText] = useState('');
   const query = useDebouncedValue(text.trim());
@@ -69,7 +70,7 @@ export function CityPickerSheet({
       {onSelectWorldwide && (
         <ListRow
           icon={Globe}
-          title={t('worldwide')}
+          title={common('worldwide')}
           trailing={null}
           onPress={() => {
             onSelectWorldwide();
@@ -81,7 +82,7 @@ export function CityPickerSheet({
   );
 
   return (
-    <Sheet title={title ?? t('chooseCity')} isTall onClose={onClose}>
+    <Sheet title={title ?? common('chooseCity')} isTall onClose={onClose}>
       <Column hasGutters>
         <SearchField label={t('searchCities')} value={text} onChange={setText} />
       </Column>

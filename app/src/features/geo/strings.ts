@@ -1,11 +1,9 @@
 import { defineStrings } from '../../i18n';
 
 export const useStrings = defineStrings('geo', {
-  chooseCity: { en: 'Choose a city', zh: '选择城市' },
   searchCities: { en: 'Search cities', zh: '搜索城市名或拼音' },
   useLocation: { en: 'Use my location', zh: '使用当前位置' },
   locating: { en: 'Finding your city…', zh: '正在定位…' },
-  worldwide: { en: 'Worldwide', zh: '全球' },
   noCities: { en: 'No city by that name', zh: '没有找到这个城市' },
   noCitiesHint: {
     en: 'Try another spelling, or the nearest large city.',

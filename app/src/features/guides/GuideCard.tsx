@@ -4,6 +4,7 @@ import EyeOff from 'lucide-react-native/icons/eye-off';
 import ListOrdered from 'lucide-react-native/icons/list-ordered';
 import type { ReactNode } from 'react';
 import { type StyleProp, View, type ViewStyle } from 'react-native';
+import { useCommonStrings } from '../../i18n';
 import { useNavigation } from '../../navigation';
 import {
   BilingualName,
@@ -34,6 +35,7 @@ interface GuideCardProps {
 
 export function GuideCard({ guide, layout, width, detail }: GuideCardProps): ReactNode {
   const t = useStrings();
+  const common = useCommonStrings();
   const styles = useStyles();
   const navigation = useNavigation();
   const isWide = layout === 'wide';
@@ -53,7 +55,7 @@ export function GuideCard({ guide, layout, width, detail }: GuideCardProps): Rea
               {facts.filter(Boolean).join(' · ')}
             </Text>
             {guide.expert && <ExpertMark />}
-            {guide.status === 'hidden' && <Pill label={t('hidden')} icon={EyeOff} />}
+            {guide.status === 'hidden' && <Pill label={common('hidden')} icon={EyeOff} />}
           </Row>
         </Column>
       </Card>

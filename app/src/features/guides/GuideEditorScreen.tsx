@@ -38,7 +38,7 @@ function GuideComposer({ guide, draftId }: { guide: Guide | undefined; draftId?:
     draftId,
     schema: guideForm,
     blank,
-    sentText: guide ? t('changesSaved') : t('published'),
+    sentText: guide ? common('changesSaved') : t('published'),
     onSubmitted: handleSubmitted,
   });
 
@@ -52,7 +52,7 @@ function GuideComposer({ guide, draftId }: { guide: Guide | undefined; draftId?:
     <>
       <ComposerStatus composer={composer} />
       {Object.keys(composer.form.formState.errors).length > 0 && (
-        <Notice tone="brand" text={t('hasErrors')} />
+        <Notice tone="brand" text={common('checkFields')} />
       )}
       <Button
         label={guide ? common('save') : t('publish')}

@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { Controller, type UseFormReturn, useWatch } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 import { useAccount } from '../../data';
+import { useCommonStrings } from '../../i18n';
 import { Field, FormText, Segmented } from '../../ui';
 import { CityPickerField } from '../geo';
 import { PhotosField } from '../media';
@@ -14,6 +15,7 @@ import { useStrings } from './strings';
 
 export function GuideFields({ form }: { form: UseFormReturn<GuideForm, unknown, unknown> }): ReactNode {
   const t = useStrings();
+  const common = useCommonStrings();
   const isEditor = useAccount().role === 'editor';
   const { control } = form;
   const kind = useWatch({ control, name: 'kind' });
@@ -36,7 +38,7 @@ export function GuideFields({ form }: { form: UseFormReturn<GuideForm, unknown, 
         name="city"
         render={({ field, fieldState }) => (
           <CityPickerField
-            label={t('city')}
+            label={common('city')}
             value={field.value}
             onChange={field.onChange}
             error={fieldState.error?.message}
@@ -71,7 +73,7 @@ export function GuideFields({ form }: { form: UseFormReturn<GuideForm, unknown, 
         name="cover"
         render={({ field }) => (
           <PhotosField
-            label={t('cover')}
+            label={common('cover')}
             hint={t('coverHint')}
             isOptional
             most={1}

@@ -9,7 +9,6 @@ export const useStrings = defineStrings('guides', {
   byEditors: { en: 'By the editors', zh: '编辑精选' },
   placeCount: { en: { one: '1 place', other: '{{count}} places' }, zh: '{{count}} 个地点' },
   updated: { en: 'Updated {{date}}', zh: '更新于 {{date}}' },
-  hidden: { en: 'Hidden', zh: '已隐藏' },
   hiddenNotice: {
     en: 'Hidden after reports. Only you can see it.',
     zh: '这份清单因被举报已隐藏，仅自己可见。',
@@ -35,13 +34,11 @@ export const useStrings = defineStrings('guides', {
   kind: { en: 'Type', zh: '类型' },
   listHint: { en: 'Places in order, with a short note on each.', zh: '按顺序列出地点，每个附一句推荐语。' },
   guideHint: { en: 'An article, with the places it mentions.', zh: '一篇文章，可附上文中提到的地点。' },
-  city: { en: 'City', zh: '城市' },
   enTitle: { en: 'Title in English', zh: '英文标题' },
   zhTitle: { en: 'Title in Chinese', zh: '中文标题' },
   enBody: { en: 'Text in English', zh: '英文正文' },
   zhBody: { en: 'Text in Chinese', zh: '中文正文' },
   bodyHint: { en: 'Start a line with # to make it a heading.', zh: '以 # 开头的一行会显示为小标题。' },
-  cover: { en: 'Cover', zh: '封面' },
   coverHint: { en: 'Without one, the first place’s photo is used.', zh: '不设置则使用第一个地点的照片。' },
   places: { en: 'Places', zh: '地点' },
   addPlace: { en: 'Add a place', zh: '添加地点' },
@@ -53,10 +50,8 @@ export const useStrings = defineStrings('guides', {
   moveDown: { en: 'Move {{name}} down', zh: '下移{{name}}' },
   remove: { en: 'Remove {{name}}', zh: '移除{{name}}' },
   removeWithNotes: { en: 'Remove this place and its notes?', zh: '移除该地点及推荐语？' },
-  hasErrors: { en: 'Some fields above need attention.', zh: '还有内容需要完善，请查看上方提示。' },
   publish: { en: 'Publish', zh: '发布' },
   published: { en: 'Published', zh: '已发布' },
-  changesSaved: { en: 'Changes saved', zh: '修改已保存' },
 });
 
 export const errors: ErrorWording<typeof guidesContract> = {

@@ -1,5 +1,6 @@
 import { useAtom } from 'jotai';
 import { type ReactNode, useState } from 'react';
+import { useCommonStrings } from '../../i18n';
 import { Button, Field, RangeSlider, Segmented, Sheet, Text } from '../../ui';
 import { CityPickerField } from '../geo';
 import { useOwnProfile } from '../profiles';
@@ -9,6 +10,7 @@ import { useStrings } from './strings';
 
 export function FiltersSheet({ onClose }: { onClose: () => void }): ReactNode {
   const t = useStrings();
+  const common = useCommonStrings();
   const homeCity = useOwnProfile().data?.homeCity ?? null;
   const [savedFilters, saveFilters] = useAtom(filtersAtom);
   const [filters, setFilters] = useState(savedFilters);
@@ -31,14 +33,14 @@ export function FiltersSheet({ onClose }: { onClose: () => void }): ReactNode {
         label={t('where')}
         options={[
           { value: false, label: t('oneCity') },
-          { value: true, label: t('worldwide') },
+          { value: true, label: common('worldwide') },
         ]}
         value={filters.isWorldwide}
         onChange={(isWorldwide) => updateFilters({ isWorldwide })}
       />
       {!filters.isWorldwide && (
         <CityPickerField
-          label={t('city')}
+          label={common('city')}
           value={filters.city ?? homeCity}
           onChange={(city) => updateFilters({ city })}
         />

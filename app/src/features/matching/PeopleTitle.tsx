@@ -1,7 +1,7 @@
 import type { CitySummary } from '@expat/contract/geo';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import type { ReactNode } from 'react';
-import { useLocale } from '../../i18n';
+import { useCommonStrings, useLocale } from '../../i18n';
 import { TitleWithFilter } from '../../ui';
 import { formatCityName } from '../geo';
 import { ageBounds, formatAgeRange, type PeopleFilters } from './filters';
@@ -16,10 +16,11 @@ interface PeopleTitleProps {
 /** The tab's title, with a summary of the filters in effect. */
 export function PeopleTitle({ filters, city, onOpenFilters }: PeopleTitleProps): ReactNode {
   const t = useStrings();
+  const common = useCommonStrings();
   const locale = useLocale();
   const ageText = formatAgeRange(filters.ageRange);
   const summary = [
-    filters.isWorldwide ? t('worldwide') : city && formatCityName(city, locale),
+    filters.isWorldwide ? common('worldwide') : city && formatCityName(city, locale),
     filters.status !== 'all' && t(filters.status),
     ageText !== formatAgeRange(ageBounds) && ageText,
   ]

@@ -45,8 +45,6 @@ export const useStrings = defineStrings('matching', {
   filtersSummary: { en: 'Filters: {{summary}}', zh: '筛选：{{summary}}' },
   where: { en: 'Where', zh: '范围' },
   oneCity: { en: 'One city', zh: '指定城市' },
-  worldwide: { en: 'Worldwide', zh: '全球' },
-  city: { en: 'City', zh: '城市' },
   theirStatus: { en: 'Their status', zh: '对方状态' },
   all: { en: 'Everyone', zh: '不限' },
   friends: { en: 'Friends', zh: '交友' },

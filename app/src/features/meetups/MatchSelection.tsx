@@ -2,6 +2,7 @@ import { chat, type ChatSummary } from '@expat/contract/chat';
 import UsersRound from 'lucide-react-native/icons/users-round';
 import { type ReactNode, useState } from 'react';
 import { type LoadablePages, usePagedQuery } from '../../data';
+import { useCommonStrings } from '../../i18n';
 import { useNavigation } from '../../navigation';
 import { Avatar, Card, EmptyState, ListRow, PagedList, Section } from '../../ui';
 import { MemberRow } from '../profiles';
@@ -41,6 +42,7 @@ interface MatchListProps {
 
 function MatchList({ chats, subject, onSelect }: MatchListProps): ReactNode {
   const t = useStrings();
+  const common = useCommonStrings();
   const navigation = useNavigation();
   return (
     <PagedList
@@ -65,7 +67,10 @@ function MatchList({ chats, subject, onSelect }: MatchListProps): ReactNode {
         <EmptyState
           icon={UsersRound}
           title={t('noMatches')}
-          action={{ label: t('findPeople'), onPress: () => navigation.popTo('Tabs', { screen: 'People' }) }}
+          action={{
+            label: common('findPeople'),
+            onPress: () => navigation.popTo('Tabs', { screen: 'People' }),
+          }}
         />
       }
     />

@@ -4,7 +4,7 @@ import type { VenueWithCity } from '@expat/contract/venues';
 import { DateTime } from 'luxon';
 import { type ReactNode, useState } from 'react';
 import { newId, useAction } from '../../data';
-import { useErrorText, useLocale } from '../../i18n';
+import { useCommonStrings, useErrorText, useLocale } from '../../i18n';
 import { useNavigation } from '../../navigation';
 import { Button, DateTimeField, Notice, Scroll } from '../../ui';
 import { formatCityName } from '../geo';
@@ -41,6 +41,7 @@ export function ProposalForm({
   onChangeVenue,
 }: ProposalFormProps): ReactNode {
   const t = useStrings();
+  const common = useCommonStrings();
   const locale = useLocale();
   const errorText = useErrorText();
   const navigation = useNavigation();
@@ -64,7 +65,7 @@ export function ProposalForm({
   return (
     <Scroll>
       {inviteeField}
-      <SelectionField label={t('place')} onChange={onChangeVenue}>
+      <SelectionField label={common('place')} onChange={onChangeVenue}>
         <VenueRow venue={venue} />
       </SelectionField>
       <DateTimeField

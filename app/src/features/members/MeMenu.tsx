@@ -14,6 +14,7 @@ import Trophy from 'lucide-react-native/icons/trophy';
 import Wallet from 'lucide-react-native/icons/wallet';
 import type { ReactNode } from 'react';
 import { draftsAtom, useAccount } from '../../data';
+import { useCommonStrings } from '../../i18n';
 import { useNavigation } from '../../navigation';
 import { CountBadge, ListRow, RowGroup, ShortcutGrid } from '../../ui';
 import { useUnreadNotificationCount } from '../notifications';
@@ -22,6 +23,7 @@ import { UnreadBadge } from './UnreadBadge';
 
 export function MeMenu(): ReactNode {
   const t = useStrings();
+  const common = useCommonStrings();
   const navigation = useNavigation();
   const { id: memberId, role, isExpert } = useAccount();
   const hasUnread = useUnreadNotificationCount() > 0;
@@ -32,15 +34,19 @@ export function MeMenu(): ReactNode {
     { label: t('plans'), icon: Ticket, onPress: () => navigation.navigate('Plans') },
     { label: t('savedVenues'), icon: Bookmark, onPress: () => navigation.navigate('SavedVenues') },
     { label: t('trips'), icon: Plane, onPress: () => navigation.navigate('Trips') },
-    { label: t('wallet'), icon: Wallet, onPress: () => navigation.navigate('Wallet') },
-    { label: t('reviews'), icon: Star, onPress: () => navigation.navigate('MemberReviews', { memberId }) },
-    { label: t('posts'), icon: Images, onPress: () => navigation.navigate('MemberPosts', { memberId }) },
+    { label: common('wallet'), icon: Wallet, onPress: () => navigation.navigate('Wallet') },
     {
-      label: t('stories'),
+      label: common('reviews'),
+      icon: Star,
+      onPress: () => navigation.navigate('MemberReviews', { memberId }),
+    },
+    { label: common('posts'), icon: Images, onPress: () => navigation.navigate('MemberPosts', { memberId }) },
+    {
+      label: common('stories'),
       icon: BookOpen,
       onPress: () => navigation.navigate('MemberStories', { memberId }),
     },
-    { label: t('leaderboard'), icon: Trophy, onPress: () => navigation.navigate('Leaderboard') },
+    { label: common('leaderboard'), icon: Trophy, onPress: () => navigation.navigate('Leaderboard') },
   ];
 
   return (

@@ -33,6 +33,7 @@ export function MemberContent({
   page: MemberPage;
 }): ReactNode {
   const t = useStrings();
+  const common = useCommonStrings();
   const navigation = useNavigation();
   const params = { memberId: profile.id };
 
@@ -46,7 +47,7 @@ export function MemberContent({
   return (
     <>
       <PreviewSection
-        title={t('reviews')}
+        title={common('reviews')}
         page={reviews}
         onSeeAll={() => navigation.navigate('MemberReviews', params)}
       >
@@ -55,14 +56,14 @@ export function MemberContent({
         ))}
       </PreviewSection>
       <PreviewSection
-        title={t('stories')}
+        title={common('stories')}
         page={stories}
         onSeeAll={() => navigation.navigate('MemberStories', params)}
       >
         <StoryGrid stories={stories.items} />
       </PreviewSection>
       <PreviewSection
-        title={t('posts')}
+        title={common('posts')}
         page={posts}
         onSeeAll={() => navigation.navigate('MemberPosts', params)}
       >

@@ -1,7 +1,7 @@
 import type { MemberPage } from '@expat/contract/members';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { useFormat } from '../../i18n';
+import { useCommonStrings, useFormat } from '../../i18n';
 import { useNavigation } from '../../navigation';
 import { Card, space, Text, Touchable } from '../../ui';
 import { useStrings } from './strings';
@@ -35,6 +35,7 @@ export function MemberCounts({
   page: MemberPage | undefined;
 }): ReactNode {
   const t = useStrings();
+  const common = useCommonStrings();
   const navigation = useNavigation();
   return (
     <Card isBare style={styles.counts}>
@@ -45,7 +46,7 @@ export function MemberCounts({
       />
       <CountButton
         count={page?.followingCount}
-        label={t('following')}
+        label={common('following')}
         onPress={() => navigation.navigate('Follows', { memberId, side: 'following' })}
       />
       <CountButton

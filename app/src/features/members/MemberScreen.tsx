@@ -28,7 +28,6 @@ import { MemberCounts } from './MemberCounts';
 import { useStrings } from './strings';
 
 function SafetyMenuButton({ profile }: Pick<MemberPage, 'profile'>): ReactNode {
-  const t = useStrings();
   const common = useCommonStrings();
   const navigation = useNavigation();
   const { buildReportItem } = useMenuItems();
@@ -36,7 +35,7 @@ function SafetyMenuButton({ profile }: Pick<MemberPage, 'profile'>): ReactNode {
   const blockMember = useBlockMember(() => navigation.goBack());
   const items = [
     buildReportItem('profile', profile.id),
-    { label: t('block'), icon: Ban, isDestructive: true, onPress: () => blockMember(profile) },
+    { label: common('block'), icon: Ban, isDestructive: true, onPress: () => blockMember(profile) },
   ];
   return (
     <IconButton

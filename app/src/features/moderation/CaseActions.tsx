@@ -5,7 +5,7 @@ import EyeOff from 'lucide-react-native/icons/eye-off';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useAction, useServices } from '../../data';
-import { useErrorText, useLocale } from '../../i18n';
+import { useCommonStrings, useErrorText, useLocale } from '../../i18n';
 import { useNavigation } from '../../navigation';
 import { Button, Row, toast, useDialogs } from '../../ui';
 import { useStrings } from './strings';
@@ -35,9 +35,10 @@ function useDecisionHandlers(successText: string): DecisionHandlers {
 
 export function CaseActions({ detail }: { detail: CaseDetail }): ReactNode {
   const t = useStrings();
+  const common = useCommonStrings();
   const { confirm } = useDialogs();
   const target = reportTargetLabels[detail.targetType][useLocale()];
-  const hide = useAction(moderation.hideContent, useDecisionHandlers(t('hidden')));
+  const hide = useAction(moderation.hideContent, useDecisionHandlers(common('hidden')));
   const keep = useAction(moderation.keepContent, useDecisionHandlers(t('kept')));
   const restore = useAction(moderation.restoreContent, useDecisionHandlers(t('restored')));
   const approval = { caseId: detail.id, version: detail.current?.version ?? null };

@@ -2,6 +2,7 @@ import type { CaseSummary } from '@expat/contract/moderation';
 import Eye from 'lucide-react-native/icons/eye';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import type { ReactNode } from 'react';
+import { useCommonStrings } from '../../i18n';
 import { Pill } from '../../ui';
 import { useStrings } from './strings';
 
@@ -9,8 +10,9 @@ type CaseStatusProps = Pick<CaseSummary, 'state' | 'isHidden'> & { isDeleted: bo
 
 export function CaseStatus({ state, isHidden, isDeleted }: CaseStatusProps): ReactNode {
   const t = useStrings();
+  const common = useCommonStrings();
   if (isDeleted) return <Pill label={t('deleted')} />;
-  if (state === 'hidden') return <Pill label={t('hidden')} tone="brand" icon={EyeOff} />;
+  if (state === 'hidden') return <Pill label={common('hidden')} tone="brand" icon={EyeOff} />;
   if (state === 'kept') return <Pill label={t('kept')} tone="jade" icon={Eye} />;
   return isHidden ? (
     <Pill label={t('autoHidden')} tone="gold" icon={EyeOff} />

@@ -3,6 +3,7 @@ import { moderation } from '@expat/contract/moderation';
 import UserSearch from 'lucide-react-native/icons/user-search';
 import { type ReactNode, useState } from 'react';
 import { usePagedQuery } from '../../data';
+import { useCommonStrings } from '../../i18n';
 import { Column, EmptyState, PagedList, Screen, SearchField, Segmented, useDebouncedValue } from '../../ui';
 import { MemberRecordRow } from './MemberRecordRow';
 import { useStrings } from './strings';
@@ -11,6 +12,7 @@ type MemberFilter = ParsedInputOf<typeof moderation.searchMembers>['filter'];
 
 export function MemberSearchScreen(): ReactNode {
   const t = useStrings();
+  const common = useCommonStrings();
   const [query, setQuery] = useState('');
   const [filter, setFilter] = useState<MemberFilter>('all');
   const members = usePagedQuery(
@@ -28,7 +30,7 @@ export function MemberSearchScreen(): ReactNode {
           value={filter}
           onChange={setFilter}
           options={[
-            { value: 'all', label: t('allMembers') },
+            { value: 'all', label: common('all') },
             { value: 'experts', label: t('experts') },
             { value: 'suspended', label: t('suspended') },
           ]}

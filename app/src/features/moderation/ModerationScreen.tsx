@@ -2,6 +2,7 @@ import { moderation } from '@expat/contract/moderation';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { type ReactNode, useState } from 'react';
 import { useAccount, usePagedQuery } from '../../data';
+import { useCommonStrings } from '../../i18n';
 import { EmptyState, PagedList, Screen, Section, Segmented } from '../../ui';
 import { CaseCard } from './CaseCard';
 import { EditorTools } from './EditorTools';
@@ -9,6 +10,7 @@ import { useStrings } from './strings';
 
 export function ModerationScreen(): ReactNode {
   const t = useStrings();
+  const common = useCommonStrings();
   const isEditor = useAccount().role === 'editor';
   const [state, setState] = useState<'open' | 'hidden'>('open');
   const cases = usePagedQuery(moderation.listCases, { state });
@@ -30,7 +32,7 @@ export function ModerationScreen(): ReactNode {
                   onChange={setState}
                   options={[
                     { value: 'open', label: t('openCases') },
-                    { value: 'hidden', label: t('hidden') },
+                    { value: 'hidden', label: common('hidden') },
                   ]}
                 />
               </Section>

@@ -3,7 +3,6 @@ import { defineStrings, type ErrorWording } from '../../i18n';
 
 export const useStrings = defineStrings('moderation', {
   title: { en: 'Moderation', zh: '内容管理' },
-  events: { en: 'Events', zh: '活动' },
   guides: { en: 'Lists and guides', zh: '清单与攻略' },
   venues: { en: 'Places', zh: '地点' },
   payouts: { en: 'Payouts', zh: '提现审核' },
@@ -12,7 +11,6 @@ export const useStrings = defineStrings('moderation', {
   actionLog: { en: 'Action log', zh: '操作记录' },
   reports: { en: 'Reports', zh: '举报' },
   openCases: { en: 'To review', zh: '待处理' },
-  hidden: { en: 'Hidden', zh: '已隐藏' },
   autoHidden: { en: 'Auto-hidden', zh: '已自动隐藏' },
   kept: { en: 'Kept', zh: '已保留' },
   stillVisible: { en: 'Still visible', zh: '仍在显示' },
@@ -47,7 +45,6 @@ export const useStrings = defineStrings('moderation', {
   restore: { en: 'Restore', zh: '恢复显示' },
   restored: { en: 'Restored', zh: '已恢复显示' },
   searchMembers: { en: 'Name, email or phone', zh: '昵称、邮箱或手机号' },
-  allMembers: { en: 'All', zh: '全部' },
   experts: { en: 'Experts', zh: '达人' },
   suspended: { en: 'Suspended', zh: '已封禁' },
   editor: { en: 'Editor', zh: '编辑' },

@@ -4,6 +4,7 @@ import Bell from 'lucide-react-native/icons/bell';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import { type ReactNode, useEffect, useState } from 'react';
 import { useAction, usePagedQuery } from '../../data';
+import { useCommonStrings } from '../../i18n';
 import type { ScreenProps } from '../../navigation';
 import { EmptyState, IconButton, PagedList, Screen } from '../../ui';
 import { NotificationRow } from './NotificationRow';
@@ -32,6 +33,7 @@ function useMarkInboxRead(items: Notification[] | undefined): Set<string> {
 
 export function InboxScreen({ navigation }: ScreenProps<'Inbox'>): ReactNode {
   const t = useStrings();
+  const common = useCommonStrings();
   const inbox = usePagedQuery(notifications.listInbox, {}, { live: true, offline: true });
   const newIds = useMarkInboxRead(inbox.data);
 
@@ -57,7 +59,10 @@ export function InboxScreen({ navigation }: ScreenProps<'Inbox'>): ReactNode {
             icon={Bell}
             title={t('empty')}
             detail={t('emptyDetail')}
-            action={{ label: t('findPeople'), onPress: () => navigation.popTo('Tabs', { screen: 'People' }) }}
+            action={{
+              label: common('findPeople'),
+              onPress: () => navigation.popTo('Tabs', { screen: 'People' }),
+            }}
           />
         }
         renderItem={(notification) => (

@@ -9,7 +9,6 @@ export const useStrings = defineStrings('notifications', {
     zh: '配对、见面回复、打赏和活动消息都会显示在这里。',
   },
   updateRequired: { en: 'Update the app to open this.', zh: '请更新应用后查看。' },
-  findPeople: { en: 'Find people', zh: '去认识新朋友' },
   settings: { en: 'Notification settings', zh: '通知设置' },
   categories: { en: 'Push notifications', zh: '推送通知' },
   categoriesDetail: {

@@ -4,7 +4,7 @@ import Trophy from 'lucide-react-native/icons/trophy';
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 import { useApiQuery } from '../../data';
-import { useFormat } from '../../i18n';
+import { useCommonStrings, useFormat } from '../../i18n';
 import type { ScreenProps } from '../../navigation';
 import { Chip, Column, EmptyState, PagedList, Row, Screen, Text } from '../../ui';
 import { LeaderboardRow } from './LeaderboardRow';
@@ -14,6 +14,7 @@ import { WinnersCard } from './WinnersCard';
 
 export function LeaderboardScreen({ navigation }: ScreenProps<'Leaderboard'>): ReactNode {
   const t = useStrings();
+  const common = useCommonStrings();
   const query = useApiQuery(points.getLeaderboard, {}, { offline: true });
   const leaderboard = query.data;
   const ownRow = leaderboard && (
@@ -26,7 +27,7 @@ export function LeaderboardScreen({ navigation }: ScreenProps<'Leaderboard'>): R
   );
 
   return (
-    <Screen title={t('title')} footer={ownRow}>
+    <Screen title={common('leaderboard')} footer={ownRow}>
       <PagedList
         query={{ ...query, data: leaderboard?.entries }}
         keyOf={({ member }) => member.id}
@@ -37,7 +38,7 @@ export function LeaderboardScreen({ navigation }: ScreenProps<'Leaderboard'>): R
           <EmptyState
             icon={Trophy}
             title={t('empty')}
-            action={{ label: t('writePost'), onPress: () => navigation.navigate('PostComposer') }}
+            action={{ label: common('writePost'), onPress: () => navigation.navigate('PostComposer') }}
           />
         }
       />

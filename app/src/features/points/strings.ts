@@ -1,7 +1,6 @@
 import { defineStrings } from '../../i18n';
 
 export const useStrings = defineStrings('points', {
-  title: { en: 'Leaderboard', zh: '排行榜' },
   resetsAt: { en: 'Top 50 · Resets {{date}}', zh: '前 50 名 · {{date}} 重新计分' },
   pointCount: { en: { one: '1 point', other: '{{count}} points' }, zh: '{{count}} 积分' },
   rank: { en: 'Rank {{rank}}', zh: '第 {{rank}} 名' },
@@ -9,7 +8,6 @@ export const useStrings = defineStrings('points', {
   unranked: { en: 'Unranked', zh: '未上榜' },
   winners: { en: 'Last month’s winners', zh: '上月前三名' },
   empty: { en: 'Nobody has points this month yet', zh: '本月还没有人获得积分' },
-  writePost: { en: 'Write a post', zh: '发动态' },
   howToEarn: { en: 'How to earn points', zh: '如何获得积分' },
   story: { en: 'Publish a story', zh: '发布故事' },
   checkIn: { en: 'Check in at an event', zh: '参加活动并签到' },

@@ -1,13 +1,14 @@
 import type { DeletionPreview } from '@expat/contract/privacy';
 import type { ReactNode } from 'react';
 import { useAccount } from '../../data';
-import { useFormat } from '../../i18n';
+import { useCommonStrings, useFormat } from '../../i18n';
 import { ListRow, Notice, RowGroup, Section, Text } from '../../ui';
 import { ExportDataRow } from './ExportDataRow';
 import { useStrings } from './strings';
 
 export function DeletionConsequences({ preview }: { preview: DeletionPreview }): ReactNode {
   const t = useStrings();
+  const common = useCommonStrings();
   const format = useFormat();
   const { address } = useAccount();
   const { refundableFen, nonRefundableFen, reservedFen } = preview;
@@ -33,9 +34,9 @@ export function DeletionConsequences({ preview }: { preview: DeletionPreview }):
         <RowGroup>
           <ListRow title={t('profile')} detail={t('profileDetail')} />
           {renderCountRow(t('chats'), preview.matchCount)}
-          {renderCountRow(t('posts'), preview.postCount)}
+          {renderCountRow(common('posts'), preview.postCount)}
           {renderCountRow(t('comments'), preview.commentCount)}
-          {renderCountRow(t('stories'), preview.storyCount)}
+          {renderCountRow(common('stories'), preview.storyCount)}
           {renderCountRow(
             t('tickets'),
             preview.upcomingTicketCount,
@@ -45,7 +46,7 @@ export function DeletionConsequences({ preview }: { preview: DeletionPreview }):
       </Section>
       <Section title={t('kept')}>
         <RowGroup>
-          {renderCountRow(t('reviews'), preview.reviewCount, t('reviewsDetail'))}
+          {renderCountRow(common('reviews'), preview.reviewCount, t('reviewsDetail'))}
           {reservedFen > 0 && (
             <ListRow
               title={t('pendingWithdrawal', { amount: format.money(reservedFen) })}

@@ -15,9 +15,7 @@ export const useStrings = defineStrings('privacy', {
     zh: '以及你的喜欢、关注、收藏和积分。',
   },
   chats: { en: 'Matches and chats', zh: '配对和聊天记录' },
-  posts: { en: 'Posts', zh: '动态' },
   comments: { en: 'Comments', zh: '评论' },
-  stories: { en: 'Stories', zh: '故事' },
   tickets: { en: 'Tickets for upcoming events', zh: '未开始活动的门票' },
   refundable: { en: '{{amount}} will be refunded.', zh: '{{amount}} 将原路退回。' },
   nonRefundable: {
@@ -25,7 +23,6 @@ export const useStrings = defineStrings('privacy', {
     zh: '有 {{amount}} 的门票已过退款期限，无法退回。',
   },
   kept: { en: 'What stays', zh: '将被保留' },
-  reviews: { en: 'Reviews', zh: '点评' },
   reviewsDetail: {
     en: 'Without your name or photos. If you don’t want one to stay, delete it first.',
     zh: '不再显示你的昵称和照片。如不想保留，请先自行删除。',

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { useFormState } from 'react-hook-form';
+import { useCommonStrings } from '../../i18n';
 import { Button, ErrorLine } from '../../ui';
 import { ComposerStatus } from '../drafts';
-import { useStrings } from './strings';
 import type { ProfileComposer } from './use-profile-composer';
 
 interface FormFooterProps {
@@ -13,12 +13,12 @@ interface FormFooterProps {
 
 /** It mentions errors because the invalid field may be scrolled out of view. */
 export function FormFooter({ composer, label, onPress }: FormFooterProps): ReactNode {
-  const t = useStrings();
+  const common = useCommonStrings();
   const { errors } = useFormState({ control: composer.form.control });
   return (
     <>
       <ComposerStatus composer={composer} />
-      {Object.keys(errors).length > 0 && <ErrorLine text={t('hasErrors')} />}
+      {Object.keys(errors).length > 0 && <ErrorLine text={common('checkFields')} />}
       <Button label={label} isBusy={composer.isSubmitting} onPress={onPress} />
     </>
   );

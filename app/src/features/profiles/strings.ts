@@ -10,7 +10,6 @@ export const useStrings = defineStrings('profiles', {
   stepCount: { en: 'Step {{number}} of {{total}}', zh: '第 {{number}} 步，共 {{total}} 步' },
   finish: { en: 'Finish', zh: '完成' },
   saved: { en: 'Profile saved', zh: '资料已保存' },
-  hasErrors: { en: 'Check the marked fields.', zh: '请检查标出的内容。' },
   waiting: { en: 'Your profile is saved on this phone', zh: '资料已保存在手机上' },
   waitingDetail: {
     en: 'It will be sent when you’re back online.',
@@ -29,7 +28,6 @@ export const useStrings = defineStrings('profiles', {
   meeting: { en: 'Meeting people', zh: '认识新朋友' },
   meetingDetail: { en: 'You can change any of this later.', zh: '以后随时可以修改。' },
 
-  photos: { en: 'Photos', zh: '照片' },
   photosHint: { en: 'The first is your main photo.', zh: '第一张将作为你的头像。' },
   photosRequired: { en: 'Add at least one photo.', zh: '请至少添加一张照片。' },
   displayName: { en: 'Display name', zh: '昵称' },

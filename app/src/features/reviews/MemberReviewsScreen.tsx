@@ -2,6 +2,7 @@ import { reviews } from '@expat/contract/reviews';
 import MessageSquareQuote from 'lucide-react-native/icons/message-square-quote';
 import type { ReactNode } from 'react';
 import { useAccount, usePagedQuery } from '../../data';
+import { useCommonStrings } from '../../i18n';
 import type { ScreenProps } from '../../navigation';
 import { EmptyState, PagedList, Screen } from '../../ui';
 import { WaitingNotice } from '../drafts';
@@ -11,6 +12,7 @@ import { useStrings } from './strings';
 
 export function MemberReviewsScreen({ route, navigation }: ScreenProps<'MemberReviews'>): ReactNode {
   const t = useStrings();
+  const common = useCommonStrings();
   const { memberId } = route.params;
   const isOwn = useAccount().id === memberId;
   const query = usePagedQuery(reviews.listByMember, { memberId });
@@ -20,7 +22,7 @@ export function MemberReviewsScreen({ route, navigation }: ScreenProps<'MemberRe
   };
 
   return (
-    <Screen title={isOwn ? t('myReviews') : t('reviews')}>
+    <Screen title={isOwn ? t('myReviews') : common('reviews')}>
       <PagedList
         query={query}
         header={isOwn && <WaitingNotice kind={reviewDraftKind.name} />}

@@ -42,7 +42,7 @@ export function ReviewCard({ review, venue }: ReviewCardProps): ReactNode {
     <Card testID="review" style={styles.card}>
       <MemberRow
         member={review.author}
-        detail={[format.ago(review.createdAt), ...(review.isEdited ? [t('edited')] : [])].join(' · ')}
+        detail={[format.ago(review.createdAt), ...(review.isEdited ? [common('edited')] : [])].join(' · ')}
         trailing={
           <IconButton
             icon={Ellipsis}

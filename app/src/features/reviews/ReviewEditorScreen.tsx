@@ -74,7 +74,7 @@ function ReviewComposer({ venueId, draftId, current }: ReviewComposerProps): Rea
           <Field label={t('marks')} hint={t('marksHint')}>
             <Row wraps>
               {visitMark && <VisitMarkPill mark={visitMark} />}
-              {review && <Pill label={t('edited')} icon={Pencil} />}
+              {review && <Pill label={common('edited')} icon={Pencil} />}
             </Row>
           </Field>
         )}

@@ -2,7 +2,7 @@ import { reviewTagLabels } from '@expat/contract/labels/review-tags';
 import { reviewLimits } from '@expat/contract/reviews';
 import { type ReactNode, useState } from 'react';
 import { Controller, type UseFormReturn } from 'react-hook-form';
-import { optionsOf, useFormat, useLocale } from '../../i18n';
+import { optionsOf, useCommonStrings, useFormat, useLocale } from '../../i18n';
 import { ChooseMany, Field, FormText, Segmented } from '../../ui';
 import { PhotosField } from '../media';
 import { detectLanguage, languageOptions } from './languages';
@@ -12,6 +12,7 @@ import { useStrings } from './strings';
 
 export function ReviewFields({ form }: { form: UseFormReturn<ReviewForm, unknown, unknown> }): ReactNode {
   const t = useStrings();
+  const common = useCommonStrings();
   const format = useFormat();
   const locale = useLocale();
   const { control, formState } = form;
@@ -65,7 +66,7 @@ export function ReviewFields({ form }: { form: UseFormReturn<ReviewForm, unknown
         name="photos"
         render={({ field }) => (
           <PhotosField
-            label={t('photos')}
+            label={common('photos')}
             isOptional
             most={reviewLimits.maxPhotos}
             value={field.value}

@@ -2,7 +2,6 @@ import type { reviewsContract } from '@expat/contract/reviews';
 import { defineStrings, type ErrorWording } from '../../i18n';
 
 export const useStrings = defineStrings('reviews', {
-  reviews: { en: 'Reviews', zh: '点评' },
   myReviews: { en: 'My reviews', zh: '我的点评' },
   noReviews: { en: 'No reviews yet', zh: '还没有点评' },
   noOwnReviewsDetail: {
@@ -13,7 +12,6 @@ export const useStrings = defineStrings('reviews', {
 
   starsOutOfFive: { en: '{{rating}} out of 5 stars', zh: '{{rating}} 星，满分 5 星' },
   starCount: { en: { one: '1 star', other: '{{count}} stars' }, zh: '{{count}} 星' },
-  edited: { en: 'Edited', zh: '已编辑' },
   checkedIn: { en: 'Checked in here', zh: '曾在此签到' },
   treat: { en: 'Attended a treat here', zh: '参加过这里的请客活动' },
   oneYuanTreat: { en: 'Attended a ¥1 treat here', zh: '参加过这里的 ¥1 请客活动' },
@@ -38,7 +36,6 @@ export const useStrings = defineStrings('reviews', {
   internationals: { en: 'Internationals', zh: '国际用户' },
   usualSpend: { en: 'Usual spend', zh: '人均消费' },
   language: { en: 'Review language', zh: '点评语言' },
-  allLanguages: { en: 'All', zh: '全部' },
 
   writeReview: { en: 'Write a review', zh: '写点评' },
   editReview: { en: 'Edit your review', zh: '编辑点评' },
@@ -56,7 +53,6 @@ export const useStrings = defineStrings('reviews', {
     zh: '有什么值得点、值得看？去之前需要知道什么？',
   },
   bodyHint: { en: 'At least {{min}} characters.', zh: '至少 {{min}} 个字。' },
-  photos: { en: 'Photos', zh: '照片' },
   tags: { en: 'Good to know', zh: '实用信息' },
   tagsHint: { en: 'Everyone reads these in their own language.', zh: '标签会按读者使用的语言显示。' },
   spend: { en: 'Spend per person (¥)', zh: '人均消费（元）' },

@@ -2,7 +2,6 @@ import type { safetyContract } from '@expat/contract/safety';
 import { defineStrings, type ErrorWording } from '../../i18n';
 
 export const useStrings = defineStrings('safety', {
-  block: { en: 'Block', zh: '拉黑' },
   blockTitle: { en: 'Block {{name}}?', zh: '确定拉黑 {{name}}？' },
   blockMessage: {
     en: 'You’ll no longer see each other anywhere in the app. Any match, follow or meet-up between you ends. They won’t be notified.',

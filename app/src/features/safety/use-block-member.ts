@@ -1,6 +1,7 @@
 import type { MemberSummary } from '@expat/contract/profiles';
 import { safety } from '@expat/contract/safety';
 import { useAction, useServices } from '../../data';
+import { useCommonStrings } from '../../i18n';
 import { toast, useDialogs } from '../../ui';
 import { useStrings } from './strings';
 
@@ -18,6 +19,7 @@ function useRefetchAllQueries(): () => void {
 /** Returns a function that asks for confirmation and then blocks the member. */
 export function useBlockMember(onBlocked?: () => void): MemberHandler {
   const t = useStrings();
+  const common = useCommonStrings();
   const { confirm } = useDialogs();
   const refetchAllQueries = useRefetchAllQueries();
   const block = useAction(safety.blockMember, {
@@ -32,7 +34,7 @@ export function useBlockMember(onBlocked?: () => void): MemberHandler {
     confirm({
       title: t('blockTitle', { name: displayName }),
       message: t('blockMessage'),
-      confirmLabel: t('block'),
+      confirmLabel: common('block'),
       onConfirm: () => block.run({ memberId: id }),
     });
 }

@@ -2,6 +2,7 @@ import { stories } from '@expat/contract/stories';
 import SquarePen from 'lucide-react-native/icons/square-pen';
 import { type ReactNode, useState } from 'react';
 import { useAccount, usePagedQuery } from '../../data';
+import { useCommonStrings } from '../../i18n';
 import type { ScreenProps } from '../../navigation';
 import { IconButton, Screen, Segmented } from '../../ui';
 import { WaitingNotice } from '../drafts';
@@ -14,6 +15,7 @@ const views = ['published', 'drafts'] as const;
 
 export function MemberStoriesScreen({ route, navigation }: ScreenProps<'MemberStories'>): ReactNode {
   const t = useStrings();
+  const common = useCommonStrings();
   const { memberId } = route.params;
   const isOwn = useAccount().id === memberId;
   const [view, setView] = useState<(typeof views)[number]>('published');
@@ -22,7 +24,7 @@ export function MemberStoriesScreen({ route, navigation }: ScreenProps<'MemberSt
 
   if (!isOwn) {
     return (
-      <Screen title={t('stories')}>
+      <Screen title={common('stories')}>
         <PagedStoryGrid query={published} empty={<NoStories canWrite={false} />} />
       </Screen>
     );
@@ -33,7 +35,7 @@ export function MemberStoriesScreen({ route, navigation }: ScreenProps<'MemberSt
       actions={
         <IconButton
           icon={SquarePen}
-          label={t('writeStory')}
+          label={common('writeStory')}
           onPress={() => navigation.navigate('StoryEditor')}
         />
       }

@@ -1,5 +1,6 @@
 import BookOpen from 'lucide-react-native/icons/book-open';
 import type { ReactNode } from 'react';
+import { useCommonStrings } from '../../i18n';
 import { useNavigation } from '../../navigation';
 import { EmptyState } from '../../ui';
 import { useStrings } from './strings';
@@ -12,6 +13,7 @@ export function NoStories({
   canWrite?: boolean;
 }): ReactNode {
   const t = useStrings();
+  const common = useCommonStrings();
   const navigation = useNavigation();
   if (!canWrite) return <EmptyState icon={BookOpen} title={t(message)} />;
   return (
@@ -19,7 +21,7 @@ export function NoStories({
       icon={BookOpen}
       title={t(message)}
       detail={t(`${message}Detail`)}
-      action={{ label: t('writeStory'), onPress: () => navigation.navigate('StoryEditor') }}
+      action={{ label: common('writeStory'), onPress: () => navigation.navigate('StoryEditor') }}
     />
   );
 }

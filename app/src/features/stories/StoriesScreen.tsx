@@ -1,17 +1,21 @@
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
+import { useCommonStrings } from '../../i18n';
 import type { ScreenProps } from '../../navigation';
 import { IconButton, Screen } from '../../ui';
 import { LatestStories } from './LatestStories';
-import { useStrings } from './strings';
 
 export function StoriesScreen({ navigation }: ScreenProps<'Stories'>): ReactNode {
-  const t = useStrings();
+  const common = useCommonStrings();
   return (
     <Screen
-      title={t('stories')}
+      title={common('stories')}
       actions={
-        <IconButton icon={Plus} label={t('writeStory')} onPress={() => navigation.navigate('StoryEditor')} />
+        <IconButton
+          icon={Plus}
+          label={common('writeStory')}
+          onPress={() => navigation.navigate('StoryEditor')}
+        />
       }
     >
       <LatestStories />

@@ -3,6 +3,7 @@ import Play from 'lucide-react-native/icons/play';
 import Quote from 'lucide-react-native/icons/quote';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useCommonStrings } from '../../i18n';
 import { useNavigation } from '../../navigation';
 import { Avatar, Icon, Picture, Pill, radius, Row, space, Text, themedStyles, Touchable } from '../../ui';
 import { useStrings } from './strings';
@@ -10,6 +11,7 @@ import { useStrings } from './strings';
 /** A 3:4 cover over the title and author. A story without photos shows its opening words instead. */
 export function StoryCard({ story, width }: { story: StorySummary; width?: number }): ReactNode {
   const t = useStrings();
+  const common = useCommonStrings();
   const styles = useStyles();
   const navigation = useNavigation();
   const title = story.title || t('untitled');
@@ -30,9 +32,8 @@ export function StoryCard({ story, width }: { story: StorySummary; width?: numbe
           </View>
         )}
         <Row justify="flex-end" style={styles.badges}>
-          {story.state !== 'published' && (
-            <Pill label={t(story.state)} tone={story.state === 'hidden' ? 'brand' : 'muted'} />
-          )}
+          {story.state === 'draft' && <Pill label={t('draft')} />}
+          {story.state === 'hidden' && <Pill label={common('hidden')} tone="brand" />}
           {story.hasVideo && (
             <View style={styles.videoBadge}>
               <Icon shape={Play} size={12} tone="white" isFilled />

@@ -3,9 +3,7 @@ import { bodyLimits } from '@expat/contract/story-body/blocks';
 import { defineStrings, type ErrorWording } from '../../i18n';
 
 export const useStrings = defineStrings('stories', {
-  stories: { en: 'Stories', zh: '故事' },
   myStories: { en: 'My stories', zh: '我的故事' },
-  writeStory: { en: 'Write a story', zh: '写故事' },
   publishedView: { en: 'Published', zh: '已发布' },
   draftsView: { en: 'Drafts', zh: '草稿' },
   noStories: { en: 'No stories yet', zh: '还没有故事' },
@@ -20,10 +18,8 @@ export const useStrings = defineStrings('stories', {
   },
   untitled: { en: 'Untitled', zh: '无标题' },
   draft: { en: 'Draft', zh: '草稿' },
-  hidden: { en: 'Hidden', zh: '已隐藏' },
 
   readingTime: { en: '{{minutes}} min read', zh: '阅读约 {{minutes}} 分钟' },
-  edited: { en: 'Edited', zh: '已编辑' },
   photo: { en: 'Photo', zh: '照片' },
   video: { en: 'Video', zh: '视频' },
   openPhoto: { en: 'Open photo', zh: '查看照片' },
@@ -42,7 +38,6 @@ export const useStrings = defineStrings('stories', {
     },
     zh: '这篇故事获得 {{count}} 次打赏，共 {{amount}}。',
   },
-  wallet: { en: 'Wallet', zh: '钱包' },
   moreByAuthor: { en: 'More stories by this author', zh: '作者的更多故事' },
   openLink: { en: 'Open this link?', zh: '打开此链接？' },
   openInBrowser: { en: 'Open in browser', zh: '在浏览器中打开' },
@@ -68,7 +63,6 @@ export const useStrings = defineStrings('stories', {
   publish: { en: 'Publish', zh: '发布' },
   published: { en: 'Published. +{{points}} points', zh: '发布成功，积分 +{{points}}' },
   saveChanges: { en: 'Save changes', zh: '保存修改' },
-  changesSaved: { en: 'Changes saved', zh: '修改已保存' },
   formatting: { en: 'Formatting', zh: '排版工具' },
   insert_photo: { en: 'Insert photos', zh: '插入照片' },
   insert_video: { en: 'Insert a video', zh: '插入视频' },
@@ -86,7 +80,6 @@ export const useStrings = defineStrings('stories', {
   linkTextHint: { en: 'Leave it empty to link the selected words.', zh: '不填则使用选中的文字。' },
   invalidLink: { en: 'Enter a web address such as example.com.', zh: '请输入正确的网址，如 example.com。' },
   addLink: { en: 'Add link', zh: '添加链接' },
-  cover: { en: 'Cover', zh: '封面' },
   coverHint: {
     en: 'Without one, the first photo is used.',
     zh: '不设置则使用第一张照片。',

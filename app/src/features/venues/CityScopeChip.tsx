@@ -1,7 +1,7 @@
 import type { City, CitySummary } from '@expat/contract/geo';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { type ReactNode, useState } from 'react';
-import { useLocale } from '../../i18n';
+import { useCommonStrings, useLocale } from '../../i18n';
 import { Chip } from '../../ui';
 import { CityPickerSheet, formatCityName } from '../geo';
 import { useStrings } from './strings';
@@ -15,9 +15,11 @@ interface CityScopeChipProps {
 /** Shows and changes where a search looks. */
 export function CityScopeChip({ city, onChange }: CityScopeChipProps): ReactNode {
   const t = useStrings();
+  const common = useCommonStrings();
   const locale = useLocale();
   const [isOpen, setOpen] = useState(false);
-  const label = city ? formatCityName(city, locale) : t(city === null ? 'worldwide' : 'changeCity');
+  const fallbackLabel = city === null ? common('worldwide') : t('changeCity');
+  const label = city ? formatCityName(city, locale) : fallbackLabel;
   return (
     <>
       <Chip icon={ChevronDown} label={label} onPress={() => setOpen(true)} />

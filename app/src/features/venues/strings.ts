@@ -22,7 +22,6 @@ export const useStrings = defineStrings('venues', {
   chooseVenue: { en: 'Choose a place', zh: '选择地点' },
   removeVenue: { en: 'Remove place', zh: '移除地点' },
   searchVenues: { en: 'Search places', zh: '搜索地点' },
-  worldwide: { en: 'Worldwide', zh: '全球' },
   suggested: { en: 'Suggested', zh: '推荐' },
   moreVenues: { en: 'More places', zh: '更多地点' },
   changeCity: { en: 'Change city', zh: '切换城市' },

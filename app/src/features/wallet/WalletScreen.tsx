@@ -2,6 +2,7 @@ import { wallet, type WalletView } from '@expat/contract/wallet';
 import HandCoins from 'lucide-react-native/icons/hand-coins';
 import { type ReactNode, useState } from 'react';
 import { usePagedQuery } from '../../data';
+import { useCommonStrings } from '../../i18n';
 import type { ScreenProps } from '../../navigation';
 import { EmptyState, PagedList, radius, Screen, Segmented, Skeleton } from '../../ui';
 import { BalanceCard } from './BalanceCard';
@@ -13,6 +14,7 @@ const views: WalletView[] = ['received', 'sent', 'withdrawals'];
 
 export function WalletScreen({ navigation, route }: ScreenProps<'Wallet'>): ReactNode {
   const t = useStrings();
+  const common = useCommonStrings();
   const view = views.find((name) => name === route.params?.view) ?? 'received';
   const query = usePagedQuery(wallet.getWallet, { view }, { live: true });
   // Every view returns the balance. The last one stays on screen while another view loads.
@@ -20,7 +22,7 @@ export function WalletScreen({ navigation, route }: ScreenProps<'Wallet'>): Reac
   if (query.firstPage && query.firstPage !== balance) setBalance(query.firstPage);
 
   return (
-    <Screen title={t('wallet')}>
+    <Screen title={common('wallet')}>
       <PagedList
         query={query}
         keyOf={({ id }) => id}
@@ -46,7 +48,7 @@ export function WalletScreen({ navigation, route }: ScreenProps<'Wallet'>): Reac
             action={
               view === 'received'
                 ? {
-                    label: t('writeStory'),
+                    label: common('writeStory'),
                     variant: 'secondary',
                     onPress: () => navigation.navigate('StoryEditor'),
                   }

@@ -22,7 +22,6 @@ export const useStrings = defineStrings('wallet', {
   tipSent: { en: 'You tipped {{amount}}', zh: '已打赏 {{amount}}' },
   tipThanks: { en: 'Thank you for backing good writing.', zh: '感谢你对好故事的支持。' },
 
-  wallet: { en: 'Wallet', zh: '钱包' },
   available: { en: 'Available', zh: '可用余额' },
   reserved: { en: '{{amount}} reserved for withdrawal', zh: '提现中 {{amount}}' },
   withdrawalProgress: { en: 'Progress to the {{min}} minimum', zh: '提现门槛进度（满 {{min}} 可提现）' },
@@ -47,7 +46,6 @@ export const useStrings = defineStrings('wallet', {
     en: 'Your requests and their progress show here.',
     zh: '提现申请及处理进度会显示在这里。',
   },
-  writeStory: { en: 'Write a story', zh: '写故事' },
   unnamedMember: { en: 'A member', zh: '一位用户' },
   storyUnavailable: { en: 'Story no longer available', zh: '故事已无法查看' },
   refunding: { en: 'Refunding', zh: '退款中' },

@@ -4,7 +4,7 @@ import Languages from 'lucide-react-native/icons/languages';
 import MessageSquareQuote from 'lucide-react-native/icons/message-square-quote';
 import { type ReactNode, useState } from 'react';
 import type { Loadable } from '../../../data';
-import { useLocale } from '../../../i18n';
+import { useCommonStrings, useLocale } from '../../../i18n';
 import { Column, EmptyState, PagedList, Section } from '../../../ui';
 import { LanguageFilter, ReviewCard } from '../../reviews';
 import { useStrings } from '../strings';
@@ -19,6 +19,7 @@ interface VenueReviewListProps {
 
 export function VenueReviewList({ page, pageQuery, overview }: VenueReviewListProps): ReactNode {
   const t = useStrings();
+  const common = useCommonStrings();
   const [filter, setFilter] = useState<Locale | 'all'>(useLocale());
   const query = useVenueReviews(page, pageQuery, filter);
   const counts = page.venue.reviewCount > 0 ? page.stats?.languageCounts : undefined;
@@ -26,7 +27,7 @@ export function VenueReviewList({ page, pageQuery, overview }: VenueReviewListPr
   const header = (
     <Column gap="xl">
       {overview}
-      <Section title={t('reviews')}>
+      <Section title={common('reviews')}>
         {counts && <LanguageFilter counts={counts} value={filter} onChange={setFilter} />}
       </Section>
     </Column>

@@ -59,11 +59,11 @@ function EventEditor({ event }: { event?: EventDetail }): ReactNode {
   }
 
   const { saveEvent, isSaving, uploadProgress } = useSaveEvent(form, event?.id, ({ id }) =>
-    closeEditor(t(event ? 'saved' : 'published'), id),
+    closeEditor(event ? common('changesSaved') : t('published'), id),
   );
   const submitForm = form.handleSubmit(
     (values) => saveEvent(values),
-    () => toast.error(t('checkFields')),
+    () => toast.error(common('checkFields')),
   );
 
   const footer = (

@@ -3,7 +3,7 @@ import { DateTime } from 'luxon';
 import type { ReactNode } from 'react';
 import { Controller, useFormState, useWatch } from 'react-hook-form';
 import { useServiceConfig } from '../../../data';
-import { optionsOf, useFormat, useLocale } from '../../../i18n';
+import { optionsOf, useCommonStrings, useFormat, useLocale } from '../../../i18n';
 import { ChooseOne, Column, DateTimeField, Field, FormText, Notice, Row } from '../../../ui';
 import { PhotosField } from '../../media';
 import { VenuePickerField } from '../../venues';
@@ -16,6 +16,7 @@ interface FieldsProps {
 
 function VenueAndTimeFields({ form, hasGuests }: FieldsProps & { hasGuests: boolean }): ReactNode {
   const t = useStrings();
+  const common = useCommonStrings();
   const { control } = form;
   const timeZone = useWatch({ control, name: 'timeZone' });
 
@@ -33,7 +34,7 @@ function VenueAndTimeFields({ form, hasGuests }: FieldsProps & { hasGuests: bool
         name="venue"
         render={({ field, fieldState }) => (
           <VenuePickerField
-            label={t('venue')}
+            label={common('place')}
             value={field.value}
             error={fieldState.error?.message}
             onChange={(venue) => {
@@ -89,6 +90,7 @@ function PriceAndCapacityFields({ form: { control } }: FieldsProps): ReactNode {
 
 export function EventFormFields({ form, hasGuests }: FieldsProps & { hasGuests: boolean }): ReactNode {
   const t = useStrings();
+  const common = useCommonStrings();
   const locale = useLocale();
   const { control } = form;
   const { titleLength, descriptionLength } = eventLimits;
@@ -130,7 +132,7 @@ export function EventFormFields({ form, hasGuests }: FieldsProps & { hasGuests: 
         control={control}
         name="covers"
         render={({ field: { value, onChange } }) => (
-          <PhotosField label={t('cover')} isOptional most={1} value={value} onChange={onChange} />
+          <PhotosField label={common('cover')} isOptional most={1} value={value} onChange={onChange} />
         )}
       />
     </>

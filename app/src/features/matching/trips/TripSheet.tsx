@@ -77,7 +77,7 @@ export function TripSheet({ trip, onClose }: { trip?: Trip; onClose: () => void 
       footer={<Button label={common('save')} isBusy={saveTrip.isRunning} onPress={() => void submitForm()} />}
     >
       <CityPickerField
-        label={t('city')}
+        label={common('city')}
         error={city.fieldState.error?.message}
         value={city.field.value}
         onChange={city.field.onChange}

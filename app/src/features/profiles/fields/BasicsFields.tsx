@@ -2,6 +2,7 @@ import { classifyAge, profileLimits } from '@expat/contract/profiles';
 import type { ReactNode } from 'react';
 import { Controller, useController, useWatch } from 'react-hook-form';
 import { useServices } from '../../../data';
+import { useCommonStrings } from '../../../i18n';
 import { ChooseOne, Field, FormText } from '../../../ui';
 import { PhotosField } from '../../media';
 import { parseBirthYear, type ProfileFieldsProps } from '../profile-form';
@@ -33,6 +34,7 @@ function BirthdayField({ control }: ProfileFieldsProps): ReactNode {
 
 export function BasicsFields({ control }: ProfileFieldsProps): ReactNode {
   const t = useStrings();
+  const common = useCommonStrings();
   return (
     <>
       <Controller
@@ -40,7 +42,7 @@ export function BasicsFields({ control }: ProfileFieldsProps): ReactNode {
         name="photos"
         render={({ field, fieldState }) => (
           <PhotosField
-            label={t('photos')}
+            label={common('photos')}
             hint={t('photosHint')}
             error={fieldState.error?.message}
             most={profileLimits.maxPhotos}

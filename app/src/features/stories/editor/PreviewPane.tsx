@@ -1,6 +1,7 @@
 import { sanitiseBody } from '@expat/contract/story-body/sanitise';
 import { type ReactNode, useMemo } from 'react';
 import { useWatch } from 'react-hook-form';
+import { useCommonStrings } from '../../../i18n';
 import { Card } from '../../../ui';
 import { PhotosField } from '../../media';
 import { Article } from '../reader/Article';
@@ -11,6 +12,7 @@ import { VenueTagsField } from './VenueTagsField';
 /** The story as readers will see it, below its cover and venue settings. It works offline. */
 export function PreviewPane({ form }: { form: StoryForm }): ReactNode {
   const t = useStrings();
+  const common = useCommonStrings();
   const [bodyHtml, cover, venues] = useWatch({
     control: form.control,
     name: ['bodyHtml', 'cover', 'venues'],
@@ -24,7 +26,7 @@ export function PreviewPane({ form }: { form: StoryForm }): ReactNode {
       header={
         <Card>
           <PhotosField
-            label={t('cover')}
+            label={common('cover')}
             hint={cover ? undefined : t('coverHint')}
             isOptional
             most={1}

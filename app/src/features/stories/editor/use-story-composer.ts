@@ -3,7 +3,7 @@ import { publishedTitle, storyContent } from '@expat/contract/stories';
 import { sanitiseBody } from '@expat/contract/story-body/sanitise';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { z } from 'zod';
-import { useErrorText } from '../../../i18n';
+import { useCommonStrings, useErrorText } from '../../../i18n';
 import { useNavigation } from '../../../navigation';
 import { useComposer } from '../../drafts';
 import { type StoryDraft, storyDraftKind } from '../story-draft';
@@ -30,11 +30,12 @@ function useDraftSchema(publish: boolean): z.ZodType<unknown, StoryDraft> {
 /** `savedContent` is the story as the server has it; its `publish` tells whether it is already published. */
 export function useStoryComposer(savedContent: StoryDraft, draftId: string | undefined): StoryComposer {
   const t = useStrings();
+  const common = useCommonStrings();
   const navigation = useNavigation();
   const [submission, setSubmission] = useState<{ publish: boolean }>();
   const schema = useDraftSchema(submission?.publish ?? false);
   const publishedText = savedContent.publish
-    ? t('changesSaved')
+    ? common('changesSaved')
     : t('published', { points: pointValues.story });
 
   const composer = useComposer({

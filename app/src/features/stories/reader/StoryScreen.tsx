@@ -20,12 +20,13 @@ import { StoryMenuButton } from './StoryMenuButton';
 
 function Byline({ story }: { story: Story }): ReactNode {
   const t = useStrings();
+  const common = useCommonStrings();
   const format = useFormat();
   const { author, publishedAt } = story;
   const facts = [
     publishedAt && format.ago(publishedAt),
     t('readingTime', { minutes: story.readingMinutes }),
-    publishedAt && story.editedAt && t('edited'),
+    publishedAt && story.editedAt && common('edited'),
   ];
   return (
     <Row wraps>
@@ -40,6 +41,7 @@ function Byline({ story }: { story: Story }): ReactNode {
 /** Renders nothing for other readers: the server gives them no tip total and no unpublished story. */
 function AuthorNotices({ story }: { story: Story }): ReactNode {
   const t = useStrings();
+  const common = useCommonStrings();
   const format = useFormat();
   const navigation = useNavigation();
   return (
@@ -51,7 +53,7 @@ function AuthorNotices({ story }: { story: Story }): ReactNode {
           tone="jade"
           icon={HandCoins}
           text={t('tipTotal', { count: story.tipCount, amount: format.money(story.tipTotalFen) })}
-          action={{ label: t('wallet'), onPress: () => navigation.navigate('Wallet') }}
+          action={{ label: common('wallet'), onPress: () => navigation.navigate('Wallet') }}
         />
       ) : null}
     </>
