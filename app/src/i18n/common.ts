@@ -14,6 +14,7 @@ export const useCommonStrings = defineStrings('common', {
   cover: { en: 'Cover', zh: '封面' },
   date: { en: 'Date', zh: '日期' },
   delete: { en: 'Delete', zh: '删除' },
+  deleteAccount: { en: 'Delete account', zh: '注销账号' },
   done: { en: 'Done', zh: '完成' },
   edit: { en: 'Edit', zh: '编辑' },
   edited: { en: 'Edited', zh: '已编辑' },

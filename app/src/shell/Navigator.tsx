@@ -4,6 +4,7 @@ import { useStore } from 'jotai';
 import { type ComponentType, type ReactNode, useContext, useMemo } from 'react';
 import { AccountContext } from '../data/account';
 import { WelcomeScreen } from '../features/accounts';
+import { DeleteAccountScreen } from '../features/privacy';
 import { ProfileSetupScreen } from '../features/profiles';
 import type { RouteParams } from '../navigation/routes';
 import { useMotionMs, usePalette, useScheme } from '../ui';
@@ -43,6 +44,14 @@ function useLinking(hasMemberScreens: boolean): AppLinking {
   );
 }
 
+// The key removes DeleteAccount from the stack when setup ends, although members have a screen of that name.
+const setupScreens = (
+  <Stack.Group navigationKey="setup">
+    <Stack.Screen name="ProfileSetup" component={ProfileSetupScreen} />
+    <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
+  </Stack.Group>
+);
+
 const memberScreens = (
   <>
     <Stack.Screen name="Tabs" component={Tabs} />
@@ -69,9 +78,7 @@ export function Navigator(): ReactNode {
           screenOptions={{ headerShown: false, animation: useMotionMs() === 0 ? 'none' : 'default' }}
         >
           {!account && <Stack.Screen name="Welcome" component={WelcomeScreen} />}
-          {account?.hasProfile === false && (
-            <Stack.Screen name="ProfileSetup" component={ProfileSetupScreen} />
-          )}
+          {account?.hasProfile === false && setupScreens}
           {account?.hasProfile && memberScreens}
         </Stack.Navigator>
         {account?.hasProfile &&

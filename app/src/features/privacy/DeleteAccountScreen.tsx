@@ -55,7 +55,7 @@ export function DeleteAccountScreen(): ReactNode {
   }
   if (step === 'balance') {
     return (
-      <Screen title={t('title')} onBack={() => setStep('consequences')} footer={sendCodeButton}>
+      <Screen title={common('deleteAccount')} onBack={() => setStep('consequences')} footer={sendCodeButton}>
         <Scroll gap="lg">
           <Section title={t('balance', { amount })}>
             <RowGroup>
@@ -73,7 +73,7 @@ export function DeleteAccountScreen(): ReactNode {
   }
   return (
     <Screen
-      title={t('title')}
+      title={common('deleteAccount')}
       footer={
         query.data &&
         (availableFen > 0 ? (

@@ -3,6 +3,7 @@ import type { InputOf } from '@expat/contract/core/endpoint';
 import { privacy } from '@expat/contract/privacy';
 import type { ReactNode } from 'react';
 import { useAccount, useAction, useServices } from '../../data';
+import { useCommonStrings } from '../../i18n';
 import { Button, Screen, Scroll, Text, toast } from '../../ui';
 import { CodeField, useCodeInput, useSignOut } from '../accounts';
 import { useStrings } from './strings';
@@ -14,6 +15,7 @@ interface DeletionCodeStepProps {
 
 export function DeletionCodeStep({ balanceChoice, onBack }: DeletionCodeStepProps): ReactNode {
   const t = useStrings();
+  const common = useCommonStrings();
   const { address } = useAccount();
   const { cache } = useServices();
   const { clearLocalAccount } = useSignOut();
@@ -36,7 +38,7 @@ export function DeletionCodeStep({ balanceChoice, onBack }: DeletionCodeStepProp
 
   return (
     <Screen
-      title={t('title')}
+      title={common('deleteAccount')}
       onBack={onBack}
       footer={<Button label={t('deleteForever')} isBusy={deleteAccount.isRunning} onPress={handleSubmit} />}
     >

@@ -1,2 +1,3 @@
+export { DeleteAccountScreen } from './DeleteAccountScreen';
 export { privacyFeature } from './feature';
 export { ExportDataRow } from './ExportDataRow';

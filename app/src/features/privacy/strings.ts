@@ -2,7 +2,6 @@ import type { privacyContract } from '@expat/contract/privacy';
 import { defineStrings, type ErrorWording } from '../../i18n';
 
 export const useStrings = defineStrings('privacy', {
-  title: { en: 'Delete account', zh: '注销账号' },
   irreversible: {
     en: 'This can’t be undone. If you sign in with {{address}} again, you’ll start from scratch.',
     zh: '注销后无法恢复。再次使用 {{address}} 登录会创建一个新账号。',

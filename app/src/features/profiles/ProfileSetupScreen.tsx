@@ -5,7 +5,8 @@ import { type ReactNode, useEffect, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { draftsAtom, sessionAtom, useApiQuery, useServices } from '../../data';
 import { useCommonStrings } from '../../i18n';
-import { Column, EmptyState, ProgressBar, Screen, Scroll, space, Text } from '../../ui';
+import { useNavigation } from '../../navigation';
+import { Button, Column, EmptyState, ProgressBar, Screen, Scroll, space, Text } from '../../ui';
 import { HeaderLanguageSwitch, useSignOut } from '../accounts';
 import { formSections } from './fields/sections';
 import { FormFooter } from './FormFooter';
@@ -16,6 +17,7 @@ import { type ProfileComposer, useProfileComposer } from './use-profile-composer
 function SetupSteps({ composer }: { composer: ProfileComposer }): ReactNode {
   const t = useStrings();
   const common = useCommonStrings();
+  const navigation = useNavigation();
   const { confirmSignOut } = useSignOut();
   const [stepIndex, setStepIndex] = useState(0);
   const { name, Fields, fieldNames } = formSections[stepIndex] ?? formSections[0];
@@ -57,6 +59,9 @@ function SetupSteps({ composer }: { composer: ProfileComposer }): ReactNode {
           <Text tone="muted">{t(`${name}Detail`)}</Text>
         </Column>
         <Fields control={composer.form.control} />
+        {stepIndex === 0 && (
+          <Button label={common('deleteAccount')} variant="plain" onPress={() => navigation.navigate('DeleteAccount')} style={styles.deleteAccount} />
+        )}
       </Scroll>
     </Screen>
   );
@@ -95,4 +100,4 @@ export function ProfileSetupScreen(): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ progress: { paddingVertical: space.sm } });
+const styles = StyleSheet.create({ progress: { paddingVertical: space.sm }, deleteAccount: { alignSelf: 'center', marginTop: 'auto' } });

@@ -6,6 +6,7 @@ import MonitorSmartphone from 'lucide-react-native/icons/monitor-smartphone';
 import UserX from 'lucide-react-native/icons/user-x';
 import type { ReactNode } from 'react';
 import { useAccount } from '../../data';
+import { useCommonStrings } from '../../i18n';
 import type { ScreenProps } from '../../navigation';
 import { Field, ListRow, RowGroup, Screen, Scroll } from '../../ui';
 import { LanguageSwitch, useSignOut } from '../accounts';
@@ -14,6 +15,7 @@ import { useStrings } from './strings';
 
 export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactNode {
   const t = useStrings();
+  const common = useCommonStrings();
   const { address } = useAccount();
   const { confirmSignOut, confirmSignOutEverywhere } = useSignOut();
 
@@ -49,7 +51,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactNo
             <ListRow
               icon={UserX}
               tone="brand"
-              title={t('deleteAccount')}
+              title={common('deleteAccount')}
               onPress={() => navigation.navigate('DeleteAccount')}
             />
           </RowGroup>

@@ -11,7 +11,6 @@ export const useStrings = defineStrings('settings', {
   exportData: { en: 'Export my data', zh: '导出我的数据' },
   signOut: { en: 'Sign out', zh: '退出登录' },
   signOutEverywhere: { en: 'Sign out everywhere', zh: '退出所有设备' },
-  deleteAccount: { en: 'Delete account', zh: '注销账号' },
   version: { en: 'Version {{version}}', zh: '版本 {{version}}' },
   terms: { en: 'Terms of use', zh: '用户协议' },
   privacy: { en: 'Privacy notice', zh: '隐私政策' },
