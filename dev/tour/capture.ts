@@ -53,8 +53,10 @@ async function waitForScreen(page: Page, { isLoading }: Scenario): Promise<void>
 export async function captureScreens(options: CaptureOptions): Promise<string[]> {
   const { browser, environment, scenario, screens, locale, outputDirectory } = options;
   const preview = await serveBuiltPreview(environment.url);
-  const localStorage = [{ name: 'permission.notifications', value: 'denied' },
-{ name: 'fontScale', value: String(scenario.fontScale ?? 1) }];
+  const localStorage = [
+    { name: 'permission.notifications', value: 'denied' },
+    { name: 'fontScale', value: String(scenario.fontScale ?? 1) },
+  ];
   if (scenario.accountAddress)
     localStorage.push(await createStoredSession(environment, scenario.accountAddress));
   const context = await browser.newContext({

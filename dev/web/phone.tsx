@@ -57,5 +57,7 @@ export async function mount(root: HTMLElement): Promise<void> {
   obeyPanel(secureStorage);
   const fontScale = Number(localStorage.getItem('fontScale') ?? 1);
   if (fontScale !== 1) simulateFontScale(fontScale);
+  // Browser tests query the storage, to wait for pending writes before a restart.
+  Object.assign(window, { deviceStorage: device.storage });
   createRoot(root).render(<App device={device} />);
 }

@@ -60,7 +60,12 @@ function SetupSteps({ composer }: { composer: ProfileComposer }): ReactNode {
         </Column>
         <Fields control={composer.form.control} />
         {stepIndex === 0 && (
-          <Button label={common('deleteAccount')} variant="plain" onPress={() => navigation.navigate('DeleteAccount')} style={styles.deleteAccount} />
+          <Button
+            label={common('deleteAccount')}
+            variant="plain"
+            onPress={() => navigation.navigate('DeleteAccount')}
+            style={styles.deleteAccount}
+          />
         )}
       </Scroll>
     </Screen>
@@ -100,4 +105,7 @@ export function ProfileSetupScreen(): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ progress: { paddingVertical: space.sm }, deleteAccount: { alignSelf: 'center', marginTop: 'auto' } });
+const styles = StyleSheet.create({
+  progress: { paddingVertical: space.sm },
+  deleteAccount: { alignSelf: 'center', marginTop: 'auto' },
+});
