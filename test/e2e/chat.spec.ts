@@ -71,7 +71,7 @@ test('a chat opens offline with its composer disabled, and catches up on reconne
 
   await phone.setOffline(true);
   await expect(phone.getByText('Chat is unavailable until you’re back online.')).toBeVisible();
-  await phone.reload();
+  await phone.restartApp();
   await expect(getHistory(phone).getByText('Message 1')).toBeVisible();
   await expect(getComposer(phone)).not.toBeEditable();
   await expect(getComposer(phone)).toHaveValue('Half-written reply');
@@ -93,7 +93,7 @@ test('a message that fails to send is kept, retried and stored once', async ({ p
   await sendText(phone, 'Still there?');
   await expect(phone.getByText('Not sent')).toBeVisible();
 
-  await phone.unrouteAll();
+  await phone.unrouteAll({ behavior: 'wait' });
   await expect
     .poll(() => fetchAllMessages(pair.haoran, pair.match))
     .toMatchObject([{ content: { text: 'Still there?' } }]);

@@ -1,8 +1,9 @@
 import { createTestEvent, createTestTicket } from '../support/events.ts';
+import { pressButton } from '../support/locators.ts';
 import { createTestImageFile } from '../support/media.ts';
 import { expect, test } from '../support/phones.ts';
 import { createTestReview } from '../support/reviews.ts';
-import { pressButton, signUpAndCompleteProfile } from '../support/sign-up.ts';
+import { signUpAndCompleteProfile } from '../support/sign-up.ts';
 import { createTestVenue } from '../support/venues.ts';
 
 const englishBody = 'Quiet upstairs, and the flat white is excellent.';

@@ -1,11 +1,10 @@
 import { events } from '@expat/contract/events';
 import { createTestEvent, createTestTicket } from '../support/events.ts';
+import { getButton } from '../support/locators.ts';
 import { createTestImageFile } from '../support/media.ts';
 import { expect, test } from '../support/phones.ts';
 import { createTestVenue } from '../support/venues.ts';
 import { cities } from '../support/world.ts';
-
-const getButton = (page, name) => page.getByRole('button', { name, exact: true });
 
 test('an editor creates an event, edits it and cancels it', async ({ world, openPhone }) => {
   world.clock.set('2031-03-03T12:00:00+08:00');
@@ -19,7 +18,7 @@ test('an editor creates an event, edits it and cancels it', async ({ world, open
   await getButton(phone, 'Back').click();
   await getButton(phone, 'Keep editing').click();
   await phone.getByRole('button', { name: /^Place:/ }).click();
-  await phone.getByRole('searchbox').fill('Plane');
+  await phone.runSearch('Plane');
   await phone
     .getByRole('dialog')
     .getByRole('button', { name: /Plane Tree Coffee/ })
@@ -86,9 +85,10 @@ test('without the camera, the door works by typed code, name search and a free t
   await door.getByRole('searchbox', { name: 'Name, email or phone number' }).fill('kof');
   await door.getByRole('button', { name: 'Kofi' }).click();
   await getButton(door, 'Give ticket').click();
+  await expect(door.getByRole('dialog')).toHaveCount(0);
   await expect(door.getByText('1 of 2 checked in')).toBeVisible();
 
-  await search.fill('kofi');
+  await door.runSearch('kofi');
   await expect(door.getByText('Emma')).toHaveCount(0);
   await getButton(door, 'Check in').click();
   await expect(door.getByText('2 of 2 checked in')).toBeVisible();

@@ -40,6 +40,8 @@ test('an author posts photos about a place abroad, edits the post, sees its poin
   world,
   openPhone,
 }) => {
+  // Mid-month, because the leaderboard resets on the 1st.
+  world.clock.set('2031-03-15T12:00:00+08:00');
   await createTestVenue(world, { nameEn: 'Longtail Noodles', cityId: cities.bangkok });
   const phone = await openPhone({ member: await world.member(), path: '/feed' });
 
@@ -49,7 +51,7 @@ test('an author posts photos about a place abroad, edits the post, sees its poin
   await phone.pickFiles([await createTestImageFile(), await createTestImageFile()]);
   await getButton(phone, 'Photo 2 of 2').waitFor();
   await phone.getByRole('button', { name: /^City/ }).click();
-  await phone.getByRole('dialog').locator('input').fill('曼谷');
+  await phone.runSearch('曼谷');
   await phone.getByRole('button', { name: /^Bangkok/ }).click();
   await phone.getByRole('button', { name: /^Place/ }).click();
   await phone.getByRole('button', { name: /Longtail Noodles/ }).click();
@@ -87,10 +89,11 @@ test('181 seconds of video is refused with the draft kept, and a shorter video p
   await phone.getByLabel('Your post').fill('The ferry at dusk');
   await getButton(phone, 'Add video').click();
   await phone.pickFiles(getMediaFixturePath('181-seconds.mp4'));
+  await getButton(phone, 'Remove video').waitFor();
   await getButton(phone, 'Post').click();
   await expect(phone.getByText('A video can be up to 3 minutes long.')).toBeVisible();
 
-  await phone.goto('/drafts');
+  await phone.restartApp('/drafts');
   await expect(phone.getByText('A video can be up to 3 minutes long.')).toBeVisible();
   await getButton(phone, 'Continue').click();
   await expect(phone.getByLabel('Your post')).toHaveValue('The ferry at dusk');
@@ -101,7 +104,7 @@ test('181 seconds of video is refused with the draft kept, and a shorter video p
   await getButton(phone, 'Post').click();
   await expect(phone.getByText('No drafts')).toBeVisible();
 
-  await phone.goto('/feed');
+  await phone.restartApp('/feed');
   await getButton(phone, 'Play video').click();
   await expect.poll(() => phone.locator('video').evaluate((video) => video.currentTime)).toBeGreaterThan(0);
 });

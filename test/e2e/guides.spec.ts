@@ -1,5 +1,5 @@
+import { pressButton } from '../support/locators.ts';
 import { expect, test } from '../support/phones.ts';
-import { pressButton } from '../support/sign-up.ts';
 import { createTestVenue } from '../support/venues.ts';
 
 test('an editor publishes a guide, and a Chinese reader opens it from Discover', async ({

@@ -1,11 +1,11 @@
 import { venues } from '@expat/contract/venues';
 import { createTestGuide } from '../support/guides.ts';
+import { pressButton } from '../support/locators.ts';
 import { expect, test } from '../support/phones.ts';
-import { pressButton } from '../support/sign-up.ts';
 import { createTestVenue } from '../support/venues.ts';
 
 /** Opens the map of two neighbouring venues and a distant one. */
-async function openGuideMap(world, openPhone) {
+async function openGuideMap(world, openPhone, initScript) {
   const guideVenues = await Promise.all([
     createTestVenue(world, { nameEn: 'West Café', lng: 121.44 }),
     createTestVenue(world, { nameEn: 'West Bakery', lng: 121.443 }),
@@ -13,7 +13,7 @@ async function openGuideMap(world, openPhone) {
   ]);
   const member = await world.editor();
   const guide = await createTestGuide(member, guideVenues);
-  return openPhone({ member, path: `/guides/${guide.id}/map` });
+  return openPhone({ member, path: `/guides/${guide.id}/map`, initScript });
 }
 
 test('a cluster on the map expands into named markers that lead to their venue', async ({
@@ -35,9 +35,7 @@ test('a cluster on the map expands into named markers that lead to their venue',
 });
 
 test('the list replaces the map when WebGL is unavailable', async ({ world, openPhone }) => {
-  const phone = await openGuideMap(world, openPhone);
-  await phone.addInitScript('HTMLCanvasElement.prototype.getContext = () => null');
-  await phone.reload();
+  const phone = await openGuideMap(world, openPhone, 'HTMLCanvasElement.prototype.getContext = () => null');
 
   await expect(phone.getByText('The map couldn’t load')).toBeVisible();
   await expect(phone.getByTestId('guide-entry')).toContainText(['West Café', 'West Bakery', 'East Bar']);
@@ -59,7 +57,7 @@ test('a saved venue that was never opened has its driver card and directions off
 
   await phone.setOffline(true);
   await expect(phone.getByText('Offline', { exact: true })).toBeVisible();
-  await phone.reload();
+  await phone.restartApp();
   await phone.getByRole('button', { name: /^Plane Tree Coffee/ }).click();
   await pressButton(phone, 'Show the driver');
   await expect(phone.getByTestId('driver-card')).toContainText(

@@ -1,6 +1,6 @@
+import { pressButton } from '../support/locators.ts';
 import { createTestMatch, sendLike } from '../support/matching.ts';
 import { expect, test } from '../support/phones.ts';
-import { pressButton } from '../support/sign-up.ts';
 import { cities } from '../support/world.ts';
 
 const getCard = (phone, name) => phone.getByRole('heading', { name: new RegExp(`^${name}[,，]`) });
@@ -13,16 +13,6 @@ async function dragHorizontally(phone, locator, distance) {
   await phone.mouse.up();
 }
 
-/** The first frame from the server follows authentication. Reloading ensures that it is not missed. */
-async function reloadUntilSocketReady(phone) {
-  const { promise, resolve } = Promise.withResolvers();
-  phone.once('framenavigated', () =>
-    phone.once('websocket', (socket) => socket.once('framereceived', resolve)),
-  );
-  await phone.reload();
-  await promise;
-}
-
 test('acceptance 2: a mutual like shows the match on both phones and opens a chat', async ({
   world,
   openPhone,
@@ -31,7 +21,7 @@ test('acceptance 2: a mutual like shows the match on both phones and opens a cha
   const haoran = await world.member({ displayName: '浩然' });
   await sendLike(emma, haoran);
   const emmaPhone = await openPhone({ member: emma });
-  await reloadUntilSocketReady(emmaPhone);
+  await emmaPhone.waitForSocket();
   const haoranPhone = await openPhone({ member: haoran, language: 'zh', path: '/people' });
 
   await expect(haoranPhone.getByText('你们都喜欢咖啡、徒步、电影')).toBeVisible();
@@ -55,7 +45,7 @@ test('acceptance 3: a profile has a Message action only inside a match', async (
   await expect(messageButton).toHaveCount(0);
 
   await createTestMatch(world, viewer, stranger);
-  await phone.reload();
+  await phone.restartApp();
   await expect(messageButton).toBeVisible();
 });
 

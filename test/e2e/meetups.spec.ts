@@ -125,7 +125,7 @@ test('after an offline restart, Next up opens the driver card or the QR code in 
     await expect(strip).toContainText(member === pair.emma ? 'Pepper House' : '饺子之夜');
     await phone.setOffline(true);
     await expect(phone.getByText(/^(Offline|当前离线)$/)).toBeVisible();
-    await phone.reload();
+    await phone.restartApp();
     await strip.click();
     return phone;
   }

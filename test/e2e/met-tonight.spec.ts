@@ -1,6 +1,6 @@
 import { addHours, createTestEvent, createTestTicket } from '../support/events.ts';
+import { pressButton } from '../support/locators.ts';
 import { expect, test } from '../support/phones.ts';
-import { pressButton } from '../support/sign-up.ts';
 import { cities } from '../support/world.ts';
 
 test('two checked-in guests opt in to Met tonight and match there', async ({ world, openPhone }) => {

@@ -65,7 +65,7 @@ test('acceptance 11: photos survive a restart while offline, and an unsubmitted 
   await getButton(phone, 'View').click();
   await expect(phone.getByText('Half a thought')).toBeVisible();
 
-  await phone.reload();
+  await phone.restartApp();
   await expect(phone.getByText('两张照片')).toBeVisible();
   await expect(phone.getByText('It will be sent when you’re back online.')).toBeVisible();
   await phone.setOffline(false);
@@ -133,12 +133,12 @@ test('after a cold start with no network, Discover, the feed, saved places and a
 
   await visitTabs();
   await phone.setOffline(true);
-  await phone.goto('/');
+  await phone.restartApp('/');
 
   await expect(getOfflineBanner(phone)).toBeVisible();
   await visitTabs();
   await expectText('Chat is unavailable until you’re back online.');
-  await phone.goto('/saved');
+  await phone.restartApp('/saved');
   await expect(getOfflineBanner(phone)).toBeVisible();
   await expectText('Plane Tree Coffee');
 });

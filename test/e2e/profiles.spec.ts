@@ -1,7 +1,8 @@
 import { profiles } from '@expat/contract/profiles';
+import { pressButton } from '../support/locators.ts';
 import { uploadTestPhoto } from '../support/media.ts';
 import { expect, test } from '../support/phones.ts';
-import { advanceToLastStep, fillFirstStep, pressButton } from '../support/sign-up.ts';
+import { advanceToLastStep, fillFirstStep } from '../support/sign-up.ts';
 
 test('setup refuses a minor and asks an 18-year-old about their birthday', async ({ world, openPhone }) => {
   const year = world.clock.now().getUTCFullYear();
@@ -30,7 +31,7 @@ test('setup loses nothing to a restart or a dropped connection', async ({ world,
   await fillFirstStep(phone, { displayName: 'Zoë', birthYear: '１９９５' });
   await advanceToLastStep(phone);
 
-  await phone.reload();
+  await phone.restartApp();
   await expect(phone.getByLabel('Display name')).toHaveValue('Zoë');
   for (const stepNumber of [2, 3, 4]) {
     await pressButton(phone, 'Next');

@@ -1,11 +1,8 @@
 import { createTestChat, sendTestMessage } from '../support/chat.ts';
 import { createTestPost } from '../support/feed.ts';
+import { pressButton } from '../support/locators.ts';
 import { expect, test } from '../support/phones.ts';
 import { reportByNewMembers } from '../support/safety.ts';
-
-function pressButton(scope, name) {
-  return scope.getByRole('button', { name, exact: true }).click();
-}
 
 test('a third report auto-hides a post, and an editor keeps it', async ({ world, openPhone }) => {
   const post = await createTestPost(await world.member(), { text: 'Dumplings are overrated.' });
@@ -20,7 +17,7 @@ test('a third report auto-hides a post, and an editor keeps it', async ({ world,
   await reporterPhone.getByLabel('What happened?').fill('Unkind to dumplings');
   await pressButton(reporterPhone, 'Send report');
   await pressButton(reporterPhone, 'Done');
-  await reporterPhone.goto(`/posts/${post.id}`);
+  await reporterPhone.restartApp(`/posts/${post.id}`);
   await expect(reporterPhone.getByText('This is no longer available.')).toBeVisible();
 
   const editorPhone = await openPhone({ member: await world.editor(), path: '/moderation', language: 'zh' });
@@ -30,9 +27,9 @@ test('a third report auto-hides a post, and an editor keeps it', async ({ world,
   await pressButton(editorPhone.getByRole('dialog'), '保留');
   await expect(editorPhone.getByText('没有待处理的举报')).toBeVisible();
 
-  await reporterPhone.reload();
+  await reporterPhone.restartApp();
   await expect(reporterPhone.getByText(post.text)).toBeVisible();
-  await reporterPhone.goto('/inbox');
+  await reporterPhone.restartApp('/inbox');
   await expect(reporterPhone.getByText(/checked the post you reported/)).toBeVisible();
 });
 
@@ -48,7 +45,7 @@ test('blocking closes the chat on both phones, and Settings unblocks', async ({ 
   await pressButton(emmaPhone.getByRole('dialog', { name: 'Block 浩然?' }), 'Block');
   await expect(emmaPhone.getByText('Why no answer?')).toBeHidden();
   await expect(haoranPhone.getByText('Why no answer?')).toBeHidden();
-  await haoranPhone.goto(`/members/${emma.id}`);
+  await haoranPhone.restartApp(`/members/${emma.id}`);
   await expect(haoranPhone.getByText('内容不存在或已无法查看。')).toBeVisible();
 
   await pressButton(emmaPhone, 'Me');
@@ -65,7 +62,7 @@ test('an editor finds a member, grants the Expert badge and suspends them', asyn
   const phone = await openPhone({ member: editor, path: '/moderation' });
 
   await pressButton(phone, 'Members');
-  await phone.getByRole('searchbox').fill('quin');
+  await phone.runSearch('quin');
   await expect(phone.getByText(editor.displayName)).toBeHidden();
   await pressButton(phone, 'Manage Quinn');
   await pressButton(phone, 'Grant the Expert badge');

@@ -17,7 +17,7 @@ test('a member signs in with a mailed code, after a wrong one, and stays signed 
   await phone.getByLabel('6-digit code').fill(code);
   await expect(phone.getByRole('tab', { name: 'Discover' })).toBeVisible();
 
-  await phone.reload();
+  await phone.restartApp();
   await expect(phone.getByRole('tab', { name: 'Discover' })).toBeVisible();
 });
 

@@ -1,12 +1,12 @@
 import { stories } from '@expat/contract/stories';
 import { findBookViolations } from '../../server/src/features/wallet/index.ts';
+import { getButton } from '../support/locators.ts';
 import { createTestImageFile, getMediaFixturePath, uploadTestPhoto } from '../support/media.ts';
 import { answerCashier } from '../support/payments.ts';
 import { expect, test } from '../support/phones.ts';
 import { createTestStory } from '../support/stories.ts';
 import { createTestVenue } from '../support/venues.ts';
 
-const getButton = (phone, name) => phone.getByRole('button', { name, exact: true });
 const getEditor = (phone) => phone.frameLocator('iframe').getByRole('textbox', { name: 'Story text' });
 const getTitleField = (phone) => phone.getByRole('textbox', { name: 'Title' });
 
@@ -213,7 +213,7 @@ test('an unsent edit survives a restart, and the story shows it once saved', asy
   await getButton(phone, 'Back').click();
   await expect(getButton(phone, 'More')).toBeVisible();
 
-  await phone.reload();
+  await phone.restartApp();
   await openEditor(phone);
   await expect(getEditor(phone)).toContainText('A new ending.');
   await getButton(phone, 'Next').click();
@@ -229,7 +229,7 @@ test('a refused tip shows a toast and can be tried again', async ({ world, openP
   await phone.getByRole('radio', { name: '¥2' }).click();
   await getButton(phone, 'Pay ¥2 with WeChat Pay').click();
   await answerCashier(phone, 'refuse');
-  await expect(phone.getByText('Payment failed. You weren’t charged.').first()).toBeVisible();
+  await expect.poll(() => phone.toastTexts).toContain('Payment failed. You weren’t charged.');
 
   await getButton(phone, 'Pay ¥2 with WeChat Pay').click();
   await answerCashier(phone, 'pay');

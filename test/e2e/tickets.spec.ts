@@ -7,10 +7,10 @@ import {
   getTestEvent,
   joinTestEvent,
 } from '../support/events.ts';
+import { getButton } from '../support/locators.ts';
 import { answerCashier } from '../support/payments.ts';
 import { expect, test } from '../support/phones.ts';
 
-const getButton = (page, name) => page.getByRole('button', { name, exact: true });
 const getText = (page, text) => page.getByText(text, { exact: true }).filter({ visible: true });
 
 test('acceptance 5: when the last seat is taken, Join is disabled and reads Full', async ({
@@ -90,7 +90,7 @@ test('a refused payment shows a toast, and a later attempt can be resumed and pa
 
   await getButton(phone, 'Join').click();
   await answerCashier(phone, 'refuse');
-  await expect(phone.getByTestId('toast')).toContainText(/payment/i);
+  await expect.poll(() => phone.toastTexts).toContain('Payment failed. You weren’t charged.');
 
   await getButton(phone, 'Join').click();
   await answerCashier(phone, 'walkAway');
@@ -135,7 +135,7 @@ test('offline, payment is disabled and a ticket never opened before shows its QR
   await phone.setOffline(true);
   await expect(getButton(phone, 'Join')).toBeDisabled();
 
-  await phone.goto('/tickets');
+  await phone.restartApp('/tickets');
   await phone.getByRole('button', { name: /Dumpling night/ }).click();
   await expect(phone.getByRole('img', { name: 'Ticket QR code' })).toBeVisible();
 });
@@ -180,7 +180,7 @@ test.describe('without a payment provider', () => {
     const phone = await openPhone({ member: await world.member(), path: `/events/${paidEvent.id}` });
     await expect(getButton(phone, 'Join')).toBeDisabled();
 
-    await phone.goto(`/events/${freeEvent.id}`);
+    await phone.restartApp(`/events/${freeEvent.id}`);
     await getButton(phone, 'Join').click();
 
     await expect(phone.getByRole('img', { name: 'Ticket QR code' })).toBeVisible();

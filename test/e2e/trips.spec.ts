@@ -1,6 +1,6 @@
 import { DateTime } from 'luxon';
+import { pressButton } from '../support/locators.ts';
 import { expect, test } from '../support/phones.ts';
-import { pressButton } from '../support/sign-up.ts';
 import { createTestVenue } from '../support/venues.ts';
 import { cities } from '../support/world.ts';
 
@@ -14,7 +14,7 @@ test('a trip shows its member as visiting and keeps that city’s Discover page 
 
   await pressButton(phone, 'Add a trip');
   await phone.getByRole('button', { name: /^City:/ }).click();
-  await phone.getByRole('searchbox').fill('Bangkok');
+  await phone.runSearch('Bangkok');
   await phone
     .getByRole('button', { name: /^Bangkok/ })
     .first()
@@ -32,7 +32,7 @@ test('a trip shows its member as visiting and keeps that city’s Discover page 
   await expect(residentPhone.getByText(`${month.month}月3日–10日到访`)).toBeVisible();
 
   await phone.setOffline(true);
-  await phone.reload();
+  await phone.restartApp();
   await pressButton(phone, 'Places there');
   await expect(phone.getByText('Chao Phraya Noodles')).toBeVisible();
 });

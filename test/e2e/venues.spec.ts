@@ -1,9 +1,8 @@
+import { getButton } from '../support/locators.ts';
 import { expect, test } from '../support/phones.ts';
 import { createTestReview } from '../support/reviews.ts';
 import { addTestVenue, createTestVenue } from '../support/venues.ts';
 import { cities } from '../support/world.ts';
-
-const getButton = (phone, name) => phone.getByRole('button', { name, exact: true });
 
 async function setDevicePosition(phone, latitude, longitude) {
   await phone.context().grantPermissions(['geolocation']);
@@ -23,7 +22,7 @@ test('a search by pinyin initials leads to a Chinese-only venue and on to its pa
   const phone = await openPhone({ member: await world.member() });
 
   await getButton(phone, /^Search places/).click();
-  await phone.getByRole('searchbox').fill('lzmg');
+  await phone.runSearch('lzmg');
   await expect(getButton(phone, /^Plane Tree Coffee/)).toBeHidden();
   await getButton(phone, /^老周面馆 Lǎo Zhōu Miàn Guǎn/).click();
   await phone.getByText('Reserve a table').click();
@@ -57,7 +56,7 @@ test('results can be sorted by distance, filtered and saved', async ({ world, op
   const saveResponse = phone.waitForResponse(/saved-venues\/./);
   await getButton(phone, 'Save Far Favourite').click();
   await saveResponse;
-  await phone.goto('/saved');
+  await phone.restartApp('/saved');
   await getButton(phone, 'Remove Far Favourite from saved places').click();
   await expect(phone.getByText('Nothing saved yet')).toBeVisible();
 });
@@ -147,11 +146,11 @@ test('a chosen city survives a restart, and denied location falls back to the IP
   const phone = await openPhone({ member: await world.member(), permissions: { location: 'denied' } });
 
   await getButton(phone, 'Shanghai 上海. Change city').click();
-  await phone.getByRole('searchbox').fill('成都');
+  await phone.runSearch('成都');
   await expect(getButton(phone, 'Use my location')).toBeHidden();
   await getButton(phone, /^Chengdu/).click();
   await expect(getButton(phone, /^Plane Tree Coffee/)).toBeVisible();
-  await phone.reload();
+  await phone.restartApp();
 
   await getButton(phone, 'Chengdu 成都. Change city').click();
   await getButton(phone, 'Use my location').click();

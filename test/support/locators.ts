@@ -2,3 +2,7 @@
 export function getButton(scope, name) {
   return scope.getByRole('button', { name, exact: true });
 }
+
+export function pressButton(scope, name) {
+  return getButton(scope, name).click();
+}

@@ -2,13 +2,14 @@ import { accounts } from '@expat/contract/accounts';
 import { test as base, expect } from '@playwright/test';
 import { collectPageErrors } from '../../dev/page-errors.ts';
 import { serveBuiltPreview } from '../../dev/preview.ts';
+import { addPhoneControls } from './phone-controls.ts';
 import { startWorld } from './world.ts';
 
 export { expect };
 
 /**
  * `world` is a server of the test's own. `openPhone` gives a Playwright page with the app in it, plus
- * `setOffline`, `pickFiles` and `openedLinks`. Any console error on any phone fails the test.
+ * the methods of `addPhoneControls`. Any console error on any phone fails the test.
  */
 export const test = base.extend({
   worldOptions: [{}, { option: true }],
@@ -23,7 +24,15 @@ export const test = base.extend({
     const errorsByPage = [];
     const opened = [];
 
-    await use(async ({ member, language = 'en', path = '/', permissions = {}, ...contextOptions } = {}) => {
+    await use(async (options = {}) => {
+      const {
+        member,
+        language = 'en',
+        path = '/',
+        permissions = {},
+        initScript,
+        ...contextOptions
+      } = options;
       // A preview each, so that one phone can go offline alone.
       const preview = await serveBuiltPreview(world.url);
       // Foreground pushes appear as toasts, which would replace the toasts that a test asserts.
@@ -46,26 +55,11 @@ export const test = base.extend({
       });
       opened.push(context, preview);
 
-      const page = await context.newPage();
-      const openedLinks = [];
-      errorsByPage.push(collectPageErrors(page));
-      // Links to other sites are noted, never followed.
-      await page.exposeFunction('open', (url) => void openedLinks.push(url));
-      await page.goto(path);
-
-      return Object.assign(page, {
-        openedLinks,
-        async setOffline(isOffline) {
-          await fetch(`${preview.url}/dev/offline`, { method: isOffline ? 'PUT' : 'DELETE' });
-          await page.evaluate(() => navigator.connection.dispatchEvent(new Event('change')));
-        },
-        /** Answers the open camera-or-library menu with these files. */
-        async pickFiles(files) {
-          const chooser = page.waitForEvent('filechooser');
-          await page.getByRole('button', { name: /Choose from library|从相册选择/ }).click();
-          await (await chooser).setFiles(files);
-        },
-      });
+      const phone = await addPhoneControls(await context.newPage(), preview.url);
+      errorsByPage.push(collectPageErrors(phone));
+      if (initScript) await phone.addInitScript(initScript);
+      await phone.goto(path);
+      return phone;
     });
 
     for (const part of opened) await part.close();

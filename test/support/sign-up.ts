@@ -1,9 +1,6 @@
+import { pressButton } from './locators.ts';
 import { createTestImageFile } from './media.ts';
 import { expect } from './phones.ts';
-
-export function pressButton(phone, name) {
-  return phone.getByRole('button', { name, exact: true }).click();
-}
 
 /** From the Welcome screen to the first step of profile setup, on an English phone. */
 async function signUp(world, phone, address) {
