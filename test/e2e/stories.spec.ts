@@ -1,4 +1,5 @@
 import { stories } from '@expat/contract/stories';
+import { navigateInApp } from '../../dev/navigate.ts';
 import { findBookViolations } from '../../server/src/features/wallet/index.ts';
 import { getButton } from '../support/locators.ts';
 import { createTestImageFile, getMediaFixturePath, uploadTestPhoto } from '../support/media.ts';
@@ -44,9 +45,7 @@ test('acceptance 8: an own story has no Tip button, and a tip of ¥0 is rejected
   expect(await world.sql`select from tips`).toHaveLength(0);
 
   // Navigates without a reload, so the server configuration that enables tips is already loaded.
-  await phone.evaluate(
-    `history.replaceState(null, '', '/stories/${ownStory.id}'); dispatchEvent(new PopStateEvent('popstate'))`,
-  );
+  await navigateInApp(phone, `/stories/${ownStory.id}`);
   await expect(phone.getByRole('heading', { name: 'My own story' })).toBeVisible();
   await expect(getButton(phone, 'Tip')).toHaveCount(0);
 });
