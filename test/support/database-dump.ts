@@ -1,3 +1,14 @@
+const venueAggregateColumns = [
+  'rating_sum',
+  'review_count',
+  'avg_rating',
+  'cover_id',
+  'tags',
+  'usual_spend_fen',
+  'popularity_order',
+  'rating_order',
+];
+
 /** Every row of every table in the catalogue, as `{ table, text }`, except the bundled city list. */
 export async function dumpDatabase(sql) {
   const [{ statement }] = await sql`
@@ -19,4 +30,20 @@ export async function findRowsContaining(sql, searchTerms) {
 export function subtractRows(rows, otherRows) {
   const otherKeys = new Set(otherRows.map(({ table, text }) => table + text));
   return rows.filter(({ table, text }) => !otherKeys.has(table + text));
+}
+
+/** Removes from each row of `venues` the columns that follow its reviews, which any member may change. */
+function omitVenueAggregates(rows) {
+  return rows.map(({ table, text }) => {
+    if (table !== 'venues') return { table, text };
+    const columns = JSON.parse(text);
+    for (const name of venueAggregateColumns) delete columns[name];
+    return { table, text: JSON.stringify(columns) };
+  });
+}
+
+/** The rows that only their owner or an editor may change: those that contain any of `ownerIds`, and every venue. */
+export async function findProtectedRows(sql, ownerIds) {
+  const rows = omitVenueAggregates(await dumpDatabase(sql));
+  return rows.filter(({ table, text }) => table === 'venues' || ownerIds.some((id) => text.includes(id)));
 }

@@ -1,7 +1,7 @@
 import { endpoints } from '@expat/contract/api';
 import { beforeAll, describe, expect, test } from 'vitest';
 import { createApiFixture } from '../../support/api-fixture.ts';
-import { findRowsContaining, subtractRows } from '../../support/database-dump.ts';
+import { findProtectedRows, subtractRows } from '../../support/database-dump.ts';
 import { blockTestMember } from '../../support/safety.ts';
 import { useWorld } from '../../support/use-world.ts';
 import { walkEndpoints } from '../../support/valid-input.ts';
@@ -100,7 +100,7 @@ describe.each(directions)('after the block, %s sending every write at %s', (acto
   beforeAll(async () => {
     const [actor, other] = [fixture[actorName], fixture[otherName]];
     const { sentPushes } = world.standIns.push;
-    const findOtherRows = () => findRowsContaining(world.sql, Object.values(other.ids));
+    const findOtherRows = () => findProtectedRows(world.sql, Object.values(other.ids));
     await world.ctx.jobs.drain();
     const [socket, rowsBefore, pushCount] = [
       await other.openSocket(),
@@ -126,11 +126,11 @@ describe.each(directions)('after the block, %s sending every write at %s', (acto
 
   test('adds, changes and deletes no row that refers to them, except to withdraw an earlier like', () => {
     const changedRows = [
-      ...outcome.writtenRows,
+      // The sender may add a venue. A change to an existing one also appears in `removedRows`.
+      ...outcome.writtenRows.filter(({ table }) => table !== 'venues'),
       ...outcome.removedRows.filter(({ table }) => table !== 'post_likes'),
     ];
-    // The sender's own review changes the aggregates of a venue whose cover can be the other member's photo.
-    const ignoredTables = [...safetyTables, 'post_stats', 'venues'];
+    const ignoredTables = [...safetyTables, 'post_stats'];
     expect(changedRows.filter(({ table }) => !ignoredTables.includes(table))).toEqual([]);
   });
 

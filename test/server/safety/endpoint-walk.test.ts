@@ -2,7 +2,7 @@ import { accounts } from '@expat/contract/accounts';
 import { endpoints } from '@expat/contract/api';
 import { beforeAll, describe, expect, test } from 'vitest';
 import { createApiFixture } from '../../support/api-fixture.ts';
-import { dumpDatabase, findRowsContaining, subtractRows } from '../../support/database-dump.ts';
+import { dumpDatabase, findProtectedRows, subtractRows } from '../../support/database-dump.ts';
 import { useWorld } from '../../support/use-world.ts';
 import { walkEndpoints } from '../../support/valid-input.ts';
 
@@ -66,8 +66,8 @@ describe('access levels', () => {
 });
 
 describe('the wrong member, calling every endpoint with another member’s IDs', () => {
-  // Anyone may like, comment, follow and review, which changes these counters.
-  const counterTables = ['post_stats', 'follower_counts', 'venues'];
+  // Anyone may like, comment and follow, which changes these counters.
+  const counterTables = ['post_stats', 'follower_counts'];
   const privateIdNames = [
     'matchId',
     'proposalId',
@@ -86,7 +86,7 @@ describe('the wrong member, calling every endpoint with another member’s IDs',
       ({ name }) => !name.startsWith('accounts.signOut'),
     );
     const storyEntries = entries.filter(({ endpoint }) => 'storyId' in endpoint.input.shape);
-    const findAliceRows = () => findRowsContaining(world.sql, Object.values(fixture.alice.ids));
+    const findAliceRows = () => findProtectedRows(world.sql, Object.values(fixture.alice.ids));
 
     const rowsBefore = await findAliceRows();
     responses = [
@@ -119,7 +119,7 @@ describe('the wrong member, calling every endpoint with another member’s IDs',
     expect(privateResponses.filter(({ status }) => status !== 403 && status !== 404)).toEqual([]);
   });
 
-  test('changes or deletes none of that member’s rows', () => {
+  test('changes or deletes none of that member’s rows, and no venue', () => {
     expect(changedRows.filter(({ table }) => !counterTables.includes(table))).toEqual([]);
   });
 
