@@ -1,6 +1,7 @@
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import { startServerProcess } from '../../../bench/server-process.ts';
 import { createTestEvent, createTestMembers, getTestEvent, joinTestEvent } from '../../support/events.ts';
+import { runBehindLocks } from '../../support/locks.ts';
 import { useWorld } from '../../support/use-world.ts';
 
 const world = useWorld();
@@ -13,35 +14,35 @@ beforeAll(async () => {
 });
 afterAll(() => secondServer.stop());
 
-/** Joins with all members at once, half on each process. Returns the sorted ticket states and error codes. */
-async function joinSimultaneously(members, event) {
+/** Returns a join request for each member, half on each process. Each resolves to its ticket state or error code. */
+function buildJoinRequests(members, event) {
   const serverUrls = [world.url, secondServer.url];
-  const outcomes = await Promise.all(
-    members.map((member, index) =>
+  return members.map(
+    (member, index) => () =>
       joinTestEvent(member.via(serverUrls[index % 2]), event).then(
         (ticket) => ticket.state,
         (error) => error.code,
       ),
-    ),
   );
-  return outcomes.sort();
 }
 
 test('500 simultaneous joins for 60 seats over two server processes give 60 tickets', async () => {
   const event = await createTestEvent(world, { priceFen: 100, capacity: 60 });
   const members = await createTestMembers(world, 500);
 
-  const outcomes = await joinSimultaneously(members, event);
+  const outcomes = await Promise.all(buildJoinRequests(members, event).map((sendRequest) => sendRequest()));
 
-  expect(outcomes).toEqual([...Array(440).fill('event_full'), ...Array(60).fill('pending')]);
+  expect(outcomes.sort()).toEqual([...Array(440).fill('event_full'), ...Array(60).fill('pending')]);
   expect(await getTestEvent(members[0], event)).toMatchObject({ seatsTaken: 60, seatsLeft: 0 });
 });
 
-test('two processes never both sell the last seat', async () => {
+test('the event lock keeps two processes from both selling the last seat', async () => {
+  const event = await createTestEvent(world, { priceFen: 100, capacity: 1 });
   const members = await createTestMembers(world, 2);
+  // Pauses a join after its seat check and before its commit, where only the event lock excludes the other join.
+  const lockPayments = (tx) => tx`lock table payments in share mode`;
 
-  for (let round = 0; round < 20; round++) {
-    const event = await createTestEvent(world, { capacity: 1 });
-    expect(await joinSimultaneously(members, event)).toEqual(['event_full', 'paid']);
-  }
+  const outcomes = await runBehindLocks(world, lockPayments, buildJoinRequests(members, event));
+
+  expect(outcomes).toEqual(['pending', 'event_full']);
 });
