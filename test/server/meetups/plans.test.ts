@@ -112,6 +112,16 @@ describe('the notification job', () => {
     expect(await countNotifications(haoran, kind)).toBe(1);
   });
 
+  test('sends no follow-up across a block, where there is no question to answer', async () => {
+    const { emma, haoran, proposal } = await createAcceptedMeetup();
+    world.clock.set(addHours(proposal.at, 3));
+    await emma.call(safety.blockMember, { memberId: haoran.id });
+
+    await world.runJobs();
+
+    expect(await countNotifications(emma, 'meetupFollowUp')).toBe(0);
+  });
+
   test('sends no reminder after an unmatch', async () => {
     const { emma, match, proposal } = await createAcceptedMeetup();
     await emma.call(matching.endMatch, { matchId: match.id });

@@ -41,7 +41,9 @@ async function sendFollowUps(ctx: Context, tx: Transaction): Promise<void> {
     update meet_proposals p set next_notification = null from matches m
     where m.id = p.match_id and p.state = 'accepted' and p.next_notification = 'meetupFollowUp'
       and p.at <= ${getFinishedCutoff(now)}
-    returning p.match_id, p.venue_id, m.user_a, m.user_b, ${isOpenForFeedback(tx, now)} as is_relevant`;
+    returning p.match_id, p.venue_id, m.user_a, m.user_b,
+      ${isOpenForFeedback(tx, now)} and not exists (
+        select from blocks_either_way where member_id = m.user_a and other_id = m.user_b) as is_relevant`;
 
   for (const { venueId, userA, userB } of dueMeetups.filter((meetup) => meetup.isRelevant)) {
     await notifyMembers(ctx, tx, [userA, userB], { kind: 'meetupFollowUp', venueId });
