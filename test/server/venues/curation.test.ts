@@ -163,6 +163,13 @@ describe('a merge', () => {
     expect((await editor.call(venues.get, { venueId: first.id })).id).toBe(third.id);
   });
 
+  test('cannot move an upcoming event to a closed venue', async () => {
+    const { venueId } = await createTestEvent(world);
+    const target = await createTestVenue(world, { status: 'closed' });
+
+    await expectRefusal(mergeVenues({ id: venueId }, target), 'venue_has_upcoming_events');
+  });
+
   test('into the venue itself is refused', async () => {
     const venue = await createTestVenue(world);
     await expectRefusal(mergeVenues(venue, venue), 'invalid_merge_target');

@@ -60,6 +60,12 @@ export async function updateVenue(
   });
 }
 
+export async function assertNoUpcomingEvents(ctx: Context, tx: Transaction, venueId: string): Promise<void> {
+  const upcomingEvents = await tx`
+    select from events where venue_id = ${venueId} and cancelled_at is null and starts_at > ${ctx.clock.now()}`;
+  if (upcomingEvents.length > 0) throw new Refusal('venue_has_upcoming_events');
+}
+
 export async function setVenueClosed(
   ctx: Context,
   { venueId, isClosed }: ParsedInputOf<typeof curation.setVenueClosed>,
@@ -71,9 +77,7 @@ export async function setVenueClosed(
       editorId: editor.id,
       action: isClosed ? 'venue.close' : 'venue.reopen',
     });
-    const upcomingEvents = await tx`
-      select from events where venue_id = ${venueId} and cancelled_at is null and starts_at > ${ctx.clock.now()}`;
-    if (isClosed && upcomingEvents.length > 0) throw new Refusal('venue_has_upcoming_events');
+    if (isClosed) await assertNoUpcomingEvents(ctx, tx, venueId);
     // Only moderation restores a hidden venue.
     found(
       await tx`

@@ -21,6 +21,7 @@ import {
   moveSavesToVenue,
   type VenueNames,
 } from '../venues/index.ts';
+import { assertNoUpcomingEvents } from './edit-venue.ts';
 
 interface LockedVenue extends VenueNames, FieldColumns {
   id: string;
@@ -73,6 +74,7 @@ export async function mergeVenue(
     if (source.status === 'merged') throw new Refusal('not_found');
     if (sourceId === targetId || !['visible', 'closed'].includes(target.status))
       throw new Refusal('invalid_merge_target');
+    if (target.status === 'closed') await assertNoUpcomingEvents(ctx, tx, sourceId);
 
     // The text of a hidden venue was removed by moderation, and must not reappear.
     if (source.status !== 'hidden') await fillMissingFields(tx, source, target);
