@@ -73,7 +73,11 @@ export const media = {
     summary: 'A video without its location, whole or by byte range',
     access: 'public',
     sendsFile: true,
-    input: z.object({ videoId: id }),
+    input: z.object({
+      videoId: id,
+      /** The video's moderation case. Once an editor has hidden the content, the video is served only with it. */
+      caseId: id.optional(),
+    }),
     output: z.unknown(),
   }),
   renewUploads: endpoint({

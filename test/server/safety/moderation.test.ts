@@ -1,11 +1,12 @@
 import { feed } from '@expat/contract/feed';
+import { media } from '@expat/contract/media';
 import { moderation } from '@expat/contract/moderation';
 import { venues } from '@expat/contract/venues';
 import { beforeAll, describe, expect, test } from 'vitest';
 import { createTestChat, fetchAllMessages, sendTestMessage } from '../../support/chat.ts';
 import { createTestPost, getTestPost, getTotalPoints } from '../../support/feed.ts';
 import { createTestGuide } from '../../support/guides.ts';
-import { uploadTestPhoto } from '../../support/media.ts';
+import { uploadTestPhoto, uploadTestVideo } from '../../support/media.ts';
 import { createTestReview } from '../../support/reviews.ts';
 import {
   createTestReport,
@@ -14,6 +15,7 @@ import {
   listTestInbox,
   reportByNewMembers,
 } from '../../support/safety.ts';
+import { createTestStory } from '../../support/stories.ts';
 import { expectRefusal, useWorld } from '../../support/use-world.ts';
 import { createTestVenue } from '../../support/venues.ts';
 
@@ -166,6 +168,46 @@ describe('decisions', () => {
     expect(items).toMatchObject([
       { editor: { id: editor.id }, action: 'case.hide', target: { name: { en: author.displayName } } },
     ]);
+  });
+});
+
+describe('the media of hidden content', () => {
+  async function createHiddenStory() {
+    const author = await world.member();
+    const [photo, video] = [await uploadTestPhoto(author), await uploadTestVideo(author)];
+    const story = await createTestStory(author, {
+      bodyHtml: `<video data-media-id="${video.id}"></video>`,
+      coverId: photo.id,
+    });
+    await reportByNewMembers(world, 'story', story.id, 1);
+    await decideCase(story, 'hide');
+    return { story, photoId: photo.id, videoId: video.id };
+  }
+
+  async function fetchPublicStatuses({ photoId, videoId }) {
+    const photoResponse = await world.guest.send(media.photoFile, { photoId, size: 'thumb' });
+    const videoResponse = await world.guest.send(media.videoFile, { videoId });
+    return [photoResponse.status, videoResponse.status];
+  }
+
+  test('is no longer served at its public URLs', async () => {
+    expect(await fetchPublicStatuses(await createHiddenStory())).toEqual([404, 404]);
+  });
+
+  test('is served again after a restore', async () => {
+    const { story, ...mediaIds } = await createHiddenStory();
+
+    await decideCase(story, 'restore');
+
+    expect(await fetchPublicStatuses(mediaIds)).toEqual([200, 200]);
+  });
+
+  test('stays available through its case', async () => {
+    const { story, photoId, videoId } = await createHiddenStory();
+    const { id: caseId } = await getTestCase(world, editor, story.id);
+
+    expect((await editor.send(moderation.getCasePhoto, { caseId, photoId })).status).toBe(200);
+    expect((await editor.send(media.videoFile, { videoId, caseId })).status).toBe(200);
   });
 });
 

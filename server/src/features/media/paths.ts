@@ -15,9 +15,16 @@ export function getPhotoFileName(size: PhotoSize): string {
   return `${size}.webp`;
 }
 
-/** Chat photos have their own subtree, so the public routes can serve files without a database query. */
-export function getMediaDirectory({ MEDIA_DIR }: MediaSettings, { id, matchId }: MediaKey): string {
-  return resolve(MEDIA_DIR, matchId ? 'chat' : 'public', id.slice(-2), id);
+/**
+ * Chat photos have their own subtree, and the files of hidden content a subdirectory named `caseId`, so the public
+ * routes can serve files without a database query.
+ */
+export function getMediaDirectory(
+  { MEDIA_DIR }: MediaSettings,
+  { id, matchId }: MediaKey,
+  caseId = '',
+): string {
+  return resolve(MEDIA_DIR, matchId ? 'chat' : 'public', id.slice(-2), id, caseId);
 }
 
 /** Inside MEDIA_DIR, so that a processed upload is published by an atomic rename. */

@@ -8,6 +8,7 @@ import { deleteUnattachedMediaJob } from './deletion.ts';
 import { buildVideoJson, photoJson } from './media-json.ts';
 import { getMediaDirectory, getPhotoFileName, videoFileName } from './paths.ts';
 import { renewUploads, storeUpload } from './upload.ts';
+import { findCaseMediaDirectory } from './withhold.ts';
 
 function sendPublicFile(reply: FastifyReply, directory: string, fileName: string): FastifyReply {
   // The story editor's web view has an opaque origin, which helmet's default policy would block.
@@ -42,9 +43,13 @@ export const mediaFeature: Feature = {
         getPhotoFileName(size),
       ),
     ),
-    open(media.videoFile, ({ settings }, { videoId }, { reply }) =>
-      sendPublicFile(reply, getMediaDirectory(settings, { id: videoId, matchId: null }), videoFileName),
-    ),
+    open(media.videoFile, async ({ settings }, { videoId, caseId }, { reply }) => {
+      const key = { id: videoId, matchId: null };
+      const directory = caseId
+        ? await findCaseMediaDirectory(settings, key, caseId)
+        : getMediaDirectory(settings, key);
+      return sendPublicFile(reply, directory, videoFileName);
+    }),
     action(media.chatPhotoFile, async ({ sql, settings }, input, actor, { reply }) => {
       await assertChatPhotoAccess(sql, input, actor.id);
       const directory = getMediaDirectory(settings, { id: input.photoId, matchId: input.matchId });

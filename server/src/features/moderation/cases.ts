@@ -100,7 +100,7 @@ export async function getCasePhoto(
       where c.id = ${caseId} and ${isCaseAccessible(sql, editor.id)}
         and (copy.photo_id is not null or target.content -> 'photoIds' ? ${photoId})`,
   );
-  const bytes = copiedBytes ?? (await readPhotoFile(ctx, sql, photoId));
+  const bytes = copiedBytes ?? (await readPhotoFile(ctx, sql, caseId, photoId));
   if (!bytes) throw new Refusal('not_found');
   return { dataUri: `data:image/webp;base64,${bytes.toString('base64')}` };
 }

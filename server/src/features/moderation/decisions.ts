@@ -1,10 +1,11 @@
 import type { ReportTargetType } from '@expat/contract/labels/reports';
-import type { CaseDetail } from '@expat/contract/moderation';
+import type { CaseDetail, ReportedContent } from '@expat/contract/moderation';
 import type { Context } from '../../platform/context.ts';
 import type { Transaction } from '../../platform/db/connection.ts';
 import { found, Refusal } from '../../platform/refusal.ts';
 import { runTransaction } from '../../platform/transaction.ts';
 import { logEditorAction } from '../audit/index.ts';
+import { setMediaWithheld } from '../media/index.ts';
 import { notifyMembers } from '../notifications/index.ts';
 import { lockTarget, selectCaseTarget, targetDefinitions } from '../safety/index.ts';
 import { isCaseAccessible } from './case-access.ts';
@@ -25,7 +26,8 @@ interface LockedCase {
   targetId: string;
   state: CaseState;
   authorId: string | null;
-  /** These three are null if the content is deleted. */
+  /** These four are null if the content is deleted. */
+  content: ReportedContent | null;
   isHidden: boolean | null;
   linkPath: string | null;
   version: string | null;
@@ -46,7 +48,7 @@ async function lockCase(tx: Transaction, caseId: string, editorId: string): Prom
   return found(
     await tx<LockedCase[]>`
       select c.id, c.target_type, c.target_id, c.state, c.author_id, target.is_hidden, target.link_path,
-        md5(target.content::text) as version
+        target.content, md5(target.content::text) as version
       from moderation_cases c left join lateral (${selectCaseTarget(tx)}) target on true
       where c.id = ${caseId}`,
   );
@@ -60,6 +62,10 @@ async function closeReports(tx: Transaction, { id, targetType, targetId }: Locke
     returning reporter_id`;
   await tx`delete from case_photos where case_id = ${id}`;
   return reports.flatMap((report) => report.reporterId ?? []);
+}
+
+function listMediaIds({ content }: LockedCase): string[] {
+  return content ? [...content.photoIds, ...content.videos.map(({ id }) => id)] : [];
 }
 
 export function decideCase(ctx: Context, { action, caseId, editorId, version }: Decision): Promise<void> {
@@ -86,5 +92,8 @@ export function decideCase(ctx: Context, { action, caseId, editorId, version }: 
       const authorKind = shouldHide ? 'contentHidden' : 'contentRestored';
       await notifyMembers(ctx, tx, [authorId], { kind: authorKind, targetType, linkPath });
     }
+
+    // Last, because a rollback does not move the files back.
+    await setMediaWithheld(ctx, tx, { mediaIds: listMediaIds(lockedCase), caseId }, shouldHide);
   });
 }

@@ -5,7 +5,7 @@ import type { Context } from '../../platform/context.ts';
 import type { Sql, Transaction } from '../../platform/db/connection.ts';
 import { fetchJson, jsonArray } from '../../platform/db/json.ts';
 import { isMatchBetween } from '../matching/index.ts';
-import { getMediaDirectory, getPhotoFileName } from '../media/index.ts';
+import { findCaseMediaDirectory, getPhotoFileName } from '../media/index.ts';
 
 const chatExcerptLength = 20;
 
@@ -35,16 +35,20 @@ export function loadChatExcerpt(
   );
 }
 
-/** The photo's `card` file, or undefined if the photo has been deleted. */
+/** The photo's `card` file, even if the case `caseId` withholds it, or undefined if the photo has been deleted. */
 export async function readPhotoFile(
   { settings }: Context,
   sql: Sql,
+  caseId: string,
   photoId: string,
 ): Promise<Buffer | undefined> {
   // The clean-up job skips locked rows, so inside a transaction the file cannot be removed during the read.
   const [photo] = await sql<{ id: string; matchId: string | null }[]>`
     select id, match_id from media where id = ${photoId} for key share`;
-  return photo && readFile(join(getMediaDirectory(settings, photo), getPhotoFileName('card')));
+  if (!photo) return undefined;
+
+  const fileName = getPhotoFileName('card');
+  return readFile(join(await findCaseMediaDirectory(settings, photo, caseId), fileName));
 }
 
 /** Copies photos into a case, so that their author cannot remove the evidence. */
@@ -57,7 +61,7 @@ export async function copyPhotosToCase(
   const missingPhotos = await tx<{ id: string }[]>`
     select unnest(${photoIds}::uuid[]) as id except select photo_id from case_photos where case_id = ${caseId}`;
   for (const { id } of missingPhotos) {
-    const bytes = await readPhotoFile(ctx, tx, id);
+    const bytes = await readPhotoFile(ctx, tx, caseId, id);
     if (bytes)
       await tx`insert into case_photos (case_id, photo_id, bytes) values (${caseId}, ${id}, ${bytes})`;
   }
