@@ -1,7 +1,6 @@
-import { execFile } from 'node:child_process';
-import { promisify } from 'node:util';
 import { beforeAll, expect, onTestFinished, test } from 'vitest';
 import { findBookViolations } from '../../../server/src/features/wallet/index.ts';
+import { runAdminCommand } from '../../support/admin.ts';
 import { buyTestTicket, createTestEvent } from '../../support/events.ts';
 import { useWorld } from '../../support/use-world.ts';
 import { fundTestWallet, requestTestWithdrawal } from '../../support/wallet.ts';
@@ -15,10 +14,7 @@ beforeAll(async () => {
   await buyTestTicket(world, author, await createTestEvent(world, { priceFen: 100 }));
 });
 
-const runCheckBooks = () =>
-  promisify(execFile)(process.execPath, ['server/admin.ts', 'check-books'], {
-    env: { ...process.env, DATABASE_URL: world.ctx.settings.DATABASE_URL },
-  });
+const runCheckBooks = () => runAdminCommand(world, 'check-books');
 
 test('the command succeeds on balanced books', async () => {
   expect((await runCheckBooks()).stdout).toBe('The books balance.\n');

@@ -15,6 +15,7 @@ import { cancelMemberTickets } from '../tickets/index.ts';
 import { closeMemberWallet, selectAvailableFen } from '../wallet/index.ts';
 
 type DeletionInput = ParsedInputOf<typeof privacy.deleteAccount>;
+type BalanceChoice = Omit<DeletionInput, 'code'>;
 
 export function selectDeletionPreview({ sql, clock }: Context, _input: unknown, { id }: Viewer): Fragment {
   const now = clock.now();
@@ -35,9 +36,9 @@ export function selectDeletionPreview({ sql, clock }: Context, _input: unknown, 
     where t.user_id = ${id} and t.state = 'paid' and e.starts_at > ${now}`;
 }
 
-async function assertBalanceSettled(sql: Sql, memberId: string, input: DeletionInput): Promise<void> {
+async function assertBalanceSettled(sql: Sql, memberId: string, choice: BalanceChoice): Promise<void> {
   const availableFen = await fetchJson<number>(sql, selectAvailableFen(sql, memberId));
-  if (!input.payoutAccount && availableFen > input.maxForfeitedFen) throw new Refusal('balance_unclaimed');
+  if (!choice.payoutAccount && availableFen > choice.maxForfeitedFen) throw new Refusal('balance_unclaimed');
 }
 
 async function publishEndedMatches({ realtime }: Context, tx: Transaction, memberId: string): Promise<void> {
@@ -45,6 +46,25 @@ async function publishEndedMatches({ realtime }: Context, tx: Transaction, membe
     select id, user_a, user_b from matches where ${memberId} in (user_a, user_b) and state = 'active'`;
   for (const { id, userA, userB } of matches)
     realtime.toMembers([userA, userB], 'matchEnded', { matchId: id });
+}
+
+/** Deletes the account without a confirmation code. Throws `balance_unclaimed` unless `choice` covers its balance. */
+export async function eraseAccount(ctx: Context, memberId: string, choice: BalanceChoice): Promise<void> {
+  await runTransaction(ctx, async (ctx, tx) => {
+    // This lock makes every insert that references the member wait, so none can be missed below.
+    found(await tx`select from users where id = ${memberId} for update`);
+    await assertBalanceSettled(tx, memberId, choice);
+
+    await cancelMemberTickets(ctx, tx, memberId);
+    await closeMemberWallet(ctx, tx, memberId, choice.payoutAccount);
+    await anonymiseMemberReviews(ctx, tx, memberId);
+    await deleteExpertLists(tx, memberId);
+    await deleteMemberMedia(ctx, tx, memberId);
+    await publishEndedMatches(ctx, tx, memberId);
+    // Foreign keys delete or anonymise everything else.
+    await tx`delete from users where id = ${memberId}`;
+    ctx.realtime.disconnectMember(memberId);
+  });
 }
 
 export async function deleteAccount(
@@ -55,20 +75,5 @@ export async function deleteAccount(
   // Checked before the code is redeemed, so that a refusal does not use it up, and again under the lock.
   await assertBalanceSettled(ctx.sql, memberId, input);
   await confirmWithCode(ctx, memberId, input.code);
-
-  await runTransaction(ctx, async (ctx, tx) => {
-    // This lock makes every insert that references the member wait, so none can be missed below.
-    found(await tx`select from users where id = ${memberId} for update`);
-    await assertBalanceSettled(tx, memberId, input);
-
-    await cancelMemberTickets(ctx, tx, memberId);
-    await closeMemberWallet(ctx, tx, memberId, input.payoutAccount);
-    await anonymiseMemberReviews(ctx, tx, memberId);
-    await deleteExpertLists(tx, memberId);
-    await deleteMemberMedia(ctx, tx, memberId);
-    await publishEndedMatches(ctx, tx, memberId);
-    // Foreign keys delete or anonymise everything else.
-    await tx`delete from users where id = ${memberId}`;
-    ctx.realtime.disconnectMember(memberId);
-  });
+  await eraseAccount(ctx, memberId, input);
 }

@@ -1,1 +1,2 @@
 export { privacyFeature } from './routes.ts';
+export { eraseAccount } from './deletion.ts';

@@ -2,4 +2,4 @@ export { findBookViolations } from './books.ts';
 export { selectAvailableFen } from './queries.ts';
 export { walletFeature } from './routes.ts';
 export { tipPaymentHandler } from './tips.ts';
-export { closeMemberWallet } from './withdrawals.ts';
+export { closeMemberWallet, withdrawBalance } from './withdrawals.ts';

@@ -64,6 +64,15 @@ export async function requestWithdrawal(
   });
 }
 
+/** For the operator: reserves the whole available balance, without a code or a minimum, and returns it in fen. */
+export function withdrawBalance(ctx: Context, memberId: string, account: PayoutAccount): Promise<number> {
+  return runTransaction(ctx, async (ctx, tx) => {
+    const { availableFen: amountFen } = await lockWallet(tx, memberId);
+    if (amountFen > 0) await reserveWithdrawal(ctx, tx, memberId, { id: randomUUID(), amountFen, account });
+    return amountFen;
+  });
+}
+
 /** Keeps the amounts and references of a deleted member's decided withdrawals, and erases the rest. */
 export async function erasePayoutDetails(tx: Transaction, walletId: string): Promise<void> {
   await tx`
