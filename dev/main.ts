@@ -1,6 +1,6 @@
 import { join } from 'node:path';
-import { parseArgs } from 'node:util';
 import closeWithGrace from 'close-with-grace';
+import { program } from 'commander';
 import { configuredDatabaseUrl, databaseName, siblingUrl } from '../server/src/platform/db/address.ts';
 import { runCommand } from '../server/src/platform/operator-error.ts';
 import { claimDevelopmentDatabase } from './databases.ts';
@@ -8,11 +8,18 @@ import { startEnvironment } from './environment.ts';
 import { startPreview } from './preview.ts';
 import { seedDemoOnce } from './seed/index.ts';
 
-const { values: flags } = parseArgs({ options: { empty: { type: 'boolean' } } });
+const options = program
+  .name('npm run dev --')
+  .description('Starts the server, the fake providers and the browser preview of the app.')
+  .option('--empty', 'use a second database that has no demo data')
+  .parse()
+  .opts<{ empty?: boolean }>();
 
 await runCommand(async () => {
   const configuredUrl = configuredDatabaseUrl();
-  const url = flags.empty ? siblingUrl(configuredUrl, `${databaseName(configuredUrl)}_empty`) : configuredUrl;
+  const url = options.empty
+    ? siblingUrl(configuredUrl, `${databaseName(configuredUrl)}_empty`)
+    : configuredUrl;
   await claimDevelopmentDatabase(url);
 
   const environment = await startEnvironment({
@@ -23,7 +30,7 @@ await runCommand(async () => {
       MEDIA_DIR: join(import.meta.dirname, '../.data', databaseName(url)),
     },
   });
-  if (!flags.empty) await seedDemoOnce(environment);
+  if (!options.empty) await seedDemoOnce(environment);
   await environment.server.ctx.jobs.startSchedules(environment.server.jobs);
   const preview = await startPreview(environment.url, Number(process.env.PREVIEW_PORT || 5173));
 
