@@ -9,6 +9,7 @@ import { Navigator } from './shell/Navigator';
 import { ServicesProvider } from './shell/ServicesProvider';
 import { startRuntime } from './shell/start-runtime';
 import { ToastHost } from './ui/feedback/ToastHost';
+import { FontScaleProvider } from './ui/theme/font-scale';
 import { SchemeContext } from './ui/theme/styles';
 import { palettes } from './ui/theme/tokens';
 
@@ -44,7 +45,9 @@ export function App({ device }: { device: Device }): ReactNode {
         <SafeAreaProvider>
           <StatusBar barStyle={scheme === 'dark' ? 'light-content' : 'dark-content'} />
           <View style={{ flex: 1, backgroundColor: palettes[scheme].background }}>
-            <Started device={device} />
+            <FontScaleProvider>
+              <Started device={device} />
+            </FontScaleProvider>
           </View>
         </SafeAreaProvider>
       </SchemeContext>

@@ -8,7 +8,7 @@ import type { ReactNode } from 'react';
 import { Platform, View } from 'react-native';
 import { defineStrings } from '../i18n';
 import type { TabName } from '../navigation/routes';
-import { Icon, space, Text, themedStyles, Touchable } from '../ui';
+import { FontScaleLimit, Icon, space, Text, themedStyles, Touchable } from '../ui';
 import { features } from './features';
 
 const useStrings = defineStrings('tabs', {
@@ -46,13 +46,7 @@ function TabButton({
   return (
     <Touchable label={null} role={tabRole} aria-selected={isSelected} onPress={onPress} style={styles.tab}>
       <Icon shape={icons[name]} size={24} tone={tone} />
-      <Text
-        tone={tone}
-        isStrong={isSelected}
-        numberOfLines={1}
-        maxFontSizeMultiplier={1.3}
-        style={styles.label}
-      >
+      <Text tone={tone} isStrong={isSelected} numberOfLines={1} style={styles.label}>
         {t(name)}
       </Text>
       <View style={styles.badge}>{Badge && <Badge />}</View>
@@ -63,19 +57,21 @@ function TabButton({
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
   const styles = useStyles();
   return (
-    <View>
-      {features.map(({ AboveTabs }, index) => AboveTabs && <AboveTabs key={index} />)}
-      <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
-        {state.routes.map(({ key, name }, index) => (
-          <TabButton
-            key={key}
-            name={name as TabName}
-            isSelected={index === state.index}
-            onPress={() => navigation.navigate(name)}
-          />
-        ))}
+    <FontScaleLimit limit="chrome">
+      <View>
+        {features.map(({ AboveTabs }, index) => AboveTabs && <AboveTabs key={index} />)}
+        <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
+          {state.routes.map(({ key, name }, index) => (
+            <TabButton
+              key={key}
+              name={name as TabName}
+              isSelected={index === state.index}
+              onPress={() => navigation.navigate(name)}
+            />
+          ))}
+        </View>
       </View>
-    </View>
+    </FontScaleLimit>
   );
 }
 

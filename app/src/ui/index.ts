@@ -43,11 +43,13 @@ export { type MenuItem, useDialogs } from './overlays/DialogHost';
 export { PromptSheet } from './overlays/PromptSheet';
 export { QueuedModal } from './overlays/QueuedModal';
 export { Sheet } from './overlays/Sheet';
+export { FontScaleLimit, useFontScale, useIsLargeText } from './theme/font-scale';
 export { useMotionMs } from './theme/motion';
 export { themedStyles, usePalette, useScheme } from './theme/styles';
 export {
   type Accent,
   gutter,
+  maxFontScales,
   type Palette,
   radius,
   space,

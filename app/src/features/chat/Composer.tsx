@@ -9,7 +9,9 @@ import { useIsOnline } from '../../data';
 import {
   Column,
   ErrorLine,
+  FontScaleLimit,
   IconButton,
+  maxFontScales,
   Notice,
   Row,
   space,
@@ -43,44 +45,47 @@ export function Composer({ matchId }: { matchId: string }): ReactNode {
   }
 
   return (
-    <Column hasGutters gap="xs" style={styles.composer}>
-      {isOnline ? (
-        <ComposerShortcuts
-          matchId={matchId}
-          onSelectPhrase={(phraseId) => submitContent({ kind: 'phrase', phraseId })}
-        />
-      ) : (
-        <Notice icon={WifiOff} text={t('chatOffline')} />
-      )}
-      {length > maxMessageLength && <ErrorLine text={t('tooLong', { length, limit: maxMessageLength })} />}
-      <Row gap="xs" align="flex-end" style={styles.inputRow}>
-        <IconButton
-          icon={ImageIcon}
-          label={t('sendPhoto')}
-          tone="muted"
-          isDisabled={!isOnline}
-          onPress={pickPhotos}
-        />
-        <TextInput
-          aria-label={t('messageField')}
-          placeholder={t('messageField')}
-          placeholderTextColor={muted}
-          value={text}
-          onChangeText={setText}
-          readOnly={!isOnline}
-          multiline
-          onContentSizeChange={({ nativeEvent }) => setContentHeight(nativeEvent.contentSize.height)}
-          style={[styles.input, { minHeight }]}
-        />
-        <IconButton
-          icon={ArrowUp}
-          label={t('send')}
-          ground="brand"
-          isDisabled={!isOnline || !messageText.safeParse(text).success}
-          onPress={submitText}
-        />
-      </Row>
-    </Column>
+    <FontScaleLimit limit="pinned">
+      <Column hasGutters gap="xs" style={styles.composer}>
+        {isOnline ? (
+          <ComposerShortcuts
+            matchId={matchId}
+            onSelectPhrase={(phraseId) => submitContent({ kind: 'phrase', phraseId })}
+          />
+        ) : (
+          <Notice icon={WifiOff} text={t('chatOffline')} />
+        )}
+        {length > maxMessageLength && <ErrorLine text={t('tooLong', { length, limit: maxMessageLength })} />}
+        <Row gap="xs" align="flex-end" style={styles.inputRow}>
+          <IconButton
+            icon={ImageIcon}
+            label={t('sendPhoto')}
+            tone="muted"
+            isDisabled={!isOnline}
+            onPress={pickPhotos}
+          />
+          <TextInput
+            aria-label={t('messageField')}
+            placeholder={t('messageField')}
+            placeholderTextColor={muted}
+            value={text}
+            onChangeText={setText}
+            readOnly={!isOnline}
+            multiline
+            maxFontSizeMultiplier={maxFontScales.content}
+            onContentSizeChange={({ nativeEvent }) => setContentHeight(nativeEvent.contentSize.height)}
+            style={[styles.input, { minHeight }]}
+          />
+          <IconButton
+            icon={ArrowUp}
+            label={t('send')}
+            ground="brand"
+            isDisabled={!isOnline || !messageText.safeParse(text).success}
+            onPress={submitText}
+          />
+        </Row>
+      </Column>
+    </FontScaleLimit>
   );
 }
 

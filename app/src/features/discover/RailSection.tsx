@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { useCommonStrings } from '../../i18n';
-import { gutter, Rail, Section } from '../../ui';
+import { gutter, Rail, Section, useFontScale } from '../../ui';
 
 const minPeekWidth = 24;
 const minLandscapeCardWidth = 200;
@@ -9,7 +9,7 @@ const minLandscapeCardWidth = 200;
 interface RailSectionProps<Item> {
   title: string;
   items: Item[];
-  /** Reduced on a narrow screen, so that the next card stays partly visible. */
+  /** Scaled with the text, and reduced on a narrow screen so that the next card stays partly visible. */
   cardWidth: number;
   /** Returns a keyed card. */
   renderCard: (item: Item, width: number) => ReactNode;
@@ -26,11 +26,12 @@ export function RailSection<Item>({
 }: RailSectionProps<Item>): ReactNode {
   const common = useCommonStrings();
   const contentWidth = useWindowDimensions().width - 2 * gutter;
+  const scaledCardWidth = cardWidth * useFontScale();
   if (items.length === 0) return null;
 
   // A single landscape card would leave an empty strip beside it.
   const isFullWidth = items.length === 1 && cardWidth >= minLandscapeCardWidth;
-  const width = isFullWidth ? contentWidth : Math.min(cardWidth, contentWidth - minPeekWidth);
+  const width = isFullWidth ? contentWidth : Math.min(scaledCardWidth, contentWidth - minPeekWidth);
   return (
     <Section title={title} action={onSeeAll && { label: common('seeAll'), onPress: onSeeAll }}>
       <Rail>{items.map((item) => renderCard(item, width))}</Rail>

@@ -4,7 +4,17 @@ import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import type { ComponentRef, ReactNode, Ref } from 'react';
 import { useController } from 'react-hook-form';
 import { Keyboard, TextInput } from 'react-native';
-import { ErrorLine, IconButton, Row, space, Text, themedStyles, touchTarget, usePalette } from '../../ui';
+import {
+  ErrorLine,
+  IconButton,
+  maxFontScales,
+  Row,
+  space,
+  Text,
+  themedStyles,
+  touchTarget,
+  usePalette,
+} from '../../ui';
 import { ComposerStatus, useComposer, WaitingNotice } from '../drafts';
 import { commentDraftKind, commentDraftSchema } from './comment-draft';
 import { useStrings } from './strings';
@@ -46,6 +56,7 @@ export function CommentBar({ postId, inputRef }: CommentBarProps): ReactNode {
           placeholder={t('addComment')}
           placeholderTextColor={muted}
           multiline
+          maxFontSizeMultiplier={maxFontScales.content}
           readOnly={composer.isSubmitting}
           value={field.value}
           onChangeText={field.onChange}

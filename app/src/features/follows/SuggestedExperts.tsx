@@ -3,10 +3,12 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useCommonStrings } from '../../i18n';
 import { useNavigation } from '../../navigation';
-import { Avatar, Card, Rail, Section, space, Text, Touchable } from '../../ui';
+import { Avatar, Card, Rail, Section, space, Text, Touchable, useFontScale } from '../../ui';
 import { FollowButton } from './FollowButton';
 import { useStrings } from './strings';
 import { useMemberDetails } from './use-member-details';
+
+const cardWidth = 156;
 
 export function SuggestedExperts({ experts }: { experts: FollowListItem[] }): ReactNode {
   const t = useStrings();
@@ -28,9 +30,10 @@ export function SuggestedExperts({ experts }: { experts: FollowListItem[] }): Re
 
 function ExpertCard({ expert }: { expert: FollowListItem }): ReactNode {
   const navigation = useNavigation();
+  const width = cardWidth * useFontScale();
   const { member } = expert;
   return (
-    <Card style={styles.card}>
+    <Card style={[styles.card, { width }]}>
       <Touchable
         label={null}
         onPress={() => navigation.navigate('Member', { memberId: member.id })}
@@ -50,7 +53,7 @@ function ExpertCard({ expert }: { expert: FollowListItem }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  card: { width: 156, padding: space.md, justifyContent: 'space-between' },
+  card: { padding: space.md, justifyContent: 'space-between' },
   identity: { alignItems: 'center', gap: space.xs },
   name: { maxWidth: '100%' },
 });

@@ -53,11 +53,11 @@ function DriverCard({ venue }: { venue: VenueAddress }): ReactNode {
           {getDriverRequest(venue)}
         </Text>
         <View style={styles.rule} />
-        <Text role="heading" tone="black" selectable style={styles.name}>
+        <Text variant="display" role="heading" tone="black" selectable style={styles.name}>
           {localName}
         </Text>
         {localAddress ? (
-          <Text tone="black" selectable style={styles.address}>
+          <Text variant="display" tone="black" selectable style={styles.address}>
             {localAddress}
           </Text>
         ) : (
@@ -85,5 +85,5 @@ const useStyles = themedStyles((palette) => ({
   driverSection: { flexGrow: 1 },
   rule: { height: 3, backgroundColor: palette.black },
   name: { fontSize: 36, lineHeight: 52, fontWeight: '700' },
-  address: { fontSize: 28, lineHeight: 42 },
+  address: { fontSize: 28, lineHeight: 42, fontWeight: '400' },
 }));

@@ -3,7 +3,7 @@ import Layers from 'lucide-react-native/icons/layers';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { markerAnchorOffset } from '../../ports/maps';
-import { Icon, radius, space, Text, themedStyles } from '../../ui';
+import { FontScaleLimit, Icon, radius, space, Text, themedStyles } from '../../ui';
 import { categoryIcons } from '../venues';
 import { namedMarkerSize } from './landmark-layout';
 
@@ -19,32 +19,33 @@ export function PlaceMarker({ name, category, variant, number }: PlaceMarkerProp
   const styles = useStyles();
   const isLandmark = variant === 'landmark';
   return (
-    <View style={styles.marker}>
-      <View style={styles.anchorBox}>
-        <View style={[styles.disc, styles[variant]]}>
-          {number === undefined ? (
-            <Icon
-              shape={categoryIcons[category]}
-              size={isLandmark ? 13 : 17}
-              tone={isLandmark ? 'muted' : 'onAccent'}
-            />
-          ) : (
-            <MarkerNumber value={number} />
-          )}
+    <FontScaleLimit limit="fixed">
+      <View style={styles.marker}>
+        <View style={styles.anchorBox}>
+          <View style={[styles.disc, styles[variant]]}>
+            {number === undefined ? (
+              <Icon
+                shape={categoryIcons[category]}
+                size={isLandmark ? 13 : 17}
+                tone={isLandmark ? 'muted' : 'onAccent'}
+              />
+            ) : (
+              <MarkerNumber value={number} />
+            )}
+          </View>
+        </View>
+        <View style={[styles.nameBox, isLandmark ? styles.landmarkNameBox : styles.filledNameBox]}>
+          <Text
+            tone={isLandmark ? 'muted' : 'ink'}
+            isStrong={!isLandmark}
+            numberOfLines={1}
+            style={styles.name}
+          >
+            {name}
+          </Text>
         </View>
       </View>
-      <View style={[styles.nameBox, isLandmark ? styles.landmarkNameBox : styles.filledNameBox]}>
-        <Text
-          tone={isLandmark ? 'muted' : 'ink'}
-          isStrong={!isLandmark}
-          numberOfLines={1}
-          allowFontScaling={false}
-          style={styles.name}
-        >
-          {name}
-        </Text>
-      </View>
-    </View>
+    </FontScaleLimit>
   );
 }
 
@@ -58,12 +59,14 @@ export function NumberMarker({
 }): ReactNode {
   const styles = useStyles();
   return (
-    <View style={styles.anchorBox}>
-      <View style={[styles.disc, styles[variant]]}>
-        {variant === 'cluster' && <Icon shape={Layers} size={14} tone="onAccent" />}
-        <MarkerNumber value={value} />
+    <FontScaleLimit limit="fixed">
+      <View style={styles.anchorBox}>
+        <View style={[styles.disc, styles[variant]]}>
+          {variant === 'cluster' && <Icon shape={Layers} size={14} tone="onAccent" />}
+          <MarkerNumber value={value} />
+        </View>
       </View>
-    </View>
+    </FontScaleLimit>
   );
 }
 
@@ -78,7 +81,7 @@ export function DeviceMarker(): ReactNode {
 
 function MarkerNumber({ value }: { value: number }): ReactNode {
   return (
-    <Text variant="label" tone="onAccent" allowFontScaling={false}>
+    <Text variant="label" tone="onAccent">
       {value}
     </Text>
   );

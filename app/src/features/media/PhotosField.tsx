@@ -9,6 +9,7 @@ import {
   type FieldProps,
   Icon,
   IconButton,
+  maxFontScales,
   Picture,
   radius,
   space,
@@ -86,7 +87,7 @@ export function PhotosField({ value: photos, onChange, most, ...field }: PhotosF
             style={[styles.tile, styles.add]}
           >
             <Icon shape={ImagePlus} size={26} tone="muted" />
-            <Text variant="detail" tone="muted" isCentred>
+            <Text variant="detail" tone="muted" isCentred maxFontSizeMultiplier={maxFontScales.chrome}>
               {t('addPhoto')}
             </Text>
           </Touchable>

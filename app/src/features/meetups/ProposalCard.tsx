@@ -1,7 +1,7 @@
 import type { MeetupPlan } from '@expat/contract/meetups';
 import type { ReactNode } from 'react';
 import { useFormat } from '../../i18n';
-import { Card, Column, Divider, Pill, Row, Text } from '../../ui';
+import { Card, Column, Divider, Pill, Row, Text, useIsLargeText } from '../../ui';
 import { VenueRow } from '../venues';
 import { AnswerButtons, CancelProposalButton, PlanShortcuts } from './ProposalActions';
 import { usePlanClock } from './queries';
@@ -27,6 +27,7 @@ export function ProposalCard({ acceptedActions, ...plan }: ProposalCardProps): R
   const { proposal, member } = plan;
   const t = useStrings();
   const format = useFormat();
+  const isLargeText = useIsLargeText();
   const nowMs = usePlanClock();
   const state = getProposalState(proposal, nowMs);
   const isReceived = proposal.proposerId === member.id;
@@ -40,7 +41,7 @@ export function ProposalCard({ acceptedActions, ...plan }: ProposalCardProps): R
   return (
     <Card testID="proposal-card">
       <Column gap="xs">
-        <Row justify="space-between">
+        <Row justify="space-between" wraps={isLargeText}>
           <Text variant="detail" tone="muted">
             {isReceived ? t('proposedByOther', { name: member.displayName }) : t('proposedByYou')}
           </Text>

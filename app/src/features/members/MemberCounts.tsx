@@ -3,8 +3,10 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useCommonStrings, useFormat } from '../../i18n';
 import { useNavigation } from '../../navigation';
-import { Card, space, Text, Touchable } from '../../ui';
+import { Card, space, Text, Touchable, useFontScale } from '../../ui';
 import { useStrings } from './strings';
+
+const minCountWidth = 70;
 
 function CountButton({
   count,
@@ -16,8 +18,9 @@ function CountButton({
   onPress: () => void;
 }): ReactNode {
   const format = useFormat();
+  const minWidth = minCountWidth * useFontScale();
   return (
-    <Touchable label={null} role="link" onPress={onPress} style={styles.count}>
+    <Touchable label={null} role="link" onPress={onPress} style={[styles.count, { minWidth }]}>
       <Text variant="title">{count === undefined ? '–' : format.count(count)}</Text>
       <Text variant="detail" tone="muted" isCentred>
         {label}
@@ -59,6 +62,6 @@ export function MemberCounts({
 }
 
 const styles = StyleSheet.create({
-  counts: { flexDirection: 'row' },
+  counts: { flexDirection: 'row', flexWrap: 'wrap' },
   count: { flex: 1, alignItems: 'center', paddingVertical: space.md },
 });

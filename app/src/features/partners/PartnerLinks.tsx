@@ -20,9 +20,12 @@ import {
   Text,
   themedStyles,
   Touchable,
+  useIsLargeText,
   useOpenUrl,
 } from '../../ui';
 import { useStrings } from './strings';
+
+const minTileWidth = 168;
 
 const partnerIcons: Record<PartnerKind, IconShape> = {
   reservation: ConciergeBell,
@@ -57,9 +60,14 @@ function PartnerTile({ link }: { link: PartnerLink }): ReactNode {
   const styles = useStyles();
   const openUrl = useOpenUrl();
   const action = partnerKindLabels[link.kind][useLocale()];
+  const flexBasis = useIsLargeText() ? '100%' : minTileWidth;
   const host = getPartnerHost(link);
   return (
-    <Touchable label={t('linkLabel', { action, host })} onPress={() => openUrl(link.url)} style={styles.tile}>
+    <Touchable
+      label={t('linkLabel', { action, host })}
+      onPress={() => openUrl(link.url)}
+      style={[styles.tile, { flexBasis }]}
+    >
       <Icon shape={partnerIcons[link.kind]} size={22} tone="brand" />
       <Column isFlexible>
         <Text variant="label">{action}</Text>
@@ -73,7 +81,6 @@ function PartnerTile({ link }: { link: PartnerLink }): ReactNode {
 
 const useStyles = themedStyles((palette) => ({
   tile: {
-    flexBasis: 168,
     flexGrow: 1,
     flexDirection: 'row',
     alignItems: 'center',

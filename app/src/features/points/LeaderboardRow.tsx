@@ -1,7 +1,7 @@
 import type { Leaderboard } from '@expat/contract/points';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { Column, radius, Row, space, Text, themedStyles } from '../../ui';
+import { Column, maxFontScales, radius, Row, space, Text, themedStyles } from '../../ui';
 import { MemberRow } from '../profiles';
 import { useStrings } from './strings';
 
@@ -19,7 +19,11 @@ export function RankBadge({ rank }: { rank: number | null }): ReactNode {
       aria-label={rank === null ? t('unranked') : t('rank', { rank })}
       style={[styles.badge, isOnPodium && styles.podium, rank === 1 && styles.first]}
     >
-      <Text variant="label" tone={rank === 1 ? 'onAccent' : tone}>
+      <Text
+        variant="label"
+        tone={rank === 1 ? 'onAccent' : tone}
+        maxFontSizeMultiplier={maxFontScales.chrome}
+      >
         {rank ?? '–'}
       </Text>
     </View>

@@ -32,10 +32,10 @@ export function WinnersCard({ winners }: { winners: LeaderboardEntry[] }): React
                 <RankBadge rank={rank} />
               </View>
             </View>
-            <Text variant="label" numberOfLines={1} style={styles.name}>
+            <Text variant="label" isCentred numberOfLines={1} style={styles.name}>
               {member.displayName}
             </Text>
-            <Text variant="detail" tone="muted">
+            <Text variant="detail" tone="muted" isCentred>
               {t('pointCount', { count: points })}
             </Text>
           </Touchable>

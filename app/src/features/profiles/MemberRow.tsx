@@ -3,7 +3,17 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useCommonStrings } from '../../i18n';
 import { useNavigation } from '../../navigation';
-import { Avatar, Column, ExpertMark, Row, space, Text, Touchable, touchTarget } from '../../ui';
+import {
+  Avatar,
+  Column,
+  ExpertMark,
+  Row,
+  space,
+  Text,
+  Touchable,
+  touchTarget,
+  useIsLargeText,
+} from '../../ui';
 
 interface MemberRowProps {
   /** Null for a deleted account, whose row cannot be pressed. */
@@ -20,11 +30,13 @@ interface MemberRowProps {
 export function MemberRow({ member, detail, trailing, avatarSize, onPress }: MemberRowProps): ReactNode {
   const common = useCommonStrings();
   const navigation = useNavigation();
+  const isLargeText = useIsLargeText();
+  const identityStyle = [styles.identity, isLargeText && styles.wideIdentity];
   const content = (
     <>
       <Avatar member={member} size={avatarSize} />
       <Column isFlexible>
-        <Row>
+        <Row wraps={isLargeText} style={styles.name}>
           <Text variant="label" tone={member ? 'ink' : 'muted'} numberOfLines={1}>
             {member?.displayName ?? common('formerMember')}
           </Text>
@@ -40,17 +52,17 @@ export function MemberRow({ member, detail, trailing, avatarSize, onPress }: Mem
   );
 
   return (
-    <Row>
+    <Row wraps={isLargeText} justify="flex-end">
       {member ? (
         <Touchable
           label={null}
           onPress={onPress ?? (() => navigation.navigate('Member', { memberId: member.id }))}
-          style={styles.identity}
+          style={identityStyle}
         >
           {content}
         </Touchable>
       ) : (
-        <Row style={styles.identity}>{content}</Row>
+        <Row style={identityStyle}>{content}</Row>
       )}
       {trailing}
     </Row>
@@ -59,4 +71,7 @@ export function MemberRow({ member, detail, trailing, avatarSize, onPress }: Mem
 
 const styles = StyleSheet.create({
   identity: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: space.md, minHeight: touchTarget },
+  // Leaves room for an icon button, and moves a wider control to the next line.
+  wideIdentity: { flexBasis: '70%' },
+  name: { rowGap: 0 },
 });

@@ -24,7 +24,9 @@ export function RatingSummary({ average, reviewCount, stats, onReadReviews }: Ra
     <Card testID="rating-summary">
       <Row gap="xl">
         <Column align="center" gap="xs">
-          <Text style={styles.average}>{average.toFixed(1)}</Text>
+          <Text variant="display" style={styles.average}>
+            {average.toFixed(1)}
+          </Text>
           <Stars rating={average} />
           <Text variant="detail" tone="muted">
             {t('reviewCount', { count: reviewCount })}

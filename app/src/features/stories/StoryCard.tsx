@@ -5,7 +5,19 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useCommonStrings } from '../../i18n';
 import { useNavigation } from '../../navigation';
-import { Avatar, Icon, Picture, Pill, radius, Row, space, Text, themedStyles, Touchable } from '../../ui';
+import {
+  Avatar,
+  FontScaleLimit,
+  Icon,
+  Picture,
+  Pill,
+  radius,
+  Row,
+  space,
+  Text,
+  themedStyles,
+  Touchable,
+} from '../../ui';
 import { useStrings } from './strings';
 
 /** A 3:4 cover over the title and author. A story without photos shows its opening words instead. */
@@ -22,25 +34,27 @@ export function StoryCard({ story, width }: { story: StorySummary; width?: numbe
       onPress={() => navigation.push('Story', { storyId: story.id })}
       style={[styles.card, { width }]}
     >
-      <View style={styles.cover}>
-        {story.cover ? (
-          <Picture photo={story.cover} size="card" style={StyleSheet.absoluteFill} />
-        ) : (
-          <View style={styles.excerpt}>
-            <Icon shape={Quote} tone="gold" isFilled />
-            <Text numberOfLines={5}>{story.excerpt}</Text>
-          </View>
-        )}
-        <Row justify="flex-end" style={styles.badges}>
-          {story.state === 'draft' && <Pill label={t('draft')} />}
-          {story.state === 'hidden' && <Pill label={common('hidden')} tone="brand" />}
-          {story.hasVideo && (
-            <View style={styles.videoBadge}>
-              <Icon shape={Play} size={12} tone="white" isFilled />
+      <FontScaleLimit limit="chrome">
+        <View style={styles.cover}>
+          {story.cover ? (
+            <Picture photo={story.cover} size="card" style={StyleSheet.absoluteFill} />
+          ) : (
+            <View style={styles.excerpt}>
+              <Icon shape={Quote} tone="gold" isFilled />
+              <Text numberOfLines={5}>{story.excerpt}</Text>
             </View>
           )}
-        </Row>
-      </View>
+          <Row justify="flex-end" style={styles.badges}>
+            {story.state === 'draft' && <Pill label={t('draft')} />}
+            {story.state === 'hidden' && <Pill label={common('hidden')} tone="brand" />}
+            {story.hasVideo && (
+              <View style={styles.videoBadge}>
+                <Icon shape={Play} size={12} tone="white" isFilled />
+              </View>
+            )}
+          </Row>
+        </View>
+      </FontScaleLimit>
       <Text variant="label" numberOfLines={2}>
         {title}
       </Text>

@@ -56,7 +56,7 @@ function AdmissionCode({ qrContent, shortCode }: NonNullable<Ticket['admission']
       >
         <QrCode value={qrContent} size={qrSize} />
       </View>
-      <Text variant="display" selectable maxFontSizeMultiplier={1.4} style={styles.shortCode}>
+      <Text variant="display" selectable style={styles.shortCode}>
         {`${shortCode.slice(0, 3)} ${shortCode.slice(3)}`}
       </Text>
     </>

@@ -5,7 +5,7 @@ import type { VenueSummary } from '@expat/contract/venues';
 import Star from 'lucide-react-native/icons/star';
 import type { ReactNode } from 'react';
 import { useFormat, useLocale } from '../../i18n';
-import { Icon, Row, Text } from '../../ui';
+import { Icon, Row, Text, useIsLargeText } from '../../ui';
 import { useDevicePosition } from '../geo';
 import { useStrings } from './strings';
 
@@ -19,6 +19,7 @@ export function VenueFacts({ venue }: { venue: VenueSummary }): ReactNode {
   const format = useFormat();
   const locale = useLocale();
   const { position } = useDevicePosition();
+  const isLargeText = useIsLargeText();
   const rating = venue.avgRating?.toFixed(1);
   const cuisine = venue.category === 'restaurant' ? venue.cuisines[0] : undefined;
   const facts = [
@@ -29,7 +30,7 @@ export function VenueFacts({ venue }: { venue: VenueSummary }): ReactNode {
   ];
 
   return (
-    <Row gap="xs">
+    <Row gap="xs" wraps={isLargeText}>
       {rating ? (
         <Row
           gap="xs"

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { themedStyles } from '../theme/styles';
-import { radius } from '../theme/tokens';
+import { maxFontScales, radius } from '../theme/tokens';
 import { Text } from './Text';
 
 /** An unread count. `label` says it in words. Nothing is drawn for zero. */
@@ -10,7 +10,7 @@ export function CountBadge({ count, label }: { count: number; label: string }): 
   if (count === 0) return null;
   return (
     <View accessible role="img" aria-label={label} style={styles.badge}>
-      <Text tone="onAccent" isStrong maxFontSizeMultiplier={1.2} style={styles.count}>
+      <Text tone="onAccent" isStrong maxFontSizeMultiplier={maxFontScales.chrome} style={styles.count}>
         {count > 99 ? '99+' : count}
       </Text>
     </View>

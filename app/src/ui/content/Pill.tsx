@@ -2,6 +2,7 @@ import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useCommonStrings } from '../../i18n/common';
+import { FontScaleLimit } from '../theme/font-scale';
 import { usePalette } from '../theme/styles';
 import { type Accent, radius, space, tintOf } from '../theme/tokens';
 import { Icon, type IconShape } from './Icon';
@@ -26,7 +27,11 @@ export function Pill({ label, tone = 'muted', icon }: PillProps): ReactNode {
 }
 
 export function ExpertMark(): ReactNode {
-  return <Pill label={useCommonStrings()('expert')} tone="gold" icon={BadgeCheck} />;
+  return (
+    <FontScaleLimit limit="chrome">
+      <Pill label={useCommonStrings()('expert')} tone="gold" icon={BadgeCheck} />
+    </FontScaleLimit>
+  );
 }
 
 const styles = StyleSheet.create({

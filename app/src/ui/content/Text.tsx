@@ -5,8 +5,9 @@ import {
   StyleSheet,
   type TextStyle,
 } from 'react-native';
+import { useFontScale, useMaxFontScale } from '../theme/font-scale';
 import { usePalette } from '../theme/styles';
-import { maxFontScale, type TextVariant, type Tone, typeScale } from '../theme/tokens';
+import { maxFontScales, type TextVariant, type Tone, typeScale } from '../theme/tokens';
 
 interface TextProps extends NativeTextProps {
   variant?: TextVariant;
@@ -27,14 +28,20 @@ export function Text({
   tone = 'ink',
   isStrong,
   isCentred,
+  numberOfLines,
   style,
   ...props
 }: TextProps): ReactNode {
   const color = usePalette()[tone];
   const size = sizes[`${variant} ${hasHan(props.children) ? 'han' : 'latin'}`];
+  const maxFontScale = useMaxFontScale();
+  const fontScale = useFontScale();
   return (
     <NativeText
-      maxFontSizeMultiplier={maxFontScale}
+      // Display type may grow only half as much, or its words would not fit a line.
+      maxFontSizeMultiplier={variant === 'display' ? (1 + maxFontScale) / 2 : maxFontScale}
+      // Enlarged text gets more lines, so that it is truncated at about the same word.
+      numberOfLines={numberOfLines && Math.round(numberOfLines * fontScale)}
       {...props}
       style={[size, { color }, isStrong && styles.strong, isCentred && styles.centred, style]}
     />

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { ActivityIndicator, type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 import { Icon, type IconShape } from '../content/Icon';
 import { Text } from '../content/Text';
+import { useIsLargeText } from '../theme/font-scale';
 import { usePalette } from '../theme/styles';
 import { type Accent, type Palette, radius, space, type Tone, touchTarget } from '../theme/tokens';
 import { Touchable } from './Touchable';
@@ -12,6 +13,7 @@ interface ButtonProps {
   /** A screen has one `primary`. */
   variant?: 'primary' | 'secondary' | 'plain';
   tone?: Accent;
+  /** Omitted with large text, which needs its width. */
   icon?: IconShape;
   isCompact?: boolean;
   isBusy?: boolean;
@@ -34,6 +36,7 @@ function coloursOf({ variant = 'primary', tone, isDisabled }: ButtonProps): {
 export function Button(props: ButtonProps): ReactNode {
   const { label, onPress, icon, isCompact, isBusy, isDisabled, style } = props;
   const palette = usePalette();
+  const isLargeText = useIsLargeText();
   const { ground, text } = coloursOf(props);
   return (
     <Touchable
@@ -51,7 +54,7 @@ export function Button(props: ButtonProps): ReactNode {
       {isBusy ? (
         <ActivityIndicator aria-hidden color={palette[text]} />
       ) : (
-        icon && <Icon shape={icon} size={18} tone={text} />
+        icon && !isLargeText && <Icon shape={icon} size={18} tone={text} />
       )}
       <Text variant={isCompact || !ground ? 'label' : 'title'} tone={text} isCentred>
         {label}

@@ -43,7 +43,13 @@ export function Chip({
 }
 
 const useStyles = themedStyles((palette) => ({
-  target: { minHeight: touchTarget, minWidth: touchTarget, maxWidth: '100%', justifyContent: 'center' },
+  target: {
+    minHeight: touchTarget,
+    minWidth: touchTarget,
+    maxWidth: '100%',
+    justifyContent: 'center',
+    paddingVertical: space.xs,
+  },
   chip: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -51,7 +57,7 @@ const useStyles = themedStyles((palette) => ({
     gap: 6,
     minHeight: 36,
     paddingHorizontal: space.md + 2,
-    borderRadius: radius.round,
+    borderRadius: radius.sheet,
     backgroundColor: palette.inset,
   },
   selected: { backgroundColor: palette.ink },

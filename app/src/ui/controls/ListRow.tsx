@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon, type IconShape } from '../content/Icon';
 import { Text } from '../content/Text';
+import { useIsLargeText } from '../theme/font-scale';
 import { space, type Tone } from '../theme/tokens';
 import { Touchable } from './Touchable';
 
@@ -20,10 +21,12 @@ interface ListRowProps {
 
 /** A row of a menu or a list. It has no side padding of its own. */
 export function ListRow({ title, detail, icon, leading, trailing, tone, onPress }: ListRowProps): ReactNode {
+  const isLargeText = useIsLargeText();
+  const rowStyle = [styles.row, isLargeText && styles.wrappingRow];
   const content = (
     <>
       {icon ? <Icon shape={icon} size={22} tone={tone ?? 'muted'} /> : leading}
-      <View style={styles.words}>
+      <View style={[styles.words, isLargeText && styles.wideWords]}>
         <Text tone={tone}>{title}</Text>
         {detail ? (
           <Text variant="detail" tone="muted">
@@ -35,11 +38,11 @@ export function ListRow({ title, detail, icon, leading, trailing, tone, onPress 
     </>
   );
   return onPress ? (
-    <Touchable label={null} onPress={() => onPress()} style={styles.row}>
+    <Touchable label={null} onPress={() => onPress()} style={rowStyle}>
       {content}
     </Touchable>
   ) : (
-    <View style={styles.row}>{content}</View>
+    <View style={rowStyle}>{content}</View>
   );
 }
 
@@ -52,4 +55,7 @@ const styles = StyleSheet.create({
     paddingVertical: space.sm,
   },
   words: { flex: 1 },
+  // Together these move a wide `trailing` to a line of its own.
+  wrappingRow: { flexWrap: 'wrap', justifyContent: 'flex-end' },
+  wideWords: { flexBasis: '45%' },
 });

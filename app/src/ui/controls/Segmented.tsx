@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Text } from '../content/Text';
+import { FontScaleLimit, useFontScale } from '../theme/font-scale';
 import { themedStyles } from '../theme/styles';
 import { radius, space, touchTarget } from '../theme/tokens';
 import type { Option } from './Choices';
@@ -16,6 +17,7 @@ interface SegmentedProps<Value> {
 /** Switches between two to four views or modes. */
 export function Segmented<Value>({ label, options, value, onChange }: SegmentedProps<Value>): ReactNode {
   const styles = useStyles();
+  const segmentWidth = useFontScale() > 1 ? styles.labelWidth : styles.equalWidth;
   return (
     <View role="radiogroup" aria-label={label} style={styles.track}>
       {options.map((option) => (
@@ -25,11 +27,13 @@ export function Segmented<Value>({ label, options, value, onChange }: SegmentedP
           role="radio"
           aria-checked={option.value === value}
           onPress={() => onChange(option.value)}
-          style={[styles.segment, option.value === value && styles.selected]}
+          style={[styles.segment, segmentWidth, option.value === value && styles.selected]}
         >
-          <Text variant="label" tone={option.value === value ? 'ink' : 'muted'} isCentred>
-            {option.label}
-          </Text>
+          <FontScaleLimit limit="pinned">
+            <Text variant="label" tone={option.value === value ? 'ink' : 'muted'} isCentred>
+              {option.label}
+            </Text>
+          </FontScaleLimit>
         </Touchable>
       ))}
     </View>
@@ -37,9 +41,13 @@ export function Segmented<Value>({ label, options, value, onChange }: SegmentedP
 }
 
 const useStyles = themedStyles((palette) => ({
-  track: { flexDirection: 'row', borderRadius: radius.field, backgroundColor: palette.inset },
+  track: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    borderRadius: radius.field,
+    backgroundColor: palette.inset,
+  },
   segment: {
-    flex: 1,
     justifyContent: 'center',
     minHeight: touchTarget,
     paddingHorizontal: space.xs,
@@ -47,5 +55,7 @@ const useStyles = themedStyles((palette) => ({
     borderWidth: 3,
     borderColor: palette.inset,
   },
+  equalWidth: { flex: 1 },
+  labelWidth: { flexGrow: 1, maxWidth: '100%' },
   selected: { backgroundColor: palette.raised },
 }));

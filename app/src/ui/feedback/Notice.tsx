@@ -5,6 +5,7 @@ import { Icon, type IconShape } from '../content/Icon';
 import { Text } from '../content/Text';
 import { Button } from '../controls/Button';
 import { Row } from '../layout/stacks';
+import { useIsLargeText } from '../theme/font-scale';
 import { usePalette } from '../theme/styles';
 import { type Accent, radius, space, tintOf, touchTarget } from '../theme/tokens';
 import { useIosAnnouncement } from './use-ios-announcement';
@@ -20,14 +21,17 @@ interface NoticeProps {
 export function Notice({ text, tone = 'gold', icon = CircleAlert, action }: NoticeProps): ReactNode {
   const isError = tone === 'brand';
   useIosAnnouncement(isError ? text : null);
+  const isStacked = useIsLargeText();
   return (
     <Row
+      wraps={isStacked}
+      justify="flex-end"
       role={isError ? 'alert' : undefined}
       aria-live={isError ? 'polite' : undefined}
       style={[styles.notice, { backgroundColor: usePalette()[tintOf(tone)] }]}
     >
       <Icon shape={icon} size={18} tone={tone} />
-      <Text variant="detail" style={styles.text}>
+      <Text variant="detail" style={[styles.text, isStacked && styles.fullWidthText]}>
         {text}
       </Text>
       {action && <Button variant="plain" tone={tone === 'muted' ? 'brand' : tone} {...action} />}
@@ -36,6 +40,7 @@ export function Notice({ text, tone = 'gold', icon = CircleAlert, action }: Noti
 }
 
 const styles = StyleSheet.create({
-  notice: { minHeight: touchTarget, paddingHorizontal: space.md, borderRadius: radius.field },
+  notice: { rowGap: 0, minHeight: touchTarget, paddingHorizontal: space.md, borderRadius: radius.field },
   text: { flex: 1, paddingVertical: space.sm },
+  fullWidthText: { flexBasis: '80%' },
 });

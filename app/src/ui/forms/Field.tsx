@@ -1,5 +1,6 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { useCommonStrings } from '../../i18n/common';
 import { Icon } from '../content/Icon';
 import { Text } from '../content/Text';
@@ -38,7 +39,7 @@ export function Field({
   return (
     <Column gap="sm">
       <Row justify="space-between">
-        <Row isFlexible>
+        <Row isFlexible wraps style={styles.label}>
           <Text variant="label">{label}</Text>
           {isOptional && (
             <Text variant="detail" tone="muted">
@@ -58,3 +59,5 @@ export function Field({
     </Column>
   );
 }
+
+const styles = StyleSheet.create({ label: { rowGap: 0 } });

@@ -7,8 +7,9 @@ import { Icon } from '../content/Icon';
 import { Text } from '../content/Text';
 import { IconButton } from '../controls/IconButton';
 import { Touchable } from '../controls/Touchable';
+import { FontScaleLimit, useMaxFontScale } from '../theme/font-scale';
 import { themedStyles, usePalette } from '../theme/styles';
-import { maxFontScale, radius, space } from '../theme/tokens';
+import { maxFontScales, radius, space } from '../theme/tokens';
 
 interface SearchFieldProps {
   label: string;
@@ -28,7 +29,7 @@ export function SearchField({ label, value, onChange, autoFocus }: SearchFieldPr
         aria-label={label}
         placeholder={label}
         placeholderTextColor={usePalette().muted}
-        maxFontSizeMultiplier={maxFontScale}
+        maxFontSizeMultiplier={Math.min(useMaxFontScale(), maxFontScales.pinned)}
         value={value}
         onChangeText={onChange}
         autoFocus={autoFocus}
@@ -47,9 +48,11 @@ export function SearchButton({ label, onPress }: { label: string; onPress: () =>
   return (
     <Touchable label={label} onPress={() => onPress()} style={useStyles().box}>
       <Icon shape={Search} size={19} tone="muted" />
-      <Text tone="muted" numberOfLines={1}>
-        {label}
-      </Text>
+      <FontScaleLimit limit="chrome">
+        <Text tone="muted" numberOfLines={1}>
+          {label}
+        </Text>
+      </FontScaleLimit>
     </Touchable>
   );
 }

@@ -2,8 +2,9 @@ import { countCharacters } from '@expat/contract/core/text';
 import { type ComponentProps, type ReactNode, useState } from 'react';
 import { TextInput } from 'react-native';
 import { Text } from '../content/Text';
+import { useFontScale } from '../theme/font-scale';
 import { themedStyles, usePalette } from '../theme/styles';
-import { maxFontScale, radius, space } from '../theme/tokens';
+import { maxFontScales, radius, space } from '../theme/tokens';
 import { Field, type FieldProps } from './Field';
 
 export type TextFieldProps = FieldProps &
@@ -12,6 +13,8 @@ export type TextFieldProps = FieldProps &
     /** Shows a counter. Typing is never cut short, since that would break unfinished pinyin. */
     limit?: number;
   };
+
+const multilineHeight = 132;
 
 export function TextField({
   label,
@@ -25,6 +28,7 @@ export function TextField({
 }: TextFieldProps): ReactNode {
   const styles = useStyles();
   const { muted } = usePalette();
+  const fontScale = useFontScale();
   const [isFocused, setFocused] = useState(false);
   const length = limit ? countCharacters(input.value) : 0;
   const counter = limit && length > 0 && (
@@ -38,7 +42,7 @@ export function TextField({
       <TextInput
         aria-label={label}
         placeholderTextColor={muted}
-        maxFontSizeMultiplier={maxFontScale}
+        maxFontSizeMultiplier={maxFontScales.content}
         // A multiline field grows with its text. iOS scrolls the form to the caret only if the field cannot scroll.
         scrollEnabled={false}
         {...input}
@@ -49,7 +53,7 @@ export function TextField({
         }}
         style={[
           styles.input,
-          input.multiline && styles.tall,
+          input.multiline && { minHeight: multilineHeight * fontScale, textAlignVertical: 'top' },
           isFocused && styles.focused,
           error ? styles.wrong : null,
           style,
@@ -71,7 +75,6 @@ const useStyles = themedStyles((palette) => ({
     color: palette.ink,
     fontSize: 16,
   },
-  tall: { minHeight: 132, textAlignVertical: 'top' },
   focused: {
     borderColor: palette.ink,
     backgroundColor: palette.surface,

@@ -6,6 +6,7 @@ import { useCommonStrings } from '../../i18n/common';
 import { useNavigation } from '../../navigation/routes';
 import { Text } from '../content/Text';
 import { IconButton } from '../controls/IconButton';
+import { FontScaleLimit } from '../theme/font-scale';
 import { gutter, space } from '../theme/tokens';
 import { Row } from './stacks';
 import { useHardwareBack } from './use-hardware-back';
@@ -28,27 +29,24 @@ export function Header({ title, actions, onBack }: HeaderProps): ReactNode {
   useHardwareBack(useIsFocused() ? onBack : null);
 
   return (
-    <Row gap="none" style={[styles.header, hasBack && styles.withBack]}>
-      {hasBack && (
-        <IconButton icon={ChevronLeft} label={t('back')} onPress={onBack ?? (() => navigation.goBack())} />
-      )}
-      <Row isFlexible>
-        {typeof title === 'string' ? (
-          <Text
-            variant={tabAccessory ? 'display' : 'title'}
-            role="heading"
-            numberOfLines={1}
-            maxFontSizeMultiplier={1.4}
-          >
-            {title}
-          </Text>
-        ) : (
-          title
+    <FontScaleLimit limit="chrome">
+      <Row gap="none" style={[styles.header, hasBack && styles.withBack]}>
+        {hasBack && (
+          <IconButton icon={ChevronLeft} label={t('back')} onPress={onBack ?? (() => navigation.goBack())} />
         )}
+        <Row isFlexible>
+          {typeof title === 'string' ? (
+            <Text variant={tabAccessory ? 'display' : 'title'} role="heading" numberOfLines={1}>
+              {title}
+            </Text>
+          ) : (
+            title
+          )}
+        </Row>
+        {actions}
+        {tabAccessory}
       </Row>
-      {actions}
-      {tabAccessory}
-    </Row>
+    </FontScaleLimit>
   );
 }
 

@@ -6,6 +6,7 @@ import { useIsOnline } from '../../data/live';
 import { useCommonStrings } from '../../i18n/common';
 import { Icon } from '../content/Icon';
 import { Text } from '../content/Text';
+import { FontScaleLimit } from '../theme/font-scale';
 import { themedStyles } from '../theme/styles';
 import { gutter, space } from '../theme/tokens';
 import { Header, type HeaderProps, TabAccessoryContext } from './Header';
@@ -38,7 +39,11 @@ export function Screen({ footer, children, ...header }: ScreenFrameProps): React
       )}
       <KeyboardAvoidingView behavior="padding" style={styles.body}>
         <View style={styles.body}>{children}</View>
-        {footer ? <View style={styles.footer}>{footer}</View> : null}
+        {footer ? (
+          <View style={styles.footer}>
+            <FontScaleLimit limit="pinned">{footer}</FontScaleLimit>
+          </View>
+        ) : null}
       </KeyboardAvoidingView>
     </View>
   );

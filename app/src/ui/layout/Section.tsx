@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { Text } from '../content/Text';
 import { Button } from '../controls/Button';
+import { useIsLargeText } from '../theme/font-scale';
 import { gutter, type Space, space } from '../theme/tokens';
 import { Column, Row } from './stacks';
 
@@ -14,7 +15,7 @@ interface SectionProps {
 export function Section({ title, action, children }: SectionProps): ReactNode {
   return (
     <Column gap="md">
-      <Row justify="space-between">
+      <Row justify="space-between" wraps={useIsLargeText()}>
         <Text variant="section" role="heading">
           {title}
         </Text>
@@ -41,6 +42,6 @@ export function Rail({ gap = 'md', children }: { gap?: Space; children: ReactNod
 }
 
 const styles = StyleSheet.create({
-  action: { marginVertical: -space.sm, marginRight: -space.sm },
+  action: { margin: -space.sm },
   rail: { flexGrow: 0, flexShrink: 0, marginHorizontal: -gutter },
 });

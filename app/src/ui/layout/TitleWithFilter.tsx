@@ -3,6 +3,7 @@ import { useWindowDimensions } from 'react-native';
 import { Icon, type IconShape } from '../content/Icon';
 import { Text } from '../content/Text';
 import { Touchable } from '../controls/Touchable';
+import { useFontScale } from '../theme/font-scale';
 import { themedStyles } from '../theme/styles';
 import { radius, space, touchTarget } from '../theme/tokens';
 import { Row } from './stacks';
@@ -23,15 +24,15 @@ const minWidthForIcon = 360;
 /** The title of a tab, followed by a button that shows and changes its filter. */
 export function TitleWithFilter({ title, icon, valueText, label, onPress }: TitleWithFilterProps): ReactNode {
   const styles = useStyles();
-  const { width } = useWindowDimensions();
+  const hasIcon = useWindowDimensions().width / useFontScale() >= minWidthForIcon;
   return (
     <Row isFlexible justify="space-between">
-      <Text variant="display" role="heading" maxFontSizeMultiplier={1.2} style={styles.title}>
+      <Text variant="display" role="heading" style={styles.title}>
         {title}
       </Text>
       <Touchable label={label} onPress={() => onPress()} style={styles.target}>
         <Row style={styles.pill}>
-          {width >= minWidthForIcon && <Icon shape={icon} size={16} />}
+          {hasIcon && <Icon shape={icon} size={16} />}
           <Text variant="detail" isStrong numberOfLines={1}>
             {valueText}
           </Text>

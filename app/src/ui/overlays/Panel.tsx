@@ -6,9 +6,10 @@ import { useCommonStrings } from '../../i18n/common';
 import { Text } from '../content/Text';
 import { IconButton } from '../controls/IconButton';
 import { Column, Row } from '../layout/stacks';
+import { FontScaleLimit } from '../theme/font-scale';
 import { useEntrance } from '../theme/motion';
 import { themedStyles } from '../theme/styles';
-import { gutter, radius, space } from '../theme/tokens';
+import { gutter, maxFontScales, radius, space } from '../theme/tokens';
 
 export interface PanelProps {
   title: string;
@@ -40,7 +41,7 @@ export function Panel({ title, onClose, isTall, footer, children }: PanelProps):
           style={[styles.panel, isTall && styles.fill, placement]}
         >
           <Row justify="space-between" style={styles.heading}>
-            <Text variant="section" role="heading">
+            <Text variant="section" role="heading" maxFontSizeMultiplier={maxFontScales.pinned}>
               {title}
             </Text>
             <IconButton icon={X} label={t('close')} ground="inset" onPress={onClose} />
@@ -54,7 +55,7 @@ export function Panel({ title, onClose, isTall, footer, children }: PanelProps):
           )}
           {footer ? (
             <Column hasGutters gap="sm" style={styles.footer}>
-              {footer}
+              <FontScaleLimit limit="pinned">{footer}</FontScaleLimit>
             </Column>
           ) : null}
         </Animated.View>

@@ -60,8 +60,18 @@ export const gutter = space.lg;
 export const radius = { field: 12, card: 16, sheet: 24, round: 999 } as const;
 export const touchTarget = 44;
 export const motionMs = 200;
-/** WCAG's 200%, which is also Android's maximum. iOS would scale text up to 3.6 times. */
-export const maxFontScale = 2;
+
+/** How far each kind of text follows the phone's text size setting. */
+export const maxFontScales = {
+  /** WCAG's 200%, which is also Android's maximum. iOS would scale text up to 3.6 times. */
+  content: 2,
+  /** Controls that stay on screen while the content scrolls. */
+  pinned: 1.5,
+  /** Headers, tabs, badges and text inside a picture of fixed size. */
+  chrome: 1.3,
+  /** Map markers, which are laid out by their size. */
+  fixed: 1,
+} as const;
 
 /** Size and line height, for Latin text and for text with Chinese in it. */
 export const typeScale = {

@@ -6,7 +6,18 @@ import { useController, useFormState } from 'react-hook-form';
 import { Platform, StyleSheet, TextInput, useWindowDimensions } from 'react-native';
 import { useDevice } from '../../../ports/device';
 import type { RichTextHandle, TextFormat } from '../../../ports/rich-text';
-import { Column, Divider, ErrorLine, Row, space, Text, themedStyles, usePalette } from '../../../ui';
+import {
+  Column,
+  Divider,
+  ErrorLine,
+  FontScaleLimit,
+  maxFontScales,
+  Row,
+  space,
+  Text,
+  themedStyles,
+  usePalette,
+} from '../../../ui';
 import { useStrings } from '../strings';
 import { buildEditorCss } from './editor-css';
 import { buildEditorHtml } from './editor-html';
@@ -27,9 +38,11 @@ function TitleInput({ form }: { form: StoryForm }): ReactNode {
       <Row>
         <Column isFlexible>
           {/* An invisible copy of the title gives the input its height. */}
-          <Text aria-hidden numberOfLines={3} style={[styles.title, styles.invisible]}>
-            {field.value || t('title')}
-          </Text>
+          <FontScaleLimit limit="pinned">
+            <Text aria-hidden numberOfLines={3} style={[styles.title, styles.invisible]}>
+              {field.value || t('title')}
+            </Text>
+          </FontScaleLimit>
           <TextInput
             ref={field.ref}
             aria-label={t('title')}
@@ -38,6 +51,7 @@ function TitleInput({ form }: { form: StoryForm }): ReactNode {
             value={field.value}
             onChangeText={(title) => field.onChange(title.replaceAll('\n', ' '))}
             multiline
+            maxFontSizeMultiplier={maxFontScales.pinned}
             submitBehavior="blurAndSubmit"
             style={[styles.title, StyleSheet.absoluteFill]}
           />

@@ -1,0 +1,38 @@
+import { createContext, type ReactNode, useContext } from 'react';
+import { useWindowDimensions } from 'react-native';
+import { maxFontScales } from './tokens';
+
+const minLargeFontScale = 1.3;
+
+const SystemFontScaleContext = createContext(1);
+const MaxFontScaleContext = createContext<number>(maxFontScales.content);
+
+/** Subscribes to the phone's text size setting once for the whole app. */
+export function FontScaleProvider({ children }: { children: ReactNode }): ReactNode {
+  return <SystemFontScaleContext value={useWindowDimensions().fontScale}>{children}</SystemFontScaleContext>;
+}
+
+interface FontScaleLimitProps {
+  limit: keyof typeof maxFontScales;
+  children: ReactNode;
+}
+
+/** Limits the scale of the text and icons inside it. */
+export function FontScaleLimit({ limit, children }: FontScaleLimitProps): ReactNode {
+  const maxFontScale = Math.min(useMaxFontScale(), maxFontScales[limit]);
+  return <MaxFontScaleContext value={maxFontScale}>{children}</MaxFontScaleContext>;
+}
+
+export function useMaxFontScale(): number {
+  return useContext(MaxFontScaleContext);
+}
+
+/** The factor by which text is enlarged under the nearest limit. It is 1 when text is reduced. */
+export function useFontScale(): number {
+  return Math.max(1, Math.min(useContext(SystemFontScaleContext), useMaxFontScale()));
+}
+
+/** True when a row of text and controls should wrap or stack. */
+export function useIsLargeText(): boolean {
+  return useFontScale() >= minLargeFontScale;
+}
