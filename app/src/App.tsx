@@ -1,8 +1,9 @@
-import { Provider as StoreProvider } from 'jotai';
+import { Provider as StoreProvider, useAtomValue } from 'jotai';
 import { type ReactNode, useEffect, useState } from 'react';
 import { StatusBar, useColorScheme, View } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import type { Runtime } from './data/services';
+import { localeAtom, LocaleContext } from './i18n/locale';
 import { type Device, DeviceContext } from './ports/device';
 import { CrashBoundary, CrashScreen } from './shell/CrashBoundary';
 import { Navigator } from './shell/Navigator';
@@ -12,6 +13,10 @@ import { ToastHost } from './ui/feedback/ToastHost';
 import { FontScaleProvider } from './ui/theme/font-scale';
 import { SchemeContext } from './ui/theme/styles';
 import { palettes } from './ui/theme/tokens';
+
+function LocaleProvider({ children }: { children: ReactNode }): ReactNode {
+  return <LocaleContext value={useAtomValue(localeAtom)}>{children}</LocaleContext>;
+}
 
 function Started({ device }: { device: Device }): ReactNode {
   const [start, setStart] = useState<Runtime | 'starting' | 'failed'>('starting');
@@ -29,7 +34,9 @@ function Started({ device }: { device: Device }): ReactNode {
     <StoreProvider store={start.store}>
       <CrashBoundary errorReporter={device.errorReporter}>
         <ServicesProvider runtime={start}>
-          <Navigator />
+          <LocaleProvider>
+            <Navigator />
+          </LocaleProvider>
         </ServicesProvider>
       </CrashBoundary>
       <ToastHost />

@@ -1,11 +1,14 @@
 import { type Bilingual, type Locale, locale } from '@expat/contract/core/fields';
-import { useAtomValue } from 'jotai';
+import { createContext, useContext } from 'react';
 import { preferenceAtom } from '../data/preferences';
 
 export const localeAtom = preferenceAtom<Locale>('locale', locale, 'en');
 
+/** The value of `localeAtom`, so that each component with text needs no subscription of its own. */
+export const LocaleContext = createContext<Locale>('en');
+
 export function useLocale(): Locale {
-  return useAtomValue(localeAtom);
+  return useContext(LocaleContext);
 }
 
 /** A table of two-language labels as the options of a picker. */

@@ -42,13 +42,17 @@ export function defineStrings<const Messages extends Record<string, Message>>(
   addMessages(namespace, messages);
   const inLanguage =
     (lng: Locale): Translate<Messages> =>
-    (key: string, ...[values]) =>
-      i18n.t(key, {
+    (key: string, ...[values]) => {
+      const text = messages[key]?.[lng];
+      // Most messages have no placeholders, and need none of i18next's much slower lookup.
+      if (!values && typeof text === 'string') return text;
+      return i18n.t(key, {
         lng,
         ns: namespace,
         replace: values,
         count: (values as { count?: number } | undefined)?.count,
       });
+    };
   const translators = { en: inLanguage('en'), zh: inLanguage('zh') };
 
   return function useStrings() {

@@ -22,6 +22,11 @@ function withFirstPages(data: unknown): unknown {
   return { pages: pages.slice(0, pagesPerEntry), pageParams: pageParams.slice(0, pagesPerEntry) };
 }
 
+/** True if the latest fetch appended a page beyond `pagesPerEntry`, which leaves the stored entry unchanged. */
+function hasFetchedUnstoredPage({ fetchMeta, data }: Query['state']): boolean {
+  return fetchMeta?.fetchMore !== undefined && (data as InfiniteData<unknown>).pages.length > pagesPerEntry;
+}
+
 export async function restoreCache(
   device: CacheDevice,
   accountId: string,
@@ -59,8 +64,9 @@ export function persistCache(device: CacheDevice, accountId: string, client: Que
   }
 
   return client.getQueryCache().subscribe((event) => {
-    if (event.type === 'updated' && event.action.type === 'success' && event.query.meta?.offline) {
-      save(event.query as Query).catch((error) => errorReporter.report(error));
-    }
+    if (event.type !== 'updated' || event.action.type !== 'success' || !event.query.meta?.offline) return;
+    const query = event.query as Query;
+    if (!event.action.manual && hasFetchedUnstoredPage(query.state)) return;
+    save(query).catch((error) => errorReporter.report(error));
   });
 }

@@ -1,6 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { memo, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { useFontScale } from '../theme/font-scale';
 import { usePalette } from '../theme/styles';
 import type { Tone } from '../theme/tokens';
@@ -18,18 +18,26 @@ interface IconProps {
 /** Icons up to this size stand inside a line of text, and grow at half of its rate. */
 const maxInlineSize = 18;
 
-export function Icon({ shape: Shape, size = 20, tone = 'ink', isFilled }: IconProps): ReactNode {
+/** Memoised, because Lucide rebuilds the SVG's elements on every render. */
+export const Icon = memo(function Icon({
+  shape: Shape,
+  size = 20,
+  tone = 'ink',
+  isFilled,
+}: IconProps): ReactNode {
   const color = usePalette()[tone];
   const fontScale = useFontScale();
   const scaledSize = size <= maxInlineSize ? (size * (1 + fontScale)) / 2 : size;
   return (
-    <View aria-hidden>
-      <Shape
-        size={scaledSize}
-        color={color}
-        fill={isFilled ? color : 'none'}
-        strokeWidth={size > 28 ? 1.5 : 1.9}
-      />
-    </View>
+    <Shape
+      aria-hidden
+      size={scaledSize}
+      color={color}
+      fill={isFilled ? color : 'none'}
+      strokeWidth={size > 28 ? 1.5 : 1.9}
+      style={styles.icon}
+    />
   );
-}
+});
+
+const styles = StyleSheet.create({ icon: { flexShrink: 0 } });

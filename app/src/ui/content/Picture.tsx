@@ -1,6 +1,6 @@
 import { media, type PhotoSize } from '@expat/contract/media';
 import { type ReactNode, useMemo } from 'react';
-import { Image, type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+import { Image, type ImageProps, type ImageStyle, type StyleProp, View } from 'react-native';
 import { thumbHashToAverageRGBA } from 'thumbhash';
 import { type FormPhoto, isLocal } from '../../data/local-media';
 import { useServices } from '../../data/services';
@@ -19,7 +19,7 @@ interface PictureProps {
   /** `contain` shows the whole photo, with no placeholder behind it. */
   fit?: 'cover' | 'contain';
   /** Gives it its size. */
-  style?: StyleProp<ViewStyle>;
+  style?: StyleProp<ImageStyle>;
 }
 
 function averageColour(placeholder: string): string {
@@ -38,35 +38,22 @@ export function Picture({ photo, size, matchId, fit = 'cover', style }: PictureP
     () => (isLocal(photo) ? inset : averageColour(photo.placeholder)),
     [photo, inset],
   );
+  const image: ImageProps = {
+    'aria-hidden': true,
+    resizeMode: fit,
+    style: [fit === 'cover' && { backgroundColor }, style],
+  };
 
-  return (
-    <View aria-hidden style={[styles.frame, fit === 'cover' && { backgroundColor }, style]}>
-      {matchId && !isLocal(photo) ? (
-        <ChatImage input={{ matchId, photoId: photo.id, size }} fit={fit} />
-      ) : (
-        <Image
-          source={{
-            uri: isLocal(photo)
-              ? files.uriOf(photo.file)
-              : api.urlOf(media.photoFile, { photoId: photo.id, size }),
-          }}
-          resizeMode={fit}
-          style={StyleSheet.absoluteFill}
-        />
-      )}
-    </View>
-  );
+  if (isLocal(photo)) return <Image {...image} source={{ uri: files.uriOf(photo.file) }} />;
+  const input = { photoId: photo.id, size };
+  if (matchId) return <ChatImage {...image} input={{ ...input, matchId }} />;
+  return <Image {...image} source={{ uri: api.urlOf(media.photoFile, input) }} />;
 }
 
 function ChatImage({
   input,
-  fit,
-}: {
-  input: Parameters<typeof useChatPhotoUri>[0];
-  fit: PictureProps['fit'];
-}): ReactNode {
+  ...image
+}: ImageProps & { input: Parameters<typeof useChatPhotoUri>[0] }): ReactNode {
   const uri = useChatPhotoUri(input);
-  return uri ? <Image source={{ uri }} resizeMode={fit} style={StyleSheet.absoluteFill} /> : null;
+  return uri ? <Image {...image} source={{ uri }} /> : <View style={image.style} />;
 }
-
-const styles = StyleSheet.create({ frame: { overflow: 'hidden' } });

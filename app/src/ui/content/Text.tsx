@@ -6,7 +6,7 @@ import {
   type TextStyle,
 } from 'react-native';
 import { useFontScale, useMaxFontScale } from '../theme/font-scale';
-import { usePalette } from '../theme/styles';
+import { themedStyles } from '../theme/styles';
 import { maxFontScales, type TextVariant, type Tone, typeScale } from '../theme/tokens';
 
 interface TextProps extends NativeTextProps {
@@ -32,7 +32,7 @@ export function Text({
   style,
   ...props
 }: TextProps): ReactNode {
-  const color = usePalette()[tone];
+  const color = useColors()[tone];
   const size = sizes[`${variant} ${hasHan(props.children) ? 'han' : 'latin'}`];
   const maxFontScale = useMaxFontScale();
   const fontScale = useFontScale();
@@ -43,7 +43,7 @@ export function Text({
       // Enlarged text gets more lines, so that it is truncated at about the same word.
       numberOfLines={numberOfLines && Math.round(numberOfLines * fontScale)}
       {...props}
-      style={[size, { color }, isStrong && styles.strong, isCentred && styles.centred, style]}
+      style={[size, color, isStrong && styles.strong, isCentred && styles.centred, style]}
     />
   );
 }
@@ -57,6 +57,10 @@ const sizes = StyleSheet.create(
       ]),
     ),
   ),
+);
+
+const useColors = themedStyles((palette) =>
+  Object.fromEntries(Object.entries(palette).map(([name, color]) => [name, { color }])),
 );
 
 const styles = StyleSheet.create({ strong: { fontWeight: '600' }, centred: { textAlign: 'center' } });

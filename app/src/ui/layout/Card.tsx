@@ -6,7 +6,7 @@ import { radius, space } from '../theme/tokens';
 /** `isBare` leaves out the padding, for a card that starts with a picture. */
 export function Card({ isBare, style, ...view }: ViewProps & { isBare?: boolean }): ReactNode {
   const styles = useStyles();
-  return <View {...view} style={[styles.card, !isBare && styles.padded, style]} />;
+  return <View {...view} style={[styles.card, isBare ? styles.clipped : styles.padded, style]} />;
 }
 
 export function Divider(): ReactNode {
@@ -29,12 +29,13 @@ export function RowGroup({ children }: { children: ReactNode }): ReactNode {
 
 const useStyles = themedStyles((palette) => ({
   card: {
-    overflow: 'hidden',
     borderRadius: radius.card,
     borderWidth: 1,
     borderColor: palette.hairline,
     backgroundColor: palette.surface,
   },
+  // A rounded clip is slow to draw, and padded content never reaches the corners.
+  clipped: { overflow: 'hidden' },
   padded: { padding: space.lg, gap: space.md },
   group: { paddingHorizontal: space.lg },
   divider: { height: StyleSheet.hairlineWidth, backgroundColor: palette.hairline },

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { ActivityIndicator, StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { Loadable, LoadablePages } from '../../data/queries/use-query';
 import { useCommonStrings } from '../../i18n/common';
 import { LoadFailure, StaleNotice } from '../feedback/Loaded';
@@ -18,8 +18,8 @@ interface PagedListProps<Item> {
   estimatedHeight: number;
   /** Scrolls with the rows, and shows in every state. */
   header?: ReactNode;
-  /** Set it for a tall header, so that the rows below the screen stay out of the first render. */
-  estimatedHeaderHeight?: number;
+  /** The rest of a header that is taller than the screen. It and the rows stay out of the first render. */
+  deferredHeader?: ReactNode;
   empty: ReactNode;
   skeleton?: ReactNode;
   gap?: Space;
@@ -34,7 +34,7 @@ export function PagedList<Item>({
   renderItem,
   estimatedHeight,
   header,
-  estimatedHeaderHeight = 100,
+  deferredHeader,
   empty,
   skeleton,
   gap = 'md',
@@ -43,6 +43,8 @@ export function PagedList<Item>({
   const t = useCommonStrings();
   const { muted } = usePalette();
   const { data: items, error } = query;
+  const windowHeight = useWindowDimensions().height;
+  const estimatedHeaderHeight = deferredHeader ? windowHeight : 100;
   const spacing = { paddingBottom: space[gap] };
 
   function renderEnd(): ReactNode {
@@ -57,6 +59,15 @@ export function PagedList<Item>({
     );
   }
 
+  const deferredHeaderEntry: ListEntry = {
+    key: 'deferredHeader',
+    estimatedHeight: windowHeight,
+    render: () => (
+      <Column hasGutters style={spacing}>
+        {deferredHeader}
+      </Column>
+    ),
+  };
   const entries: ListEntry[] = [
     {
       key: 'start',
@@ -68,6 +79,7 @@ export function PagedList<Item>({
         </Column>
       ),
     },
+    ...(deferredHeader ? [deferredHeaderEntry] : []),
     ...(items ?? []).map((item, index) => ({
       key: keyOf(item),
       estimatedHeight,

@@ -1,42 +1,65 @@
 import type { ReactNode } from 'react';
-import { View, type ViewProps, type ViewStyle } from 'react-native';
+import { StyleSheet, View, type ViewProps } from 'react-native';
 import { gutter, type Space, space } from '../theme/tokens';
 
 interface StackProps extends ViewProps {
   gap?: Space;
-  align?: ViewStyle['alignItems'];
-  justify?: ViewStyle['justifyContent'];
+  align?: keyof typeof alignments;
+  justify?: keyof typeof justifications;
   /** Takes the room that its siblings leave. */
   isFlexible?: boolean;
   hasGutters?: boolean;
 }
 
-export function Column({
-  gap = 'none',
-  align,
-  justify,
-  isFlexible,
-  hasGutters,
-  style,
-  ...view
-}: StackProps): ReactNode {
-  const layout: ViewStyle = {
-    gap: space[gap],
-    alignItems: align,
-    justifyContent: justify,
-    flex: isFlexible ? 1 : undefined,
-    paddingHorizontal: hasGutters ? gutter : undefined,
-  };
-  return <View {...view} style={[layout, style]} />;
-}
-
-export function Row({ wraps, style, ...stack }: StackProps & { wraps?: boolean }): ReactNode {
+function renderStack({ gap, align, justify, isFlexible, hasGutters, style, ...view }: StackProps): ReactNode {
   return (
-    <Column
-      gap="sm"
-      align="center"
-      {...stack}
-      style={[{ flexDirection: 'row', flexWrap: wraps ? 'wrap' : 'nowrap' }, style]}
+    <View
+      {...view}
+      style={[
+        gap && gaps[gap],
+        align && alignments[align],
+        justify && justifications[justify],
+        isFlexible && styles.flexible,
+        hasGutters && styles.gutters,
+        style,
+      ]}
     />
   );
 }
+
+export function Column(stack: StackProps): ReactNode {
+  return renderStack(stack);
+}
+
+export function Row({ wraps, style, ...stack }: StackProps & { wraps?: boolean }): ReactNode {
+  return renderStack({
+    gap: 'sm',
+    align: 'center',
+    ...stack,
+    style: [styles.row, wraps && styles.wrapping, style],
+  });
+}
+
+const gaps = StyleSheet.create(
+  Object.fromEntries(Object.entries(space).map(([name, gap]) => [name, { gap }])),
+);
+
+const alignments = StyleSheet.create({
+  'flex-start': { alignItems: 'flex-start' },
+  center: { alignItems: 'center' },
+  'flex-end': { alignItems: 'flex-end' },
+  stretch: { alignItems: 'stretch' },
+});
+
+const justifications = StyleSheet.create({
+  center: { justifyContent: 'center' },
+  'flex-end': { justifyContent: 'flex-end' },
+  'space-between': { justifyContent: 'space-between' },
+});
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row' },
+  wrapping: { flexWrap: 'wrap' },
+  flexible: { flex: 1 },
+  gutters: { paddingHorizontal: gutter },
+});

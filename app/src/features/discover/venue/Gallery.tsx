@@ -1,6 +1,6 @@
 import type { Photo } from '@expat/contract/media';
 import type { VenueSummary } from '@expat/contract/venues';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useDeferredValue, useState } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { Column, gutter, Picture, radius, Rail, space, Touchable } from '../../../ui';
 import { PhotoViewer } from '../../media';
@@ -15,6 +15,8 @@ export function Gallery({ venue, photos }: { venue: VenueSummary; photos: Photo[
   const t = useStrings();
   const contentWidth = useWindowDimensions().width - 2 * gutter;
   const [viewedIndex, setViewedIndex] = useState<number>();
+  // The columns beyond the screen's edge stay out of the first render.
+  const maxColumnCount = useDeferredValue(Infinity, 2);
   const [first, ...others] = photos;
   // The cover may come from a review that this viewer cannot see.
   if (!first) return <VenuePicture venue={{ ...venue, cover: null }} size="card" style={styles.artwork} />;
@@ -41,7 +43,7 @@ export function Gallery({ venue, photos }: { venue: VenueSummary; photos: Photo[
         <Column style={{ height, width: contentWidth - visibleColumnCount * (thumbSize + space.xs) }}>
           {renderTile(first)}
         </Column>
-        {columns.map((column, index) => (
+        {columns.slice(0, maxColumnCount).map((column, index) => (
           <Column key={index} gap="xs" style={styles.column}>
             {column.map(renderTile)}
           </Column>

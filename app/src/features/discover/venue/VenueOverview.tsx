@@ -3,72 +3,35 @@ import { cuisineLabels } from '@expat/contract/labels/cuisines';
 import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import Users from 'lucide-react-native/icons/users';
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { useLocale } from '../../../i18n';
 import { useNavigation } from '../../../navigation';
-import { Column, Notice, Pill, Row, RowGroup, Section, Text } from '../../../ui';
+import { Column, Notice, Pill, Row, space, Text } from '../../../ui';
 import { WaitingNotice } from '../../drafts';
-import { EventRow } from '../../events';
-import { useAreaText } from '../../geo';
-import { GuideCard } from '../../guides';
-import { PartnerLinks } from '../../partners';
 import { RatingSummary, reviewDraftKind } from '../../reviews';
-import { StoryRow } from '../../stories';
 import { getVenueNames, VenueFacts, VenueName } from '../../venues';
-import { RailSection } from '../RailSection';
 import { useStrings } from '../strings';
 import { Gallery } from './Gallery';
-import { LocationSection } from './LocationSection';
 
 export function VenueOverview({ page }: { page: VenuePage }): ReactNode {
   const t = useStrings();
   const navigation = useNavigation();
   const { venue, stats } = page;
-  const areaText = useAreaText(venue);
   return (
-    <>
-      <Column gap="lg">
-        {page.status !== 'visible' && <Notice text={t(`${page.status}Notice`)} />}
-        <WaitingNotice kind={reviewDraftKind.name} slot={venue.id} />
-        <Gallery venue={venue} photos={page.gallery} />
-        <VenueHeading page={page} />
-        {stats && venue.avgRating !== null && (
-          <RatingSummary
-            average={venue.avgRating}
-            reviewCount={venue.reviewCount}
-            stats={stats}
-            onReadReviews={() => navigation.push('VenueReviews', { venueId: venue.id })}
-          />
-        )}
-      </Column>
-      <LocationSection address={page.address} hours={page.hours} areaText={areaText} />
-      {page.status === 'visible' && <PartnerLinks links={page.partnerLinks} />}
-      {page.events.length > 0 && (
-        <Section title={t('eventsHere')}>
-          <RowGroup>
-            {page.events.map((event) => (
-              <EventRow key={event.id} event={event} />
-            ))}
-          </RowGroup>
-        </Section>
+    <Column gap="lg" style={styles.overview}>
+      {page.status !== 'visible' && <Notice text={t(`${page.status}Notice`)} />}
+      <WaitingNotice kind={reviewDraftKind.name} slot={venue.id} />
+      <Gallery venue={venue} photos={page.gallery} />
+      <VenueHeading page={page} />
+      {stats && venue.avgRating !== null && (
+        <RatingSummary
+          average={venue.avgRating}
+          reviewCount={venue.reviewCount}
+          stats={stats}
+          onReadReviews={() => navigation.push('VenueReviews', { venueId: venue.id })}
+        />
       )}
-      <RailSection
-        title={t('featuredIn')}
-        items={page.guides}
-        cardWidth={320}
-        renderCard={(guide, width) => (
-          <GuideCard key={guide.id} guide={guide} layout="compact" width={width} />
-        )}
-      />
-      {page.stories.length > 0 && (
-        <Section title={t('storiesHere')}>
-          <RowGroup>
-            {page.stories.map((story) => (
-              <StoryRow key={story.id} story={story} />
-            ))}
-          </RowGroup>
-        </Section>
-      )}
-    </>
+    </Column>
   );
 }
 
@@ -96,3 +59,5 @@ function VenueHeading({ page: { venue, provenance } }: { page: VenuePage }): Rea
     </Column>
   );
 }
+
+const styles = StyleSheet.create({ overview: { paddingBottom: space.md } });

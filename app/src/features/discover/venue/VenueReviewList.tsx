@@ -13,20 +13,21 @@ import { useVenueReviews } from './use-venue-reviews';
 interface VenueReviewListProps {
   page: VenuePage;
   pageQuery: Loadable<VenuePage>;
-  /** Scrolls above the reviews. */
+  /** Both scroll above the reviews. Only `overview` is part of the first render. */
   overview?: ReactNode;
+  details?: ReactNode;
 }
 
-export function VenueReviewList({ page, pageQuery, overview }: VenueReviewListProps): ReactNode {
+export function VenueReviewList({ page, pageQuery, overview, details }: VenueReviewListProps): ReactNode {
   const t = useStrings();
   const common = useCommonStrings();
   const [filter, setFilter] = useState<Locale | 'all'>(useLocale());
   const query = useVenueReviews(page, pageQuery, filter);
   const counts = page.venue.reviewCount > 0 ? page.stats?.languageCounts : undefined;
 
-  const header = (
+  const reviewsHeader = (
     <Column gap="xl">
-      {overview}
+      {details}
       <Section title={common('reviews')}>
         {counts && <LanguageFilter counts={counts} value={filter} onChange={setFilter} />}
       </Section>
@@ -50,11 +51,11 @@ export function VenueReviewList({ page, pageQuery, overview }: VenueReviewListPr
   return (
     <PagedList
       query={query}
-      header={header}
+      header={overview ?? reviewsHeader}
+      deferredHeader={overview && reviewsHeader}
       keyOf={({ id }) => id}
       renderItem={(review) => <ReviewCard review={review} />}
       estimatedHeight={300}
-      estimatedHeaderHeight={overview ? 1500 : undefined}
       empty={empty}
     />
   );

@@ -10,6 +10,7 @@ import { VenueName } from '../../venues';
 import { useStrings } from '../strings';
 import { LocationSection } from './LocationSection';
 import { VenueActions } from './VenueActions';
+import { VenueDetails } from './VenueDetails';
 import { VenueFooter } from './VenueFooter';
 import { VenueOverview } from './VenueOverview';
 import { VenueReviewList } from './VenueReviewList';
@@ -42,6 +43,7 @@ export function VenueScreen({ route, navigation }: ScreenProps<'Venue'>): ReactN
               page={loadedPage}
               pageQuery={query}
               overview={<VenueOverview page={loadedPage} />}
+              details={<VenueDetails page={loadedPage} />}
             />
           )}
         </Loaded>
