@@ -7,7 +7,7 @@ import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import Star from 'lucide-react-native/icons/star';
 import { type ReactNode, useState } from 'react';
 import { optionsOf, useLocale } from '../../i18n';
-import { Chip, Column, type IconShape, Rail, toggled, useDialogs } from '../../ui';
+import { Chip, Column, FontScaleLimit, type IconShape, Rail, toggled, useDialogs } from '../../ui';
 import { useDevicePosition } from '../geo';
 import { categoryIcons, CityScopeChip } from '../venues';
 import { countFilters, type SearchFilters } from './filters';
@@ -73,28 +73,30 @@ export function SearchControls({
 
   return (
     <Column hasGutters>
-      <Rail gap="sm">
-        <CityScopeChip city={city} onChange={onCityChange} />
-        <Chip icon={sortIcons[sort]} label={t(sort)} onPress={showSortMenu} />
-        <Chip
-          role="button"
-          icon={SlidersHorizontal}
-          label={filterCount > 0 ? t('activeFilters', { count: filterCount }) : t('filters')}
-          isSelected={filterCount > 0}
-          onPress={() => setFilterSheetOpen(true)}
-        />
-      </Rail>
-      <Rail gap="sm">
-        {categories.map(({ value, label }) => (
+      <FontScaleLimit limit="pinned">
+        <Rail gap="sm">
+          <CityScopeChip city={city} onChange={onCityChange} />
+          <Chip icon={sortIcons[sort]} label={t(sort)} onPress={showSortMenu} />
           <Chip
-            key={value}
-            icon={categoryIcons[value]}
-            label={label}
-            isSelected={filters.categories.includes(value)}
-            onPress={() => onFiltersChange({ ...filters, categories: toggled(filters.categories, value) })}
+            role="button"
+            icon={SlidersHorizontal}
+            label={filterCount > 0 ? t('activeFilters', { count: filterCount }) : t('filters')}
+            isSelected={filterCount > 0}
+            onPress={() => setFilterSheetOpen(true)}
           />
-        ))}
-      </Rail>
+        </Rail>
+        <Rail gap="sm">
+          {categories.map(({ value, label }) => (
+            <Chip
+              key={value}
+              icon={categoryIcons[value]}
+              label={label}
+              isSelected={filters.categories.includes(value)}
+              onPress={() => onFiltersChange({ ...filters, categories: toggled(filters.categories, value) })}
+            />
+          ))}
+        </Rail>
+      </FontScaleLimit>
       {isFilterSheetOpen && (
         <FilterSheet
           initialFilters={filters}

@@ -39,10 +39,12 @@ export function StoryCard({ story, width }: { story: StorySummary; width?: numbe
           {story.cover ? (
             <Picture photo={story.cover} size="card" style={StyleSheet.absoluteFill} />
           ) : (
-            <View style={styles.excerpt}>
-              <Icon shape={Quote} tone="gold" isFilled />
-              <Text numberOfLines={5}>{story.excerpt}</Text>
-            </View>
+            <FontScaleLimit limit="fixed">
+              <View style={styles.excerpt}>
+                <Icon shape={Quote} tone="gold" isFilled />
+                <Text numberOfLines={5}>{story.excerpt}</Text>
+              </View>
+            </FontScaleLimit>
           )}
           <Row justify="flex-end" style={styles.badges}>
             {story.state === 'draft' && <Pill label={t('draft')} />}

@@ -30,7 +30,7 @@ export function VenueFacts({ venue }: { venue: VenueSummary }): ReactNode {
   ];
 
   return (
-    <Row gap="xs" wraps={isLargeText}>
+    <Row gap="xs" align={isLargeText ? 'flex-start' : 'center'}>
       {rating ? (
         <Row
           gap="xs"

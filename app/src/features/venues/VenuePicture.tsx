@@ -2,7 +2,7 @@ import type { PhotoSize } from '@expat/contract/media';
 import type { VenueSummary } from '@expat/contract/venues';
 import type { ReactNode } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
-import { Icon, Picture, radius, Text, tintOf, usePalette } from '../../ui';
+import { FontScaleLimit, Icon, Picture, radius, Text, tintOf, usePalette } from '../../ui';
 import { categoryIcons, categoryTones } from './category-styles';
 import { getVenueName, type NamedVenue } from './venue-names';
 
@@ -26,29 +26,26 @@ export function VenuePicture({ venue, size, style }: VenuePictureProps): ReactNo
   const isThumb = size === 'thumb';
   const border = { borderColor: palette[tone] };
   const initial = (
-    <Text
-      tone={tone}
-      isStrong
-      allowFontScaling={false}
-      style={isThumb ? styles.smallInitial : styles.initial}
-    >
+    <Text tone={tone} isStrong style={isThumb ? styles.smallInitial : styles.initial}>
       {getInitial(venue)}
     </Text>
   );
 
   return (
-    <View aria-hidden style={[styles.frame, { backgroundColor: palette[tintOf(tone)] }, style]}>
-      <View style={isThumb ? styles.badge : styles.watermark}>
-        <Icon shape={categoryIcons[venue.category]} size={isThumb ? 16 : 116} tone={tone} />
-      </View>
-      {isThumb ? (
-        initial
-      ) : (
-        <View style={[styles.outerRing, border]}>
-          <View style={[styles.innerRing, border]}>{initial}</View>
+    <FontScaleLimit limit="fixed">
+      <View aria-hidden style={[styles.frame, { backgroundColor: palette[tintOf(tone)] }, style]}>
+        <View style={isThumb ? styles.badge : styles.watermark}>
+          <Icon shape={categoryIcons[venue.category]} size={isThumb ? 16 : 116} tone={tone} />
         </View>
-      )}
-    </View>
+        {isThumb ? (
+          initial
+        ) : (
+          <View style={[styles.outerRing, border]}>
+            <View style={[styles.innerRing, border]}>{initial}</View>
+          </View>
+        )}
+      </View>
+    </FontScaleLimit>
   );
 }
 

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Text } from '../content/Text';
-import { FontScaleLimit, useFontScale } from '../theme/font-scale';
+import { useFontScale, useMaxFontScale } from '../theme/font-scale';
 import { themedStyles } from '../theme/styles';
-import { radius, space, touchTarget } from '../theme/tokens';
+import { maxFontScales, radius, space, touchTarget } from '../theme/tokens';
 import type { Option } from './Choices';
 import { Touchable } from './Touchable';
 
@@ -18,6 +18,7 @@ interface SegmentedProps<Value> {
 export function Segmented<Value>({ label, options, value, onChange }: SegmentedProps<Value>): ReactNode {
   const styles = useStyles();
   const segmentWidth = useFontScale() > 1 ? styles.labelWidth : styles.equalWidth;
+  const maxFontScale = Math.min(useMaxFontScale(), maxFontScales.pinned);
   return (
     <View role="radiogroup" aria-label={label} style={styles.track}>
       {options.map((option) => (
@@ -29,11 +30,14 @@ export function Segmented<Value>({ label, options, value, onChange }: SegmentedP
           onPress={() => onChange(option.value)}
           style={[styles.segment, segmentWidth, option.value === value && styles.selected]}
         >
-          <FontScaleLimit limit="pinned">
-            <Text variant="label" tone={option.value === value ? 'ink' : 'muted'} isCentred>
-              {option.label}
-            </Text>
-          </FontScaleLimit>
+          <Text
+            variant="label"
+            tone={option.value === value ? 'ink' : 'muted'}
+            isCentred
+            maxFontSizeMultiplier={maxFontScale}
+          >
+            {option.label}
+          </Text>
         </Touchable>
       ))}
     </View>

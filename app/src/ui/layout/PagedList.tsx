@@ -4,6 +4,7 @@ import type { Loadable, LoadablePages } from '../../data/queries/use-query';
 import { useCommonStrings } from '../../i18n/common';
 import { LoadFailure, StaleNotice } from '../feedback/Loaded';
 import { RowsSkeleton } from '../feedback/Skeleton';
+import { useFontScale } from '../theme/font-scale';
 import { usePalette } from '../theme/styles';
 import { type Space, space } from '../theme/tokens';
 import { RecyclingList } from './RecyclingList';
@@ -45,7 +46,7 @@ export function PagedList<Item>({
   const { data: items, error } = query;
   const windowHeight = useWindowDimensions().height;
   const estimatedHeaderHeight = deferredHeader ? windowHeight : 100;
-  const spacing = { paddingBottom: space[gap] };
+  const spacing = { paddingBottom: space[gap] * useFontScale() };
 
   function renderEnd(): ReactNode {
     if (!items)

@@ -3,6 +3,7 @@ import { atom, useAtom } from 'jotai';
 import { createContext, type ReactNode, useContext, useEffect, useId, useState } from 'react';
 import { Modal } from 'react-native';
 import { ToastHost } from '../feedback/ToastHost';
+import { FontScaleLimit } from '../theme/font-scale';
 import { DialogHost } from './DialogHost';
 
 /** The ids of the modals that share a presenter, which is the app or a parent modal. The first is shown. */
@@ -45,11 +46,14 @@ export function QueuedModal({ label, onClose, children }: QueuedModalProps): Rea
       aria-label={label}
       onRequestClose={onClose}
     >
-      <QueueContext value={childQueueAtom}>
-        {/* A native modal covers the app's dialog and toast hosts, so it has its own. */}
-        <DialogHost>{children}</DialogHost>
-        <ToastHost />
-      </QueueContext>
+      {/* A modal that a header or footer opens must not inherit its limit. */}
+      <FontScaleLimit limit="content">
+        <QueueContext value={childQueueAtom}>
+          {/* A native modal covers the app's dialog and toast hosts, so it has its own. */}
+          <DialogHost>{children}</DialogHost>
+          <ToastHost />
+        </QueueContext>
+      </FontScaleLimit>
     </Modal>
   );
 }

@@ -17,10 +17,9 @@ interface FontScaleLimitProps {
   children: ReactNode;
 }
 
-/** Limits the scale of the text and icons inside it. */
+/** Limits the scale of the text and icons inside it, replacing any outer limit. */
 export function FontScaleLimit({ limit, children }: FontScaleLimitProps): ReactNode {
-  const maxFontScale = Math.min(useMaxFontScale(), maxFontScales[limit]);
-  return <MaxFontScaleContext value={maxFontScale}>{children}</MaxFontScaleContext>;
+  return <MaxFontScaleContext value={maxFontScales[limit]}>{children}</MaxFontScaleContext>;
 }
 
 export function useMaxFontScale(): number {

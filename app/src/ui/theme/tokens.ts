@@ -69,7 +69,7 @@ export const maxFontScales = {
   pinned: 1.5,
   /** Headers, tabs, badges and text inside a picture of fixed size. */
   chrome: 1.3,
-  /** Map markers, which are laid out by their size. */
+  /** Map markers and placeholder artwork. */
   fixed: 1,
 } as const;
 

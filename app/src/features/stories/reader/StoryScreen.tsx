@@ -3,11 +3,21 @@ import EyeOff from 'lucide-react-native/icons/eye-off';
 import HandCoins from 'lucide-react-native/icons/hand-coins';
 import Pencil from 'lucide-react-native/icons/pencil';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { useApiQuery } from '../../../data';
 import { useCommonStrings, useFormat } from '../../../i18n';
 import { type ScreenProps, useNavigation } from '../../../navigation';
-import { Button, CardSkeleton, Loaded, Notice, Row, Screen, StaleNotice, Text } from '../../../ui';
+import {
+  Button,
+  CardSkeleton,
+  Loaded,
+  Notice,
+  Row,
+  Screen,
+  StaleNotice,
+  Text,
+  useFontScale,
+} from '../../../ui';
 import { ShareButton } from '../../content-actions';
 import { WaitingNotice } from '../../drafts';
 import { FollowButton } from '../../follows';
@@ -18,11 +28,14 @@ import { useStrings } from '../strings';
 import { Article } from './Article';
 import { StoryMenuButton } from './StoryMenuButton';
 
+const minAuthorWidth = 180;
+
 function Byline({ story }: { story: Story }): ReactNode {
   const t = useStrings();
   const common = useCommonStrings();
   const format = useFormat();
   const { author, publishedAt } = story;
+  const fontScale = useFontScale();
   const facts = [
     publishedAt && format.ago(publishedAt),
     t('readingTime', { minutes: story.readingMinutes }),
@@ -30,7 +43,7 @@ function Byline({ story }: { story: Story }): ReactNode {
   ];
   return (
     <Row wraps>
-      <View style={styles.author}>
+      <View style={{ flexGrow: 1, flexBasis: minAuthorWidth * fontScale }}>
         <MemberRow member={author} detail={facts.filter(Boolean).join(' · ')} />
       </View>
       <FollowButton memberId={author.id} isFollowing={story.isFollowingAuthor} />
@@ -123,4 +136,3 @@ export function StoryScreen({ route, navigation }: ScreenProps<'Story'>): ReactN
 }
 
 // On a narrow phone, Follow moves to its own line instead of truncating the name.
-const styles = StyleSheet.create({ author: { flexGrow: 1, flexBasis: 180 } });
