@@ -15,7 +15,7 @@ export const useStrings = defineStrings('events', {
   cancelled: { en: 'Cancelled', zh: '已取消' },
   started: { en: 'Under way', zh: '进行中' },
   ended: { en: 'Ended', zh: '已结束' },
-  seatsLeft: { en: '{{count}} left', zh: '剩 {{count}} 位' },
+  seatsLeft: { en: '{{count}} left', zh: '剩 {{count}} 个名额' },
   seatsTaken: { en: '{{taken}} of {{capacity}} seats taken', zh: '已报名 {{taken}}/{{capacity}} 人' },
   waitlistCount: { en: '{{count}} on the waitlist', zh: '{{count}} 人候补中' },
   about: { en: 'About', zh: '活动介绍' },

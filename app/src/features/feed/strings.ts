@@ -13,7 +13,7 @@ export const useStrings = defineStrings('feed', {
 
   post: { en: 'Post', zh: '动态详情' },
   readMore: { en: 'Read more', zh: '展开全文' },
-  hidden: { en: 'Hidden after reports. Only you can see it.', zh: '此内容因被举报已隐藏，仅自己可见。' },
+  hidden: { en: 'Hidden after reports. Only you can see it.', zh: '这条动态因被举报已隐藏，仅自己可见。' },
   like: { en: 'Like', zh: '赞' },
   likeCount: { en: { one: '1 like', other: '{{count}} likes' }, zh: '{{count}} 个赞' },
   comment: { en: 'Comment', zh: '评论' },

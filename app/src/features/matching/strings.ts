@@ -31,7 +31,7 @@ export const useStrings = defineStrings('matching', {
   people: { en: 'People', zh: '遇见' },
   like: { en: 'Like', zh: '喜欢' },
   pass: { en: 'Pass', zh: '跳过' },
-  undoPass: { en: 'Undo pass', zh: '撤回跳过' },
+  undoPass: { en: 'Undo pass', zh: '撤销跳过' },
   viewProfile: { en: 'View full profile', zh: '查看完整资料' },
   changeStatus: { en: 'Change', zh: '修改' },
   empty: { en: 'No one new for now', zh: '暂时没有新的推荐' },
@@ -97,5 +97,5 @@ export const useStrings = defineStrings('matching', {
   visiting: { en: 'Visiting, {{dates}}', zh: '{{dates}}到访' },
   deleteTrip: { en: 'Delete this trip?', zh: '删除这个行程？' },
   tripPeople: { en: 'People there', zh: '当地的人' },
-  tripPlaces: { en: 'Places there', zh: '当地地点' },
+  tripPlaces: { en: 'Places there', zh: '当地好去处' },
 });

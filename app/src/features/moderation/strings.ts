@@ -51,7 +51,7 @@ export const useStrings = defineStrings('moderation', {
   noMembers: { en: 'No members found', zh: '没有找到用户' },
   noMembersDetail: {
     en: 'To search by email address or phone number, enter it in full.',
-    zh: '按邮箱或手机号查找时，需要输入完整。',
+    zh: '按邮箱或手机号查找时，请完整输入。',
   },
   joined: { en: 'Joined {{month}}', zh: '{{month}}加入' },
   hiddenCount: {

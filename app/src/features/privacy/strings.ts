@@ -28,7 +28,7 @@ export const useStrings = defineStrings('privacy', {
   },
   records: { en: 'Payment records', zh: '支付记录' },
   recordsDetail: { en: 'Without your name.', zh: '不再关联你的身份。' },
-  reports: { en: 'Anything in an open report', zh: '处理中的举报所涉内容' },
+  reports: { en: 'Anything in an open report', zh: '被举报且尚未处理的内容' },
   reportsDetail: { en: 'Until an editor closes it.', zh: '编辑处理完毕后清除。' },
   pendingWithdrawal: { en: 'Your withdrawal of {{amount}}', zh: '处理中的 {{amount}} 提现' },
   pendingWithdrawalDetail: { en: 'It will still be processed.', zh: '仍会照常处理。' },

@@ -41,7 +41,7 @@ export const useStrings = defineStrings('profiles', {
   gender: { en: 'Gender', zh: '性别' },
   woman: { en: 'Woman', zh: '女' },
   man: { en: 'Man', zh: '男' },
-  nonbinary: { en: 'Non-binary', zh: '非二元' },
+  nonbinary: { en: 'Non-binary', zh: '非二元性别' },
 
   homeCity: { en: 'Home city', zh: '常住城市' },
   homeCityHint: {

@@ -33,7 +33,7 @@ export const useStrings = defineStrings('safety', {
   includeChat: { en: 'Include our chat', zh: '附上聊天记录' },
   includeChatDetail: {
     en: 'If you have chatted, editors see up to 20 recent messages.',
-    zh: '如果你们聊过天，编辑可查看最近至多 20 条消息。',
+    zh: '如果你们聊过天，编辑最多可查看最近 20 条消息。',
   },
   emergency: {
     en: 'If someone is in danger now, call the police: 110 in mainland China.',

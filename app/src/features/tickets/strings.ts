@@ -7,7 +7,7 @@ export const useStrings = defineStrings('tickets', {
   inviteMatch: { en: 'Invite a match', zh: '邀请配对的人' },
   postAbout: { en: 'Post about it', zh: '发条动态' },
   metTonight: { en: 'Met tonight', zh: '今晚相遇' },
-  metTonightDetail: { en: 'Find the people you met there', zh: '找到在现场认识的人' },
+  metTonightDetail: { en: 'Find the people you met there', zh: '找到你在活动上遇见的人' },
 
   join: { en: 'Join', zh: '报名' },
   full: { en: 'Full', zh: '已满' },
