@@ -3,7 +3,7 @@ import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Gift from 'lucide-react-native/icons/gift';
 import Users from 'lucide-react-native/icons/users';
 import type { ReactNode } from 'react';
-import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+import { type ImageStyle, type StyleProp, StyleSheet, View } from 'react-native';
 import { type Accent, Icon, type IconShape, Picture, radius, space, tintOf, usePalette } from '../../ui';
 
 export const kindIcons: Record<EventKind, IconShape> = { treat: Gift, connect: Users, other: CalendarDays };
@@ -14,7 +14,7 @@ export function EventCover({
   style,
 }: {
   event: EventSummary;
-  style?: StyleProp<ViewStyle>;
+  style?: StyleProp<ImageStyle>;
 }): ReactNode {
   const palette = usePalette();
   const tone = kindTones[event.kind];

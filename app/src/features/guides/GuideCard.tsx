@@ -3,7 +3,7 @@ import BookOpen from 'lucide-react-native/icons/book-open';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import ListOrdered from 'lucide-react-native/icons/list-ordered';
 import type { ReactNode } from 'react';
-import { type StyleProp, View, type ViewStyle } from 'react-native';
+import { type ImageStyle, type StyleProp, View } from 'react-native';
 import { useCommonStrings } from '../../i18n';
 import { useNavigation } from '../../navigation';
 import {
@@ -66,7 +66,7 @@ export function GuideCard({ guide, layout, width, detail }: GuideCardProps): Rea
 interface GuideCoverProps {
   guide: GuideSummary;
   isWide: boolean;
-  style: StyleProp<ViewStyle>;
+  style: StyleProp<ImageStyle>;
 }
 
 function GuideCover({ guide, isWide, style }: GuideCoverProps): ReactNode {

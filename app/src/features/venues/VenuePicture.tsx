@@ -1,7 +1,7 @@
 import type { PhotoSize } from '@expat/contract/media';
 import type { VenueSummary } from '@expat/contract/venues';
 import type { ReactNode } from 'react';
-import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+import { type ImageStyle, type StyleProp, StyleSheet, View } from 'react-native';
 import { FontScaleLimit, Icon, Picture, radius, Text, tintOf, usePalette } from '../../ui';
 import { categoryIcons, categoryTones } from './category-styles';
 import { getVenueName, type NamedVenue } from './venue-names';
@@ -10,7 +10,7 @@ interface VenuePictureProps {
   venue: NamedVenue & Pick<VenueSummary, 'category' | 'cover'>;
   size: PhotoSize;
   /** Sets the dimensions. */
-  style?: StyleProp<ViewStyle>;
+  style?: StyleProp<ImageStyle>;
 }
 
 function getInitial(venue: NamedVenue): string {
