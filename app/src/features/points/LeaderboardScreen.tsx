@@ -2,7 +2,7 @@ import { type Leaderboard, leaderboardTimeZone, points } from '@expat/contract/p
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import Trophy from 'lucide-react-native/icons/trophy';
 import { type ReactNode, useState } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useApiQuery } from '../../data';
 import { useCommonStrings, useFormat } from '../../i18n';
 import type { ScreenProps } from '../../navigation';
@@ -55,7 +55,7 @@ function LeaderboardHeader({ leaderboard }: { leaderboard: Leaderboard }): React
     <Column gap="xl">
       {lastMonthWinners.length > 0 && <WinnersCard winners={lastMonthWinners} />}
       <Row justify="space-between" wraps>
-        <Column>
+        <Column style={styles.period}>
           <Text variant="section" role="heading">
             {format.month(startsAt, leaderboardTimeZone)}
           </Text>
@@ -69,3 +69,5 @@ function LeaderboardHeader({ leaderboard }: { leaderboard: Leaderboard }): React
     </Column>
   );
 }
+
+const styles = StyleSheet.create({ period: { flexShrink: 1 } });

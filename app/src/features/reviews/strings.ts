@@ -41,7 +41,7 @@ export const useStrings = defineStrings('reviews', {
   editReview: { en: 'Edit your review', zh: '编辑点评' },
   rating: { en: 'Your rating', zh: '你的评分' },
   ratingRequired: { en: 'Choose 1 to 5 stars.', zh: '请选择 1 到 5 星。' },
-  rating0: { en: 'Tap a star', zh: '点亮星星来评分' },
+  rating0: { en: 'Tap a star', zh: '点亮星星' },
   rating1: { en: 'Bad', zh: '很差' },
   rating2: { en: 'Disappointing', zh: '较差' },
   rating3: { en: 'Average', zh: '一般' },

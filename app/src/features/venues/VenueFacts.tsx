@@ -22,15 +22,18 @@ export function VenueFacts({ venue }: { venue: VenueSummary }): ReactNode {
   const isLargeText = useIsLargeText();
   const rating = venue.avgRating?.toFixed(1);
   const cuisine = venue.category === 'restaurant' ? venue.cuisines[0] : undefined;
+  const countText = `(${format.count(venue.reviewCount)})`;
   const facts = [
-    rating ? `(${format.count(venue.reviewCount)})` : t('noRatings'),
+    !rating && t('noRatings'),
+    // Large text moves these facts to a second line, and the count stays with the rating.
+    rating && !isLargeText && countText,
     venue.priceLevel && formatPriceLevel(venue.priceLevel),
     position && format.distance(measureDistance(position, venue)),
     (cuisine ? cuisineLabels[cuisine] : categoryLabels[venue.category])[locale],
   ];
 
   return (
-    <Row gap="xs" align={isLargeText ? 'flex-start' : 'center'}>
+    <Row gap="xs" wraps={isLargeText}>
       {rating ? (
         <Row
           gap="xs"
@@ -42,6 +45,11 @@ export function VenueFacts({ venue }: { venue: VenueSummary }): ReactNode {
           <Text variant="detail" tone="gold" isStrong>
             {rating}
           </Text>
+          {isLargeText && (
+            <Text variant="detail" tone="muted">
+              {countText}
+            </Text>
+          )}
         </Row>
       ) : null}
       <Text variant="detail" tone="muted" numberOfLines={1}>

@@ -6,7 +6,17 @@ import { type ReactNode, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useAction, usePagedQuery } from '../../data';
 import { useNavigation } from '../../navigation';
-import { Column, EmptyState, PagedList, Row, SearchField, Sheet, Text, useDebouncedValue } from '../../ui';
+import {
+  Column,
+  EmptyState,
+  FontScaleLimit,
+  PagedList,
+  Row,
+  SearchField,
+  Sheet,
+  Text,
+  useDebouncedValue,
+} from '../../ui';
 import { useCity } from '../geo';
 import { CityScopeChip } from './CityScopeChip';
 import { useSavedVenues } from './saved-venues';
@@ -97,17 +107,19 @@ export function VenuePickerSheet({
 
   return (
     <Sheet title={title ?? t('chooseVenue')} isTall onClose={onClose}>
-      <Row hasGutters>
-        <Column isFlexible>
-          <SearchField label={t('searchVenues')} value={text} onChange={setText} />
-        </Column>
-        <Column style={styles.scope}>
-          <CityScopeChip
-            city={cityId ? knownCities.find((city) => city?.id === cityId) : null}
-            onChange={setSelectedCity}
-          />
-        </Column>
-      </Row>
+      <FontScaleLimit limit="chrome">
+        <Row hasGutters>
+          <Column isFlexible>
+            <SearchField label={t('searchVenues')} value={text} onChange={setText} />
+          </Column>
+          <Column style={styles.scope}>
+            <CityScopeChip
+              city={cityId ? knownCities.find((city) => city?.id === cityId) : null}
+              onChange={setSelectedCity}
+            />
+          </Column>
+        </Row>
+      </FontScaleLimit>
       <PagedList
         query={{ ...results, data: otherVenues }}
         keyOf={(venue) => venue.id}

@@ -7,7 +7,7 @@ import {
 } from 'react-native';
 import { useFontScale, useMaxFontScale } from '../theme/font-scale';
 import { themedStyles } from '../theme/styles';
-import { maxFontScales, type TextVariant, type Tone, typeScale } from '../theme/tokens';
+import { type TextVariant, type Tone, typeScale } from '../theme/tokens';
 
 interface TextProps extends NativeTextProps {
   variant?: TextVariant;

@@ -43,7 +43,7 @@ function Byline({ story }: { story: Story }): ReactNode {
   ];
   return (
     <Row wraps>
-      <View style={{ flexGrow: 1, flexBasis: minAuthorWidth * fontScale }}>
+      <View style={{ flexGrow: 1, flexShrink: 1, flexBasis: minAuthorWidth * fontScale }}>
         <MemberRow member={author} detail={facts.filter(Boolean).join(' · ')} />
       </View>
       <FollowButton memberId={author.id} isFollowing={story.isFollowingAuthor} />
