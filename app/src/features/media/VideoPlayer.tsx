@@ -19,8 +19,14 @@ function formatDuration(seconds: number): string {
   return Duration.fromObject({ seconds: Math.max(1, Math.round(seconds)) }).toFormat('m:ss');
 }
 
+interface VideoPlayerProps {
+  video: FormVideo;
+  /** A moderation case that contains the video, which keeps it playable after it is hidden. */
+  caseId?: string;
+}
+
 /** Shows the first frame, and plays when pressed. It pauses when its screen loses focus. */
-export function VideoPlayer({ video }: { video: FormVideo }): ReactNode {
+export function VideoPlayer({ video, caseId }: VideoPlayerProps): ReactNode {
   const t = useStrings();
   const styles = useStyles();
   const { api } = useServices();
@@ -30,7 +36,9 @@ export function VideoPlayer({ video }: { video: FormVideo }): ReactNode {
   const [activePlayerId, setActivePlayerId] = useAtom(activePlayerIdAtom);
   const [hasFailed, setHasFailed] = useState(false);
   const isActive = activePlayerId === playerId;
-  const uri = isLocal(video) ? files.uriOf(video.file) : api.urlOf(media.videoFile, { videoId: video.id });
+  const uri = isLocal(video)
+    ? files.uriOf(video.file)
+    : api.urlOf(media.videoFile, { videoId: video.id, caseId });
 
   useEffect(() => {
     if (isActive && !isFocused) setActivePlayerId(null);

@@ -26,7 +26,7 @@ export function ContentCard({ caseId, content }: { caseId: string; content: Repo
         </Row>
       )}
       {videos.map((video) => (
-        <VideoPlayer key={video.id} video={video} />
+        <VideoPlayer key={video.id} video={video} caseId={caseId} />
       ))}
     </Card>
   );
