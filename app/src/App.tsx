@@ -32,7 +32,7 @@ function Started({ device }: { device: Device }): ReactNode {
   if (start === 'failed') return <CrashScreen onRetry={() => setStart('starting')} />;
   return (
     <StoreProvider store={start.store}>
-      <CrashBoundary errorReporter={device.errorReporter}>
+      <CrashBoundary device={device}>
         <ServicesProvider runtime={start}>
           <LocaleProvider>
             <Navigator />

@@ -1,6 +1,8 @@
+import { onlineManager } from '@tanstack/react-query';
 import CloudAlert from 'lucide-react-native/icons/cloud-alert';
 import { Component, type ReactNode } from 'react';
-import type { ErrorReporter } from '../ports/error-reporter';
+import { clearStoredCache } from '../data/queries/persistence';
+import type { Device } from '../ports/device';
 import { Column, EmptyState } from '../ui';
 
 /** In both languages, since the failure may have come before the choice of one was read. */
@@ -18,7 +20,7 @@ export function CrashScreen({ onRetry }: { onRetry: () => void }): ReactNode {
 }
 
 interface CrashBoundaryProps {
-  errorReporter: ErrorReporter;
+  device: Device;
   children: ReactNode;
 }
 
@@ -30,12 +32,21 @@ export class CrashBoundary extends Component<CrashBoundaryProps, { hasCrashed: b
   }
 
   override componentDidCatch(error: unknown): void {
-    this.props.errorReporter.report(error);
+    this.props.device.errorReporter.report(error);
+  }
+
+  /** A stored response may be the cause, so the cache is cleared if the server can refill it. */
+  private async handleRetry(): Promise<void> {
+    const { device } = this.props;
+    if (onlineManager.isOnline()) {
+      await clearStoredCache(device).catch((error) => device.errorReporter.report(error));
+    }
+    this.setState({ hasCrashed: false });
   }
 
   override render(): ReactNode {
     return this.state.hasCrashed ? (
-      <CrashScreen onRetry={() => this.setState({ hasCrashed: false })} />
+      <CrashScreen onRetry={() => void this.handleRetry()} />
     ) : (
       this.props.children
     );

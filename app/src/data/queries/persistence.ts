@@ -41,6 +41,10 @@ export async function restoreCache(
   }
 }
 
+export async function clearStoredCache({ storage }: CacheDevice): Promise<void> {
+  await storage.execute('delete from cache');
+}
+
 /** Saves each change to a query marked `offline`. Returns a way to stop. */
 export function persistCache(device: CacheDevice, accountId: string, client: QueryClient): () => void {
   const { storage, errorReporter } = device;
