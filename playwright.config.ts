@@ -9,7 +9,8 @@ export default defineConfig({
   testDir: 'test/e2e',
   globalSetup: ['./test/support/template-database.ts', './test/support/build-preview.ts'],
   fullyParallel: true,
-  workers: availableParallelism(),
+  // Each worker holds up to 14 of PostgreSQL's default 100 connections.
+  workers: Math.min(availableParallelism(), 4),
   timeout: 180_000,
   expect: { timeout: 30_000 },
   reporter: 'list',

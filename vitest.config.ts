@@ -1,10 +1,13 @@
 import { existsSync } from 'node:fs';
+import { availableParallelism } from 'node:os';
 import { defineConfig } from 'vitest/config';
 
 if (existsSync('.env')) process.loadEnvFile();
 
 export default defineConfig({
   test: {
+    // Each worker holds up to 28 of PostgreSQL's default 100 connections.
+    maxWorkers: Math.min(availableParallelism(), 3),
     projects: [
       {
         test: {

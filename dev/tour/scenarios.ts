@@ -77,7 +77,7 @@ async function lengthenNamesAndRemovePhotos(sql: Sql): Promise<void> {
   await demoScenario.prepareData?.(sql);
   await sql`
     update users set display_name = left(display_name || ' Featherstonehaugh-欧阳慕容复姓', 30), photos = '{}';
-    update venues set cover_id = null,
+    update venues set cover_json = null,
       name_en = name_en || ' Neighbourhood Kitchen, Roastery and Garden (Xujiahui Flagship)',
       name_zh = name_zh || '社区厨房与烘焙工坊（徐家汇港汇恒隆广场旗舰店）';
     update events set cover_id = null,

@@ -5,9 +5,26 @@ create table blocks (
   primary key (blocker_id, blocked_id),
   check (blocker_id <> blocked_id)
 );
-create index on blocks (blocked_id, blocker_id);
+create index on blocks (blocked_id);
 
-create view blocks_either_way as
-  select blocker_id as member_id, blocked_id as other_id from blocks
-  union all
-  select blocked_id, blocker_id from blocks;
+-- Each block in both directions, so that the visibility predicate is a single index scan.
+create table blocks_either_way (
+  member_id uuid not null,
+  other_id uuid not null,
+  is_blocker boolean not null,
+  primary key (member_id, other_id, is_blocker)
+);
+
+create function mirror_block() returns trigger language plpgsql as $$
+begin
+  if tg_op = 'INSERT' then
+    insert into blocks_either_way values (new.blocker_id, new.blocked_id, true), (new.blocked_id, new.blocker_id, false);
+  else
+    delete from blocks_either_way
+    where (member_id, other_id, is_blocker)
+      in ((old.blocker_id, old.blocked_id, true), (old.blocked_id, old.blocker_id, false));
+  end if;
+  return null;
+end $$;
+
+create trigger mirror_block after insert or delete on blocks for each row execute function mirror_block();

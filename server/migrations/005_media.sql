@@ -13,9 +13,35 @@ create table media (
   -- A row without holder_id is deleted after this time, or by the next clean-up if this is null.
   retain_until timestamptz(3),
   created_at timestamptz(3) not null,
-  -- Every list shows photos, which are then read from the index alone.
-  primary key (id) include (owner_id, width, height, placeholder)
+  -- build_photo_json reads the index alone.
+  primary key (id) include (width, height, placeholder)
 );
 create index on media (owner_id);
 create index on media (holder_id);
 create index on media (match_id) where match_id is not null;
+
+-- The contract's Photo. Unlike a subquery, a function has no start-up cost in a statement that never calls it.
+create function build_photo_json(photo_id uuid) returns json language plpgsql stable strict as $$
+begin
+  return (select row_to_json(photo) from (select id, width, height, placeholder from media where id = photo_id) photo);
+end $$;
+
+-- The contract's Photo[]. A photo never changes, so the result can be stored beside its ids.
+create function build_photos_json(photo_ids uuid[]) returns json language plpgsql stable strict as $$
+declare
+  photos json[] := '{}';
+  photo json;
+begin
+  for index in 1..cardinality(photo_ids) loop
+    photo := build_photo_json(photo_ids[index]);
+    if photo is not null then photos := photos || photo; end if;
+  end loop;
+  return array_to_json(photos);
+end $$;
+
+-- For a table with the columns photos and photos_json.
+create function store_photos_json() returns trigger language plpgsql as $$
+begin
+  new.photos_json := build_photos_json(new.photos);
+  return new;
+end $$;

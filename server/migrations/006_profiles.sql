@@ -17,4 +17,16 @@ alter table users
   add genders_shown text[] not null default '{}',
   -- Set by moderation, unlike the status `hidden`, which the member chooses.
   add is_withheld boolean not null default false,
-  add portrait_id uuid generated always as (case when not is_withheld then photos[1] end) stored;
+  -- The contract's MemberSummary, which nearly every list item embeds.
+  add summary_json json;
+
+create function store_member_summary() returns trigger language plpgsql as $$
+begin
+  new.summary_json := json_build_object(
+    'id', new.id, 'displayName', new.display_name, 'isExpert', new.is_expert,
+    'photo', case when not new.is_withheld then build_photo_json(new.photos[1]) end);
+  return new;
+end $$;
+
+create trigger store_member_summary before insert or update of display_name, is_expert, photos, is_withheld on users
+for each row execute function store_member_summary();

@@ -30,7 +30,8 @@ create table venues (
   rating_sum integer not null default 0,
   review_count integer not null default 0,
   avg_rating numeric(2, 1) generated always as (round(rating_sum::numeric / nullif(review_count, 0), 1)) stored,
-  cover_id uuid,
+  cover_json json,
+  cover_author_id uuid,
   tags text[] not null default '{}',
   usual_spend_fen integer,
   -- Ascending sort keys, so that a keyset cursor is one row comparison.

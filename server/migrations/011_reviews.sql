@@ -7,6 +7,7 @@ create table reviews (
   body text not null,
   lang text not null check (lang in ('en', 'zh')),
   photos uuid[] not null default '{}',
+  photos_json json not null,
   tags text[] not null default '{}',
   spend_fen integer check (spend_fen > 0),
   -- Both are snapshots from the last save: the author has seen the mark, and they survive account deletion.
@@ -23,6 +24,8 @@ create index reviews_with_photos on reviews (venue_id, created_at, id) where pho
 create index on reviews (author_id, created_at, id);
 -- The People stack compares members' favourite venues from this index alone.
 create index on reviews (author_id, venue_id) where rating >= 4 and status = 'visible';
+create trigger store_photos_json before insert or update of photos on reviews
+for each row execute function store_photos_json();
 
 -- A hidden review that its author deleted. A repost takes its id and stays hidden.
 create table hidden_review_tombstones (

@@ -3,6 +3,7 @@ create table posts (
   author_id uuid not null references users on delete cascade,
   text text not null,
   photos uuid[] not null default '{}',
+  photos_json json not null,
   video_id uuid,
   venue_id uuid references venues,
   event_id uuid references events,
@@ -17,6 +18,8 @@ create index on posts (created_at, id) include (author_id, status);
 create index on posts (author_id, created_at, id) include (status);
 create index on posts (city_id, created_at, id);
 create index on posts (venue_id, created_at) where venue_id is not null;
+create trigger store_photos_json before insert or update of photos on posts
+for each row execute function store_photos_json();
 
 -- Outlives the post, so that deleting a hidden post and posting its text again does not unhide it.
 create table hidden_post_texts (

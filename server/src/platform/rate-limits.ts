@@ -1,5 +1,5 @@
 import type { Pool } from 'pg';
-import { RateLimiterMemory, RateLimiterPostgres, RateLimiterRes } from 'rate-limiter-flexible';
+import { RateLimiterPostgres, RateLimiterRes } from 'rate-limiter-flexible';
 import { Refusal } from './refusal.ts';
 
 export interface RateRule {
@@ -21,10 +21,26 @@ export interface RateLimits {
 
 interface Limiter {
   shared: RateLimiterPostgres;
-  unshared?: RateLimiterMemory;
+  consumeUnshared: (key: string) => boolean;
 }
 
-function createLimiter(pool: Pool, { name, points, seconds, unsharedPoints }: RateRule): Limiter {
+/** All keys share one window. The library's memory limiter starts a timer per key, which slows every write. */
+function createWindowCounter(points: number, seconds: number): Limiter['consumeUnshared'] {
+  const counts = new Map<string, number>();
+  let windowEndMs = 0;
+  return (key) => {
+    if (performance.now() >= windowEndMs) {
+      counts.clear();
+      windowEndMs = performance.now() + seconds * 1000;
+    }
+    const count = counts.get(key) ?? 0;
+    if (count >= points) return false;
+    counts.set(key, count + 1);
+    return true;
+  };
+}
+
+function createLimiter(pool: Pool, { name, points, seconds, unsharedPoints = 0 }: RateRule): Limiter {
   const shared = new RateLimiterPostgres({
     storeClient: pool,
     storeType: 'pool',
@@ -35,9 +51,7 @@ function createLimiter(pool: Pool, { name, points, seconds, unsharedPoints }: Ra
     duration: seconds,
     inMemoryBlockOnConsumed: points + 1,
   });
-  return unsharedPoints
-    ? { shared, unshared: new RateLimiterMemory({ points: unsharedPoints, duration: seconds }) }
-    : { shared };
+  return { shared, consumeUnshared: createWindowCounter(unsharedPoints, seconds) };
 }
 
 export function createRateLimits(pool: Pool): RateLimits {
@@ -46,7 +60,7 @@ export function createRateLimits(pool: Pool): RateLimits {
     async consume(rule, key, authorize) {
       const limiter = limiters.get(rule.name) ?? createLimiter(pool, rule);
       limiters.set(rule.name, limiter);
-      if (await limiter.unshared?.consume(key).catch(() => false)) return;
+      if (limiter.consumeUnshared(key)) return;
 
       await authorize?.();
       try {

@@ -81,3 +81,11 @@ test('it closes 48 hours after the event starts', async () => {
   expect(await getGuestIds(viewer)).toEqual([]);
   await expectRefusal(setJoined(viewer, true), 'met_tonight_closed');
 });
+
+test('a guest whose check-in is undone leaves the stack', async () => {
+  const [viewer, other] = [await createGuest(), await createGuest()];
+
+  await world.sql`update tickets set state = 'paid', checked_in_at = null where user_id = ${other.id}`;
+
+  expect(await getGuestIds(viewer)).toEqual([]);
+});

@@ -39,3 +39,14 @@ test('computing with a bound field throws instead of caching its first value', (
   const select = precompile(({ sql }, { query }) => sql`select ${`${query}%`}`, ['query']);
   expect(() => select(createContext(), { query: 'tea' })).toThrow(TypeError);
 });
+
+test('a value that the statement uses twice is bound once', () => {
+  const select = precompile(
+    ({ sql }, { cityId }, viewer) => sql`select ${viewer.id}, ${viewer.id}, ${cityId}`,
+    ['cityId'],
+  );
+
+  const { text, parameters } = select(createContext(), { cityId: 1 }, { id: 'ann' });
+
+  expect([text, parameters]).toEqual(['select $1, $1, $2', ['ann', 1]]);
+});

@@ -22,7 +22,7 @@ const writes = memberEndpoints.filter(
   ({ name, endpoint }) => endpoint.method !== 'GET' && !excludedWrites.includes(name),
 );
 // Reporting and blocking back are allowed across a block, and neither reaches the other member.
-const safetyTables = ['blocks', 'reports', 'moderation_cases', 'case_photos'];
+const safetyTables = ['blocks', 'blocks_either_way', 'reports', 'moderation_cases', 'case_photos'];
 
 // Alice blocks Bob, her match, and Carol, who is still in her stack.
 const directions = [

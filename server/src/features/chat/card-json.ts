@@ -2,7 +2,7 @@ import type { Fragment, Sql } from '../../platform/db/connection.ts';
 import { jsonArray } from '../../platform/db/json.ts';
 import { buildEventSummaryJson } from '../events/index.ts';
 import { buildVenueAddressJson } from '../maps/index.ts';
-import { venueSummaryJson } from '../venues/index.ts';
+import { buildProvenance, venueSummaryJson } from '../venues/index.ts';
 
 /** Counts the visible reviews of `venues v` by anyone but the given member and the member who added it. */
 export function countIndependentReviews(sql: Sql, memberIdColumn: string): Fragment {
@@ -20,8 +20,7 @@ function selectMatchMemberIds(sql: Sql, matchIdColumn: string): Fragment {
 function buildBackgroundJson(sql: Sql): Fragment {
   return sql`(
     select json_build_object(
-      'listing', case
-        when v.verified_at is not null then 'verified' when v.source = 'import' then 'imported' else 'community' end,
+      'listing', ${buildProvenance(sql)},
       'independentReviewCount', independent.review_count,
       'usualSpendFen', v.usual_spend_fen,
       'warnings', array_remove(array[

@@ -3,8 +3,7 @@ import type { ParsedInputOf } from '@expat/contract/core/endpoint';
 import type { Context } from '../../platform/context.ts';
 import type { Fragment } from '../../platform/db/connection.ts';
 import { literal } from '../../platform/db/paging.ts';
-import { precompile } from '../../platform/db/precompile.ts';
-import type { Viewer } from '../../platform/http/route.ts';
+import { precompileRead, type Viewer } from '../../platform/http/route.ts';
 import { buildHeaderFields, buildMessageJson } from './message-json.ts';
 import { selectOpenChat } from './open-chats.ts';
 
@@ -27,4 +26,4 @@ function buildMessagePage(
     ) page`;
 }
 
-export const selectMessagePage = precompile(buildMessagePage, ['matchId', 'cursor']);
+export const selectMessagePage = precompileRead(buildMessagePage, ['matchId', 'cursor']);

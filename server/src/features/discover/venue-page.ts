@@ -3,12 +3,10 @@ import type { discover } from '@expat/contract/discover';
 import type { Context } from '../../platform/context.ts';
 import type { Fragment, Sql } from '../../platform/db/connection.ts';
 import { jsonArray } from '../../platform/db/json.ts';
-import { precompile } from '../../platform/db/precompile.ts';
-import type { Viewer } from '../../platform/http/route.ts';
+import { precompileRead, type Viewer } from '../../platform/http/route.ts';
 import { buildVenueAddressJson } from '../maps/index.ts';
-import { photoJson } from '../media/index.ts';
 import { isRequestedVenue, selectReviewPage } from '../reviews/index.ts';
-import { buildPartnerLinksJson, venueSummaryJson } from '../venues/index.ts';
+import { buildPartnerLinksJson, buildProvenance, venueSummaryJson } from '../venues/index.ts';
 import { visibleTo } from '../visibility/index.ts';
 import { buildEventsRail, buildGuidesRail, buildStoriesRail, selectTaggedStoryIds } from './rails.ts';
 
@@ -19,11 +17,10 @@ function buildGalleryJson(sql: Sql, viewerId: string): Fragment {
   return jsonArray(
     sql,
     sql`
-      select ${photoJson(sql, 'newest.id')} from (
-        select unnest(r.photos) as id from reviews r
-        where r.venue_id = v.id and r.photos <> '{}' and r.status = 'visible'
-          and ${visibleTo(sql, viewerId, { member: 'r.author_id' })}
-        order by r.created_at desc, r.id desc limit 10) newest`,
+      select json_array_elements(r.photos_json) from reviews r
+      where r.venue_id = v.id and r.photos <> '{}' and r.status = 'visible'
+        and ${visibleTo(sql, viewerId, { member: 'r.author_id' })}
+      order by r.created_at desc, r.id desc limit 10`,
   );
 }
 
@@ -38,8 +35,7 @@ function buildVenuePage(
     select json_build_object(
       'venue', ${venueSummaryJson(sql, 'v.id', viewer.id)}, 'address', ${buildVenueAddressJson(sql, 'v.id')},
       'hours', v.hours, 'partnerLinks', ${buildPartnerLinksJson(sql, 'v')}, 'status', v.status,
-      'provenance', case
-        when v.verified_at is not null then 'verified' when v.source = 'import' then 'imported' else 'community' end,
+      'provenance', ${buildProvenance(sql)},
       'stats', (select stats from venue_review_stats where venue_id = v.id),
       'gallery', ${buildGalleryJson(sql, viewer.id)},
       'hasOwnReview', exists (select from reviews where author_id = ${viewer.id} and venue_id = v.id),
@@ -50,4 +46,4 @@ function buildVenuePage(
     from venues v where ${isRequestedVenue(sql, venueId, viewer.id)}`;
 }
 
-export const selectVenuePage = precompile(buildVenuePage, ['venueId']);
+export const selectVenuePage = precompileRead(buildVenuePage, ['venueId']);

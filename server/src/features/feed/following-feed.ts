@@ -3,8 +3,7 @@ import type { feed } from '@expat/contract/feed';
 import type { Context } from '../../platform/context.ts';
 import type { Fragment } from '../../platform/db/connection.ts';
 import { byTime, literal, pageJson } from '../../platform/db/paging.ts';
-import { precompile } from '../../platform/db/precompile.ts';
-import type { Viewer } from '../../platform/http/route.ts';
+import { precompileRead, type Viewer } from '../../platform/http/route.ts';
 import { buildExpertsJson } from '../follows/index.ts';
 import { buildPostJson, isPostVisible } from './post-json.ts';
 
@@ -62,4 +61,4 @@ function buildFollowingFeed(
     ${pageJson(sql, limit, rows, sql`'suggestedExperts', ${suggestedExperts}`)}`;
 }
 
-export const selectFollowingFeed = precompile(buildFollowingFeed, []);
+export const selectFollowingFeed = precompileRead(buildFollowingFeed, []);

@@ -2,9 +2,9 @@ import type { Context } from '../../platform/context.ts';
 import type { Fragment, Sql } from '../../platform/db/connection.ts';
 import { buildEventSummaryJson } from '../events/index.ts';
 import { citySummaryJson } from '../geo/index.ts';
-import { buildVideoJson, photosJson } from '../media/index.ts';
+import { buildVideoJson } from '../media/index.ts';
 import { memberSummaryJson } from '../profiles/index.ts';
-import { venueSummaryJson } from '../venues/index.ts';
+import { buildVenueRowJson } from '../venues/index.ts';
 import { visibleTo } from '../visibility/index.ts';
 
 /** Whether the viewer may see the `posts` row aliased `p`. */
@@ -12,24 +12,22 @@ export function isPostVisible(sql: Sql, viewerId: string): Fragment {
   return visibleTo(sql, viewerId, { member: 'p.author_id', status: 'p.status' });
 }
 
-/** The `json_build_object` arguments of a `Post`, over the `posts` row aliased `p`. */
-export function buildPostFields({ sql, clock }: Context, viewerId: string): Fragment {
+/** The `Post` of the `posts` row aliased `p`. `extraFields` are further `json_build_object` arguments. */
+export function buildPostJson({ sql, clock }: Context, viewerId: string, extraFields?: Fragment): Fragment {
   // `isLiked` is a scalar subquery because PostgreSQL may plan EXISTS as a hash of all the viewer's likes.
-  return sql`
-    'id', p.id, 'author', ${memberSummaryJson(sql, 'p.author_id')}, 'text', p.text,
-    'isHidden', p.status = 'hidden', 'editedAt', p.edited_at, 'createdAt', p.created_at,
-    'photos', ${photosJson(sql, 'p.photos')},
-    'video', case when p.video_id is not null then ${buildVideoJson(sql, 'p.video_id')} end,
-    'venue', case when p.venue_id is not null and (select status from venues where id = p.venue_id) <> 'hidden'
-      then ${venueSummaryJson(sql, 'p.venue_id', viewerId)} end,
-    'event', case when p.event_id is not null then ${buildEventSummaryJson(sql, 'p.event_id', viewerId, clock.now())} end,
-    'city', ${citySummaryJson(sql, 'p.city_id')},
-    'likeCount', coalesce((select like_count from post_stats where post_id = p.id), 0),
-    'commentCount', coalesce((select comment_count from post_stats where post_id = p.id), 0),
-    'isLiked', coalesce((select true from post_likes where post_id = p.id and member_id = ${viewerId}), false)`;
-}
-
-/** The `Post` of the `posts` row aliased `p`. */
-export function buildPostJson(ctx: Context, viewerId: string): Fragment {
-  return ctx.sql`json_build_object(${buildPostFields(ctx, viewerId)})`;
+  return sql`(
+    select json_build_object(
+      'id', p.id, 'author', ${memberSummaryJson(sql, 'p.author_id')}, 'text', p.text,
+      'isHidden', p.status = 'hidden', 'editedAt', p.edited_at, 'createdAt', p.created_at, 'photos', p.photos_json,
+      'video', case when p.video_id is not null then ${buildVideoJson(sql, 'p.video_id')} end,
+      'venue', case when p.venue_id is not null then (
+        select ${buildVenueRowJson(sql, viewerId)} from venues venue
+        where venue.id = p.venue_id and venue.status <> 'hidden') end,
+      'event', case when p.event_id is not null then ${buildEventSummaryJson(sql, 'p.event_id', viewerId, clock.now())} end,
+      'city', ${citySummaryJson(sql, 'p.city_id')},
+      'likeCount', coalesce(stats.like_count, 0), 'commentCount', coalesce(stats.comment_count, 0),
+      'isLiked', (stats.like_count > 0) is true
+        and (select true from post_likes where post_id = p.id and member_id = ${viewerId}) is true
+      ${extraFields ? sql`, ${extraFields}` : sql``})
+    from (select) single_row left join post_stats stats on stats.post_id = p.id)`;
 }

@@ -1,6 +1,6 @@
 import { feed } from '@expat/contract/feed';
 import type { Feature } from '../../platform/feature.ts';
-import { action, read, write } from '../../platform/http/route.ts';
+import { action, precompiledRead, read, write } from '../../platform/http/route.ts';
 import { deletePost, updatePost } from './change-post.ts';
 import { createComment, deleteComment, updateComment } from './comments.ts';
 import { createPost } from './create-post.ts';
@@ -11,7 +11,7 @@ import { selectTrendingFeed } from './trending-feed.ts';
 
 export const feedFeature: Feature = {
   routes: [
-    read(feed.listFollowing, selectFollowingFeed),
+    precompiledRead(feed.listFollowing, selectFollowingFeed),
     read(feed.listTrending, selectTrendingFeed),
     read(feed.listByMember, selectMemberPosts),
     read(feed.getPost, selectPostWithComments),

@@ -4,7 +4,7 @@ import type { Context } from '../../platform/context.ts';
 import type { Fragment } from '../../platform/db/connection.ts';
 import { byTime, literal, pageJson } from '../../platform/db/paging.ts';
 import type { Viewer } from '../../platform/http/route.ts';
-import { buildPostFields, isPostVisible } from './post-json.ts';
+import { buildPostJson, isPostVisible } from './post-json.ts';
 
 interface TrendingCursor {
   /** The `post_stats.short_id` values in rank order, joined by dots. Undefined on the first page. */
@@ -55,7 +55,7 @@ export function selectTrendingFeed(
       and ((select short_id from post_stats where post_id = p.id) = any(${shortIds})) is not true
     order by ${keyset.order} limit ${rowCount}`;
   const rows = sql`
-    select json_build_object(${buildPostFields(ctx, viewer.id)}, 'isTrending', p.is_trending) as item,
+    select ${buildPostJson(ctx, viewer.id, sql`'isTrending', p.is_trending`)} as item,
       (select array_to_string(short_ids, '.') from ranking) || '~' || p.position as cursor
     from ((${rankedPosts}) union all (${otherPosts})) p`;
 

@@ -6,7 +6,7 @@ import { jsonArray } from '../../platform/db/json.ts';
 import { literal } from '../../platform/db/paging.ts';
 import type { Viewer } from '../../platform/http/route.ts';
 import { found, Refusal } from '../../platform/refusal.ts';
-import { isEligible } from './eligibility.ts';
+import { isEligible, selectDecidedIds } from './eligibility.ts';
 import { buildRankedCardsJson } from './ranking.ts';
 
 const maxCandidates = 200;
@@ -55,7 +55,9 @@ export function selectMetTonight(
 ): Fragment {
   const { sql } = ctx;
   const candidateIds = sql`
+    with decided as (${selectDecidedIds(ctx, viewer.id)})
     select u.id from met_tonight_guests g join users u on u.id = g.member_id
+    join tickets t on t.event_id = g.event_id and t.user_id = g.member_id and t.state = 'checkedIn'
     where g.event_id = e.id and ${isMetTonightOpen(ctx)} and ${hasJoined(sql, viewer.id)}
       and ${isEligible(ctx, viewer.id, { status })}
     limit ${literal(sql, maxCandidates)}`;

@@ -1,54 +1,23 @@
-import { matchingLimits, type Reason } from '@expat/contract/matching';
+import { matchingLimits } from '@expat/contract/matching';
 import type { Context } from '../../platform/context.ts';
 import type { Fragment, Sql } from '../../platform/db/connection.ts';
 import { jsonArray } from '../../platform/db/json.ts';
 import { literal } from '../../platform/db/paging.ts';
 import { buildProfileJson } from '../profiles/index.ts';
 import { venueSummaryJson } from '../venues/index.ts';
-import { buildMatchKind } from './match-json.ts';
+import { deriveMatchKind } from './match-json.ts';
+import { factorScoresSql, profileScoreSql, sharedIdsSql, viewerSetsSql } from './profile-factors.ts';
 
-/** Each id that is in both array columns scores `points`, for up to `maxCount` ids. */
-interface ProfileFactor {
-  kind: Reason['kind'];
-  columns: [candidate: string, viewer: string];
-  points: number;
-  maxCount: number;
-}
-
-// prettier-ignore
-const profileFactors: ProfileFactor[] = [
-  { kind: 'interests', columns: ['u.interests', 'me.interests'], points: 4, maxCount: 5 },
-  { kind: 'tastes', columns: ['u.tastes', 'me.tastes'], points: 2, maxCount: 4 },
-  { kind: 'countries', columns: ['u.countries_visited', 'me.countries_visited'], points: 1, maxCount: 4 },
-  { kind: 'speaksWhatYouLearn', columns: ['u.languages_spoken', 'me.languages_learning'], points: 5, maxCount: 1 },
-  { kind: 'learnsWhatYouSpeak', columns: ['u.languages_learning', 'me.languages_spoken'], points: 3, maxCount: 1 },
-  { kind: 'languages', columns: ['u.languages_spoken', 'me.languages_spoken'], points: 2, maxCount: 1 },
-];
 const venueFactor = { points: 5, maxCount: 2 };
 const maxReasons = 3;
 
 // Venues in common cost index lookups for each candidate, so only this many of the best are checked.
 const shortlistSize = 40;
 
-function selectSharedIds({ columns: [candidate, viewer], maxCount }: ProfileFactor): string {
-  return `select item from (select unnest(${candidate})) items (item) where item = any(${viewer}) limit ${maxCount}`;
-}
-
-function buildFactorScore(factor: ProfileFactor): string {
-  const count = factor.maxCount === 1 ? '1' : `cardinality(array(${selectSharedIds(factor)}))`;
-  return `case when ${factor.columns.join(' && ')} then ${factor.points} * ${count} else 0 end`;
-}
-
-// Built once, from the constants above only.
-const profileScoreSql = profileFactors.map(buildFactorScore).join(' + ');
-const profileReasonsSql = profileFactors
-  .map((factor) => `('${factor.kind}', array_to_json(array(${selectSharedIds(factor)})), ${factor.points})`)
-  .join(', ');
-
+/** 3 points for activity within a day, 2 within a week and 1 within 30 days. */
 function buildActivityScore({ sql, clock }: Context): Fragment {
   const idleTime = sql`${clock.now()}::timestamptz - u.last_active_at`;
-  return sql`case when ${idleTime} < '1 day' then 3 when ${idleTime} < '7 days' then 2
-    when ${idleTime} < '30 days' then 1 else 0 end`;
+  return sql`3 - width_bucket(${idleTime}, '{1 day, 7 days, 30 days}'::interval[])`;
 }
 
 /** The venues that the member in `idColumn` saved or rated 4 or more, each with its reason kind. */
@@ -78,6 +47,7 @@ function selectSharedVenues(sql: Sql): Fragment {
 }
 
 function buildReasonsJson(sql: Sql, viewerId: string): Fragment {
+  const venuePoints = literal(sql, venueFactor.points);
   const venuesJson = jsonArray(
     sql,
     sql`select ${venueSummaryJson(sql, 'shared.id', viewerId)} from unnest(venue_ids) shared (id)`,
@@ -85,15 +55,13 @@ function buildReasonsJson(sql: Sql, viewerId: string): Fragment {
   return jsonArray(
     sql,
     sql`
-      select json_build_object('kind', kind, 'items', items)
+      select json_build_object('kind', kind, 'items', coalesce(${sql.unsafe(sharedIdsSql)}, ${venuesJson}))
       from (
-        values ${sql.unsafe(profileReasonsSql)}
+        select *, null::uuid[] as venue_ids from (${sql.unsafe(factorScoresSql)}) factors where score > 0
         union all
-        select kind, ${venuesJson}, ${literal(sql, venueFactor.points)} from shared_venues where member_id = u.id
-      ) reasons (kind, items, points)
-      where json_array_length(items) > 0
-      order by points * json_array_length(items) desc, points desc, kind
-      limit ${literal(sql, maxReasons)}`,
+        select kind, ${venuePoints}, ${venuePoints} * cardinality(venue_ids), venue_ids
+        from shared_venues where member_id = u.id
+        order by score desc, points desc, kind limit ${literal(sql, maxReasons)}) reasons`,
   );
 }
 
@@ -111,9 +79,10 @@ export function buildRankedCardsJson(
   return jsonArray(
     sql,
     sql`
-      with shortlist as materialized (
+      with viewer_sets as materialized (select ${sql.unsafe(viewerSetsSql)}
+      ), shortlist as materialized (
         select u.id, u.last_active_at, ${sql.unsafe(profileScoreSql)} + ${buildActivityScore(ctx)} as score
-        from users u where u.id = any(array(${candidateIds}))
+        from viewer_sets, users u where u.id = any(array(${candidateIds}))
         order by score desc, u.last_active_at desc, u.id
         limit ${literal(sql, shortlistSize)}
       ), viewer_venues as materialized (${selectFavouriteVenues(sql, 'me.id')}
@@ -126,9 +95,9 @@ export function buildRankedCardsJson(
         limit ${literal(sql, matchingLimits.stackSize)})
       select (
         select json_build_object(
-          'profile', ${buildProfileJson(ctx, viewerId)}, 'matchKind', ${buildMatchKind(sql, 'me.id', 'u.id')},
+          'profile', ${buildProfileJson(ctx, viewerId)}, 'matchKind', ${deriveMatchKind(sql, sql`array[me.status, u.status]`)},
           'reasons', ${buildReasonsJson(sql, viewerId)}, 'trip', ${tripJson ?? sql`null`})
-        from users u where u.id = ranked.id)
+        from viewer_sets, users u where u.id = ranked.id)
       from ranked`,
   );
 }

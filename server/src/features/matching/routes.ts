@@ -1,6 +1,6 @@
 import { matching } from '@expat/contract/matching';
 import type { Feature } from '../../platform/feature.ts';
-import { action, read } from '../../platform/http/route.ts';
+import { action, precompiledRead, read } from '../../platform/http/route.ts';
 import { deleteExpiredRowsJob } from './clean-up.ts';
 import { endMatch } from './end-match.ts';
 import { selectMetTonight, setMetTonightJoined } from './met-tonight.ts';
@@ -10,7 +10,7 @@ import { deleteTrip, saveTrip, selectTrips } from './trips.ts';
 
 export const matchingFeature: Feature = {
   routes: [
-    read(matching.getStack, selectStack),
+    precompiledRead(matching.getStack, selectStack),
     action(matching.recordDecision, recordDecision),
     action(matching.endMatch, endMatch),
     read(matching.getMetTonight, selectMetTonight),

@@ -3,9 +3,8 @@ import type { matching } from '@expat/contract/matching';
 import type { Context } from '../../platform/context.ts';
 import type { Fragment } from '../../platform/db/connection.ts';
 import { literal } from '../../platform/db/paging.ts';
-import { precompile } from '../../platform/db/precompile.ts';
-import type { Viewer } from '../../platform/http/route.ts';
-import { isEligible } from './eligibility.ts';
+import { precompileRead, type Viewer } from '../../platform/http/route.ts';
+import { isEligible, selectDecidedIds } from './eligibility.ts';
 import { buildOpenEventsJson } from './met-tonight.ts';
 import { buildRankedCardsJson } from './ranking.ts';
 
@@ -22,9 +21,11 @@ function selectCandidateIds(ctx: Context, viewerId: string, filters: StackFilter
   const isCandidate = isEligible(ctx, viewerId, filters);
   const isResidentCandidate = cityId ? sql`u.home_city_id = ${cityId} and ${isCandidate}` : isCandidate;
 
+  // With the limit hidden in a subselect, the planner walks the index however few residents it expects.
   const residentsAndLikers = sql`
+    with decided as (${selectDecidedIds(ctx, viewerId)})
     (select u.id from users u where ${isResidentCandidate}
-      order by u.last_active_at desc limit ${literal(sql, maxCandidates.residents)})
+      order by u.last_active_at desc limit (select ${literal(sql, maxCandidates.residents)}))
     union all
     (select from_id from (
         select from_id from likes where to_id = ${viewerId} and value = 'like'
@@ -61,4 +62,4 @@ function buildStack(ctx: Context, filters: StackFilters, viewer: Viewer): Fragme
     from users me where me.id = ${viewer.id}`;
 }
 
-export const selectStack = precompile(buildStack, ['cityId', 'minAge', 'maxAge']);
+export const selectStack = precompileRead(buildStack, ['cityId', 'minAge', 'maxAge']);

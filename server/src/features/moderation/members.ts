@@ -8,7 +8,6 @@ import { found, Refusal } from '../../platform/refusal.ts';
 import { runTransaction } from '../../platform/transaction.ts';
 import { endAllSessions, parseAddress } from '../accounts/index.ts';
 import { logEditorAction } from '../audit/index.ts';
-import { photoJson } from '../media/index.ts';
 import { notifyMembers } from '../notifications/index.ts';
 import { cancelMemberTickets } from '../tickets/index.ts';
 
@@ -21,7 +20,7 @@ interface MemberFlags {
 /** The `MemberRecord` of a row of `users u`. */
 export function buildMemberRecordJson(sql: Sql): Fragment {
   return sql`json_build_object(
-    'id', u.id, 'displayName', u.display_name, 'photo', ${photoJson(sql, 'u.portrait_id')}, 'isExpert', u.is_expert,
+    'id', u.id, 'displayName', u.display_name, 'photo', u.summary_json -> 'photo', 'isExpert', u.is_expert,
     'isEditor', u.role = 'editor', 'isSuspended', u.suspended_at is not null, 'createdAt', u.created_at,
     'hiddenCaseCount', (
       select count(*) from moderation_cases earlier where earlier.author_id = u.id and earlier.state = 'hidden'))`;

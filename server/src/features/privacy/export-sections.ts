@@ -2,24 +2,24 @@ export interface ExportSection {
   table: string;
   /** A row is exported if one of these columns holds the member's ID. */
   ownerColumns: string[];
-  /** Credentials, and data that belongs to another member. */
+  /** Credentials, derived columns, and data that belongs to another member. */
   omittedColumns?: string[];
 }
 
 export const exportSections: Record<string, ExportSection> = {
-  profile: { table: 'users', ownerColumns: ['id'], omittedColumns: ['auth_subject'] },
+  profile: { table: 'users', ownerColumns: ['id'], omittedColumns: ['auth_subject', 'summary_json'] },
   termsAcceptances: { table: 'terms_acceptances', ownerColumns: ['user_id'] },
   sessions: { table: 'sessions', ownerColumns: ['user_id'], omittedColumns: ['id'] },
   media: { table: 'media', ownerColumns: ['owner_id'] },
   addedVenues: {
     table: 'venues',
     ownerColumns: ['added_by'],
-    omittedColumns: ['search_words', 'search_keys'],
+    omittedColumns: ['search_words', 'search_keys', 'cover_json', 'cover_author_id'],
   },
   savedVenues: { table: 'saved_venues', ownerColumns: ['member_id'] },
-  reviews: { table: 'reviews', ownerColumns: ['author_id'] },
+  reviews: { table: 'reviews', ownerColumns: ['author_id'], omittedColumns: ['photos_json'] },
   guides: { table: 'guides', ownerColumns: ['editor_id'] },
-  posts: { table: 'posts', ownerColumns: ['author_id'] },
+  posts: { table: 'posts', ownerColumns: ['author_id'], omittedColumns: ['photos_json'] },
   postLikes: { table: 'post_likes', ownerColumns: ['member_id'] },
   comments: { table: 'comments', ownerColumns: ['author_id'] },
   stories: { table: 'stories', ownerColumns: ['author_id'] },

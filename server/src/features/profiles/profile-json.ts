@@ -1,7 +1,6 @@
 import type { Context } from '../../platform/context.ts';
 import type { Fragment } from '../../platform/db/connection.ts';
 import { cityJson, citySummaryJson } from '../geo/index.ts';
-import { photosJson } from '../media/index.ts';
 
 /** The age of the row `users u`. The subselect computes the year once per statement. */
 export function buildAge({ sql, clock }: Context): Fragment {
@@ -14,7 +13,7 @@ export function buildProfileJson(ctx: Context, viewerId: string): Fragment {
   const isWithheld = sql`u.is_withheld and u.id <> ${viewerId}`;
   return sql`json_build_object(
     'id', u.id, 'displayName', u.display_name, 'isExpert', u.is_expert,
-    'photos', case when ${isWithheld} then '[]' else ${photosJson(sql, 'u.photos')} end,
+    'photos', case when ${isWithheld} then '[]' else build_photos_json(u.photos) end,
     'bio', case when ${isWithheld} then '' else u.bio end,
     'age', ${buildAge(ctx)},
     'homeCity', ${citySummaryJson(sql, 'u.home_city_id')}, 'nationality', u.nationality,

@@ -46,8 +46,8 @@ export async function refreshReviewStats(sql: Sql, venueIds: string[]): Promise<
     update venues v
     set rating_sum = computed.rating_sum, review_count = computed.review_count, tags = computed.tags,
       usual_spend_fen = computed.usual_spend_fen,
-      cover_id = (
-        select photos[1] from reviews where venue_id = v.id and photos <> '{}' and status = 'visible'
+      (cover_json, cover_author_id) = (
+        select photos_json -> 0, author_id from reviews where venue_id = v.id and photos <> '{}' and status = 'visible'
         order by created_at, id limit 1)
     from computed where v.id = computed.id`;
 }

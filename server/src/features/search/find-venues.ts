@@ -1,10 +1,10 @@
 import type { ParsedInputOf } from '@expat/contract/core/endpoint';
 import type { search } from '@expat/contract/search';
+import type { Claims } from '../../platform/auth/tokens.ts';
 import type { Context } from '../../platform/context.ts';
 import type { Fragment, Sql } from '../../platform/db/connection.ts';
 import { literal, pageJson } from '../../platform/db/paging.ts';
-import { precompile } from '../../platform/db/precompile.ts';
-import type { Viewer } from '../../platform/http/route.ts';
+import { precompileRead, type Viewer } from '../../platform/http/route.ts';
 import { roundPosition } from '../geo/index.ts';
 import { buildVenueWithCityJson, formatFacet } from '../venues/index.ts';
 import {
@@ -124,13 +124,13 @@ function buildResultPage({ sql }: Context, input: ResolvedSearch, viewer: Viewer
   );
 }
 
-const selectResultPage = precompile(buildResultPage, ['cityId', 'tags', 'minRating', 'tiers', 'after']);
+const selectResultPage = precompileRead(buildResultPage, ['cityId', 'tags', 'minRating', 'tiers', 'after']);
 
-export function selectVenueResults(ctx: Context, input: SearchInput, viewer: Viewer): Fragment {
+export function selectVenueResults(ctx: Context, input: SearchInput, claims: Claims): Fragment {
   const { sort, cityId, lat, lng, tags, minRating, limit } = input;
   const { tierIndex: firstTierIndex, after } = parseCursor(input.cursor);
   const tiers = buildTiers(input).slice(firstTierIndex);
   const hasWholeNameTier = sort === 'relevance' && input.query !== '';
   const options = { sort, cityId, lat, lng, tags, minRating, limit };
-  return selectResultPage(ctx, { ...options, tiers, firstTierIndex, hasWholeNameTier, after }, viewer);
+  return selectResultPage(ctx, { ...options, tiers, firstTierIndex, hasWholeNameTier, after }, claims);
 }

@@ -12,5 +12,11 @@ export {
   splitBilingualText,
   type VenueNames,
 } from './split-names.ts';
-export { buildVenueCoverJson, buildVenueWithCityJson, venueSummaryJson } from './venue-json.ts';
+export {
+  buildProvenance,
+  buildVenueCoverJson,
+  buildVenueRowJson,
+  buildVenueWithCityJson,
+  venueSummaryJson,
+} from './venue-json.ts';
 export { buildVenueRow } from './venue-row.ts';

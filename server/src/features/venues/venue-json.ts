@@ -1,11 +1,11 @@
 import type { Fragment, Sql } from '../../platform/db/connection.ts';
 import { cityJson } from '../geo/index.ts';
-import { photoJson } from '../media/index.ts';
 import { type Audience, isUnblockedFor } from '../visibility/index.ts';
 
 /** The cover `Photo` of the venue aliased `venue`, or null. A cover is a review's photo, so blocks apply to it. */
 export function buildVenueCoverJson(sql: Sql, audience: Audience): Fragment {
-  return photoJson(sql, 'venue.cover_id', isUnblockedFor(sql, audience, 'photo.owner_id'));
+  return sql`case when venue.cover_json is not null and ${isUnblockedFor(sql, audience, 'venue.cover_author_id')}
+    then venue.cover_json end`;
 }
 
 function listSummaryFields(sql: Sql, audience: Audience): Fragment {
@@ -16,10 +16,14 @@ function listSummaryFields(sql: Sql, audience: Audience): Fragment {
     'avgRating', venue.avg_rating, 'reviewCount', venue.review_count, 'cover', ${buildVenueCoverJson(sql, audience)}`;
 }
 
+/** The `VenueSummary` of the `venues` row aliased `venue`. */
+export function buildVenueRowJson(sql: Sql, audience: Audience): Fragment {
+  return sql`json_build_object(${listSummaryFields(sql, audience)})`;
+}
+
 /** The `VenueSummary` of the id in a column, such as `p.venue_id`, or null. */
 export function venueSummaryJson(sql: Sql, idColumn: string, audience: Audience): Fragment {
-  return sql`(
-    select json_build_object(${listSummaryFields(sql, audience)}) from venues venue where venue.id = ${sql(idColumn)})`;
+  return sql`(select ${buildVenueRowJson(sql, audience)} from venues venue where venue.id = ${sql(idColumn)})`;
 }
 
 /** The `VenueWithCity` of the ID in `idColumn`, or null. */
@@ -27,4 +31,10 @@ export function buildVenueWithCityJson(sql: Sql, idColumn: string, audience: Aud
   return sql`(
     select json_build_object(${listSummaryFields(sql, audience)}, 'city', ${cityJson(sql, 'venue.city_id')})
     from venues venue where venue.id = ${sql(idColumn)})`;
+}
+
+/** Who vouches for the venue aliased `v`: 'verified', 'imported' or 'community'. */
+export function buildProvenance(sql: Sql): Fragment {
+  return sql`case
+    when v.verified_at is not null then 'verified' when v.source = 'import' then 'imported' else 'community' end`;
 }

@@ -10,23 +10,22 @@ interface PendingWrite {
 const maxGroupSize = 8;
 const pendingWritesByPool = new Map<Database, PendingWrite[]>();
 
-function executeSeparately(sql: Database, writes: PendingWrite[]): void {
-  for (const { statement, resolve } of writes) resolve(sql`${statement}`);
-}
-
 async function executeGroup(sql: Database, writes: PendingWrite[]): Promise<void> {
-  if (writes.length === 1) return executeSeparately(sql, writes);
+  if (writes.length === 1) return writes[0]?.resolve(writes[0].statement);
   try {
     const [, ...results] = await sql.batch([
       // A group holds unrelated locks in no fixed order, so it gives up long before it could cause a deadlock error.
       sql`select set_config('lock_timeout', '20ms', true)`,
-      ...writes.map(({ statement }) => sql`${statement}`),
+      ...writes.map(({ statement }) => statement),
     ]);
     results.forEach((rows, index) => writes[index]?.resolve(rows));
   } catch (error) {
     // PostgreSQL rolled the whole group back. After a connection error its outcome is unknown.
-    if (error instanceof postgres.PostgresError && error.severity === 'ERROR') executeSeparately(sql, writes);
-    else for (const { reject } of writes) reject(error);
+    const isRolledBack = error instanceof postgres.PostgresError && error.severity === 'ERROR';
+    for (const { statement, resolve, reject } of writes) {
+      if (isRolledBack) resolve(sql`${statement}`);
+      else reject(error);
+    }
   }
 }
 

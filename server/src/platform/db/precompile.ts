@@ -22,9 +22,26 @@ function mapLeaves<Value>(value: Value, mapLeaf: (leaf: unknown) => unknown): Va
   return copy;
 }
 
+/** Splits `statement` at its parameters. A repeated placeholder is bound once and then referenced by its number. */
+function splitStatement(statement: Fragment): Pick<Template, 'strings' | 'parameters'> {
+  const [firstPart = '', ...parts] = statement.text.replace(/\n\s+/g, '\n').split(/\$\d+/);
+  const strings = [firstPart];
+  const parameters: unknown[] = [];
+  for (const [index, part] of parts.entries()) {
+    const parameter: unknown = statement.parameters[index];
+    if (typeof parameter === 'symbol' && parameters.includes(parameter)) {
+      strings[strings.length - 1] += `$${parameters.indexOf(parameter) + 1}${part}`;
+    } else {
+      parameters.push(parameter);
+      strings.push(part);
+    }
+  }
+  return { strings: Object.assign(strings, { raw: strings }), parameters };
+}
+
 /**
  * Caches the SQL text that `build` generates, because nesting a hundred fragments costs more CPU than the rest
- * of a request. No result is cached.
+ * of a request. No result is cached. The statement must be run whole, not nested in one with other parameters.
  *
  * `build` receives symbols in place of the current time, the viewer's fields and the input fields listed in
  * `boundFields`. It may bind them and test whether they are set, but must not compare them; any other use throws.
@@ -51,9 +68,8 @@ export function precompile<Input extends object, Viewer = void>(
       placeholders.push(Symbol('placeholder'));
       return placeholders.at(-1);
     });
-    const { text, parameters } = build({ sql, clock: { now: () => now } } as Context, input, viewer);
-    const strings = text.replace(/\n\s+/g, '\n').split(/\$\d+/);
-    return { strings: Object.assign(strings, { raw: strings }), parameters, placeholders };
+    const statement = build({ sql, clock: { now: () => now } } as Context, input, viewer);
+    return { ...splitStatement(statement), placeholders };
   }
 
   return (ctx, input, viewer) => {

@@ -4,7 +4,6 @@ import { socketPath } from '@expat/contract/core/socket';
 import staticFiles from '@fastify/static';
 import websocket from '@fastify/websocket';
 import { fastify, type FastifyBaseLogger, type FastifyInstance, LogController } from 'fastify';
-import helmet from 'helmet';
 import type { Context } from '../context.ts';
 import { serveSocket } from '../realtime/connection.ts';
 import type { SocketHub } from '../realtime/hub.ts';
@@ -13,6 +12,12 @@ import { sendError } from './errors.ts';
 import type { Route } from './route.ts';
 
 const idleConnectionMs = 120_000;
+// The server sends no HTML, so the other browser headers would only add 500 bytes to each response.
+const securityHeaders = {
+  'content-security-policy': "default-src 'none'; frame-ancestors 'none'",
+  'strict-transport-security': 'max-age=31536000',
+  'x-content-type-options': 'nosniff',
+};
 const socketOptions = {
   maxPayload: transportLimits.socketFrameBytes,
   // A phone that lost its network never answers a close frame, and the default of 30 s outlasts the shutdown timeout.
@@ -45,6 +50,7 @@ export async function createHttp(ctx: Context, routes: Route[], hub: SocketHub):
   const loggerInstance: FastifyBaseLogger = ctx.log;
   const http = fastify({
     loggerInstance,
+    childLoggerFactory: (logger) => logger,
     // Addresses hold search words and ids, so requests are logged by route below.
     logController: new LogController({ disableRequestLogging: true }),
     bodyLimit: transportLimits.jsonBodyBytes,
@@ -64,11 +70,10 @@ export async function createHttp(ctx: Context, routes: Route[], hub: SocketHub):
     done();
   });
 
-  // Created once. Fastify's helmet plugin would rebuild the middleware for every request.
-  const setSecurityHeaders = helmet();
-  http.addHook('onRequest', (request, reply, done) =>
-    setSecurityHeaders(request.raw, reply.raw, () => done()),
-  );
+  http.addHook('onRequest', (_request, reply, done) => {
+    reply.headers(securityHeaders);
+    done();
+  });
   await http.register(staticFiles, { serve: false });
   await http.register(websocket, {
     options: socketOptions,

@@ -11,6 +11,7 @@ import type { Claims } from '../auth/tokens.ts';
 import type { Context } from '../context.ts';
 import type { Fragment } from '../db/connection.ts';
 import { literal } from '../db/paging.ts';
+import { precompile } from '../db/precompile.ts';
 import { createLazyValue } from '../lazy.ts';
 import type { RateRule } from '../rate-limits.ts';
 import { Refusal } from '../refusal.ts';
@@ -67,33 +68,33 @@ function readClaims(ctx: Context, request: FastifyRequest): Claims {
 
 const viewerOf = ({ memberId, sessionId }: Claims): Viewer => ({ id: memberId, sessionId });
 
-/** Selects the `Standing` of `claims` and, if it is sufficient for `access`, the JSON of `statement` as `body`. */
-export function selectAuthorizedBody(
-  ctx: Context,
-  claims: Claims,
-  access: Access,
-  statement: Fragment,
-): Fragment {
-  return ctx.sql`
-    select level, is_due_touch, case when level >= ${literal(ctx.sql, levelOf(access))} then (${statement}) end as body
+/** Selects one JSON value. No row means `not_found`. */
+type BodySelect<Input> = (ctx: Context, input: Input, viewer: Viewer) => Fragment;
+/** Selects the `Standing` of `claims` and, if it is sufficient, the response as `body`. */
+type AuthorizedSelect<Input> = (ctx: Context, input: Input, claims: Claims) => Fragment;
+
+function authorizeSelect<Input>(access: Access, select: BodySelect<Input>): AuthorizedSelect<Input> {
+  return (ctx, input, claims) => ctx.sql`
+    select level, is_due_touch,
+      case when level >= ${literal(ctx.sql, levelOf(access))} then (${select(ctx, input, viewerOf(claims))}) end as body
     from (${selectStanding(ctx, claims)}) standing`;
 }
 
-/**
- * A read in one prepared statement: PostgreSQL checks the session and builds the reply, which is sent
- * without being parsed. `select` gives a statement of one JSON value; no row means `not_found`.
- */
-export function read<E extends SignedIn>(
-  endpoint: E,
-  select: (ctx: Context, input: ParsedInputOf<E>, viewer: Viewer) => Fragment,
-): Route {
+/** The statement of a `precompiledRead`. See `precompile` for `boundFields` and what `select` may do. */
+export function precompileRead<Input extends object>(
+  select: BodySelect<Input>,
+  boundFields: (keyof Input)[],
+): AuthorizedSelect<Input> {
+  return precompile(authorizeSelect('member', select), boundFields);
+}
+
+function createReadRoute<E extends SignedIn>(endpoint: E, select: AuthorizedSelect<ParsedInputOf<E>>): Route {
   return {
     endpoint,
     async handle(ctx, { request, reply }) {
       const claims = readClaims(ctx, request);
-      const statement = select(ctx, parseInput(endpoint, request), viewerOf(claims));
       // Raw buffers, so that the body is not decoded from UTF-8 only to be encoded again.
-      const [row] = await selectAuthorizedBody(ctx, claims, endpoint.access, statement).raw();
+      const [row] = await select(ctx, parseInput(endpoint, request), claims).raw();
       const [level, isDueTouch, body] = row ?? [];
       const standing = row && { level: Number(String(level)), isDueTouch: String(isDueTouch) === 't' };
 
@@ -103,6 +104,19 @@ export function read<E extends SignedIn>(
       return body;
     },
   };
+}
+
+/** A read in one prepared statement: PostgreSQL checks the session and builds the response, which is sent unparsed. */
+export function read<E extends SignedIn>(endpoint: E, select: BodySelect<ParsedInputOf<E>>): Route {
+  return createReadRoute(endpoint, authorizeSelect(endpoint.access, select));
+}
+
+/** A frequent `read`, whose statement comes from `precompileRead`. */
+export function precompiledRead<E extends Endpoint & { access: 'member' }>(
+  endpoint: E,
+  select: AuthorizedSelect<ParsedInputOf<E>>,
+): Route {
+  return createReadRoute(endpoint, select);
 }
 
 /**
