@@ -45,6 +45,8 @@ create table venues (
   check (coalesce(name_en, name_zh, name_local) is not null),
   check ((status = 'merged') = (merged_into is not null))
 );
+-- Search runs on generic plans, which use no lexeme statistics, and collecting them takes most of an ANALYZE.
+alter table venues alter search_words set statistics 0, alter search_keys set statistics 0;
 create index on venues (added_by) where added_by is not null;
 create index on venues (merged_into) where merged_into is not null;
 create index on venues (split_part(osm_id, '/', -1)) where osm_id is not null;

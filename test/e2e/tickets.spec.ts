@@ -2,12 +2,12 @@ import { tickets } from '@expat/contract/tickets';
 import {
   buyTestTicket,
   createTestEvent,
-  createTestMembers,
   createTestTicket,
   getTestEvent,
   joinTestEvent,
 } from '../support/events.ts';
 import { getButton } from '../support/locators.ts';
+import { createTestMembers } from '../support/members.ts';
 import { answerCashier } from '../support/payments.ts';
 import { expect, test } from '../support/phones.ts';
 

@@ -88,6 +88,3 @@ export async function getNotificationKinds(member) {
   const { items } = await member.call(notifications.listInbox, {});
   return items.map(({ kind }) => kind).sort();
 }
-
-export const createTestMembers = (world, count) =>
-  Promise.all(Array.from({ length: count }, () => world.member()));

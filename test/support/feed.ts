@@ -74,7 +74,3 @@ export async function scrollToPost(phone, number) {
       }
     }, `Post ${number}.`);
 }
-
-export function createTestMembers(world, count) {
-  return Promise.all(Array.from({ length: count }, () => world.member()));
-}

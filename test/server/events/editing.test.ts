@@ -6,7 +6,6 @@ import {
   addHours,
   buyTestTicket,
   createTestEvent,
-  createTestMembers,
   getNotificationKinds,
   getTestEvent,
   getTestTicket,
@@ -15,6 +14,7 @@ import {
 } from '../../support/events.ts';
 import { runBehindLocks } from '../../support/locks.ts';
 import { uploadTestPhoto } from '../../support/media.ts';
+import { createTestMembers } from '../../support/members.ts';
 import { expectRefusal, useWorld } from '../../support/use-world.ts';
 import { createTestVenue } from '../../support/venues.ts';
 import { cities } from '../../support/world.ts';

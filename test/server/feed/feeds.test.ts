@@ -4,12 +4,12 @@ import { beforeEach, describe, expect, test } from 'vitest';
 import {
   createTestComment,
   createTestFollow,
-  createTestMembers,
   createTestPost,
   insertTestBlock,
   insertTestPosts,
   likeTestPost,
 } from '../../support/feed.ts';
+import { createTestMembers } from '../../support/members.ts';
 import { expectRefusal, useWorld } from '../../support/use-world.ts';
 import { cities } from '../../support/world.ts';
 

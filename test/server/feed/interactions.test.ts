@@ -4,12 +4,12 @@ import { expect, test } from 'vitest';
 import { setCommentHidden } from '../../../server/src/features/feed/index.ts';
 import {
   createTestComment,
-  createTestMembers,
   createTestPost,
   getTestPost,
   insertTestBlock,
   likeTestPost,
 } from '../../support/feed.ts';
+import { createTestMembers } from '../../support/members.ts';
 import { expectRefusal, useWorld } from '../../support/use-world.ts';
 
 const world = useWorld();

@@ -2,7 +2,8 @@ import { follows, maxFollowingCount } from '@expat/contract/follows';
 import { expect, test } from 'vitest';
 import { removeFollowsBetween } from '../../../server/src/features/follows/index.ts';
 import { lockPair } from '../../../server/src/platform/db/locks.ts';
-import { createTestFollow, createTestMembers, insertTestBlock } from '../../support/feed.ts';
+import { createTestFollow, insertTestBlock } from '../../support/feed.ts';
+import { createTestMembers } from '../../support/members.ts';
 import { expectRefusal, useWorld } from '../../support/use-world.ts';
 
 const world = useWorld();

@@ -4,8 +4,9 @@ import { chat } from '@expat/contract/chat';
 import { feed } from '@expat/contract/feed';
 import { beforeAll, expect, test } from 'vitest';
 import { demoCities } from '../../../dev/seed/cast.ts';
-import { createTestMembers, createTestPost, likeTestPost } from '../../support/feed.ts';
+import { createTestPost, likeTestPost } from '../../support/feed.ts';
 import { createTestMatch } from '../../support/matching.ts';
+import { createTestMembers } from '../../support/members.ts';
 import { expectRefusal, useWorld } from '../../support/use-world.ts';
 
 const world = useWorld();

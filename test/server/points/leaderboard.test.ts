@@ -5,7 +5,8 @@ import * as fc from 'fast-check';
 import { beforeEach, expect, test } from 'vitest';
 import { awardPoints, restorePoints, revokePoints } from '../../../server/src/features/points/index.ts';
 import { recordWinnersJob } from '../../../server/src/features/points/record-winners.ts';
-import { createTestMembers, createTestPost, getTotalPoints, insertTestBlock } from '../../support/feed.ts';
+import { createTestPost, getTotalPoints, insertTestBlock } from '../../support/feed.ts';
+import { createTestMembers } from '../../support/members.ts';
 import { useWorld } from '../../support/use-world.ts';
 
 const world = useWorld();

@@ -7,11 +7,11 @@ import {
   buyTestTicket,
   cancelTestTicket,
   createTestEvent,
-  createTestMembers,
   getTestEvent,
   joinTestEvent,
 } from '../../support/events.ts';
 import { waitForBlockedQueries } from '../../support/locks.ts';
+import { createTestMembers } from '../../support/members.ts';
 import { expectRefusal, useWorld } from '../../support/use-world.ts';
 
 const world = useWorld();

@@ -8,12 +8,12 @@ import {
   buyTestTicket,
   cancelTestTicket,
   createTestEvent,
-  createTestMembers,
   getNotificationKinds,
   getTestEvent,
   getTestTicket,
   joinTestEvent,
 } from '../../support/events.ts';
+import { createTestMembers } from '../../support/members.ts';
 import { payTestOrder } from '../../support/payments.ts';
 import { useWorld } from '../../support/use-world.ts';
 

@@ -1,7 +1,8 @@
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import { startServerProcess } from '../../../bench/server-process.ts';
-import { createTestEvent, createTestMembers, getTestEvent, joinTestEvent } from '../../support/events.ts';
+import { createTestEvent, getTestEvent, joinTestEvent } from '../../support/events.ts';
 import { runBehindLocks } from '../../support/locks.ts';
+import { createTestMembers } from '../../support/members.ts';
 import { useWorld } from '../../support/use-world.ts';
 
 const world = useWorld();

@@ -10,11 +10,11 @@ import { findBookViolations } from '../../../server/src/features/wallet/index.ts
 import {
   cancelTestTicket,
   createTestEvent,
-  createTestMembers,
   createTestTicket,
   joinTestEvent,
   updateTestEvent,
 } from '../../support/events.ts';
+import { createTestMembers } from '../../support/members.ts';
 import { useWorld } from '../../support/use-world.ts';
 
 const world = useWorld();

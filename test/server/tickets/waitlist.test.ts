@@ -6,13 +6,13 @@ import {
   buyTestTicket,
   cancelTestTicket,
   createTestEvent,
-  createTestMembers,
   getNotificationKinds,
   getTestEvent,
   joinTestEvent,
   updateTestEvent,
 } from '../../support/events.ts';
 import { runBehindLocks } from '../../support/locks.ts';
+import { createTestMembers } from '../../support/members.ts';
 import { deleteTestAccount } from '../../support/safety.ts';
 import { expectRefusal, useWorld } from '../../support/use-world.ts';
 

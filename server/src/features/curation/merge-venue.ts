@@ -25,6 +25,7 @@ import { assertNoUpcomingEvents } from './edit-venue.ts';
 
 interface LockedVenue extends VenueNames, FieldColumns {
   id: string;
+  cityId: number;
   status: string;
   mergedInto: string | null;
   links: PartnerLink[];
@@ -46,6 +47,7 @@ async function fillMissingFields(tx: Transaction, source: LockedVenue, target: L
     nameEn: target.nameEn ?? source.nameEn,
     nameZh: target.nameZh ?? source.nameZh,
     nameLocal: target.nameLocal ?? source.nameLocal,
+    cityId: target.cityId,
     category: target.category === 'other' ? source.category : target.category,
     cuisines: target.cuisines.length > 0 ? target.cuisines : source.cuisines,
     priceLevel: target.priceLevel ?? source.priceLevel,

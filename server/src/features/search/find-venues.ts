@@ -19,16 +19,15 @@ import {
   combineQueries,
   excludeEarlierTiers,
   matchFacet,
+  restrictToCity,
   type TextQuery,
 } from './text-query.ts';
 
 type SearchInput = ParsedInputOf<typeof search.findVenues>;
 
 /** A search whose text, facets and cursor have been resolved to the tiers that remain to be listed. */
-interface ResolvedSearch extends Pick<
-  SearchInput,
-  'sort' | 'cityId' | 'lat' | 'lng' | 'tags' | 'minRating' | 'limit'
-> {
+interface ResolvedSearch extends Pick<SearchInput, 'sort' | 'cityId' | 'lat' | 'lng' | 'tags' | 'limit'> {
+  minRating: number | undefined;
   tiers: (TextQuery | null)[];
   firstTierIndex: number;
   /** Whether tier 0 matches whole names, which are never common. */
@@ -64,7 +63,7 @@ function createSortOrder(sql: Sql, { sort, cityId, lat = 0, lng = 0 }: ResolvedS
 /**
  * Selects the first `limit + 1` matches of the tier at `index`. A term that is common in a sample fills the page
  * from the head of the sort order. Only otherwise does the GIN branch run, and then the term has few matches to sort.
- * The materialized CTEs are read on demand and keep the two strategies apart. Subselects hide the values from the planner.
+ * The materialized CTEs are read on demand and keep the two strategies apart.
  */
 function selectTierMatches(sql: Sql, input: ResolvedSearch, index: number): Fragment {
   const { cityId, tags, minRating } = input;
@@ -73,16 +72,16 @@ function selectTierMatches(sql: Sql, input: ResolvedSearch, index: number): Frag
   const order = createSortOrder(sql, input);
   const rowCount = literal(sql, input.limit + 1);
   const isMatch = sql`
-    coalesce(v.avg_rating, 0) >= (select ${minRating}::numeric)
-    ${tier ? sql`and v.search_words @@ (select ${tier.words}::tsquery)` : sql``}
+    ${tier ? sql`v.search_words @@ ${tier.words}::tsquery` : sql`true`}
+    ${minRating ? sql`and coalesce(v.avg_rating, 0) >= ${minRating}::numeric` : sql``}
     ${tags.length > 0 ? sql`and v.tags @> ${tags}::text[]` : sql``}`;
 
   const indexedMatches = sql`
     with all_matches as materialized (
       select v.id, ${order.value} as sort_value from venues v
       where v.status = 'visible' and ${isMatch}
-        ${tier ? sql`and v.search_keys @@ (select ${tier.keys}::tsquery)` : sql``}
-        ${cityId ? sql`and array[v.city_id] @> (select array[${cityId}::integer])` : sql``})
+        ${tier ? sql`and v.search_keys @@ ${tier.keys}::tsquery` : sql``}
+        ${cityId && !tier ? sql`and array[v.city_id] @> array[${cityId}::integer]` : sql``})
     select * from all_matches where (sort_value, id) > (${after.value}::integer, ${after.id}::uuid)
     order by sort_value, id limit ${rowCount}`;
   if (input.hasWholeNameTier && input.firstTierIndex + index === 0) return indexedMatches;
@@ -118,7 +117,7 @@ function buildResultPage({ sql }: Context, input: ResolvedSearch, viewer: Viewer
     sql,
     input.limit,
     sql`
-      select ${buildVenueWithCityJson(sql, 'result.id', viewer.id)} as item, concat_ws('_', tier, sort_value, id) as cursor
+      select ${buildVenueWithCityJson(sql, 'result.id', viewer.id, input.cityId)} as item, concat_ws('_', tier, sort_value, id) as cursor
       from (${results} limit ${literal(sql, input.limit + 1)}) result
       order by tier, sort_value, id`,
   );
@@ -129,8 +128,10 @@ const selectResultPage = precompileRead(buildResultPage, ['cityId', 'tags', 'min
 export function selectVenueResults(ctx: Context, input: SearchInput, claims: Claims): Fragment {
   const { sort, cityId, lat, lng, tags, minRating, limit } = input;
   const { tierIndex: firstTierIndex, after } = parseCursor(input.cursor);
-  const tiers = buildTiers(input).slice(firstTierIndex);
+  const tiers = buildTiers(input)
+    .slice(firstTierIndex)
+    .map((tier) => (tier && cityId ? restrictToCity(tier, cityId) : tier));
   const hasWholeNameTier = sort === 'relevance' && input.query !== '';
-  const options = { sort, cityId, lat, lng, tags, minRating, limit };
+  const options = { sort, cityId, lat, lng, tags, minRating: minRating || undefined, limit };
   return selectResultPage(ctx, { ...options, tiers, firstTierIndex, hasWholeNameTier, after }, claims);
 }

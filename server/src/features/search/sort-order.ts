@@ -35,8 +35,8 @@ export function createColumnOrder(
     // With the limit hidden in a subselect, the planner walks the index however few rows it expects.
     selectHead: (after) => sql`
       select v.id, v.search_words, v.tags, v.avg_rating, ${value} as sort_value from venues v
-      where v.status = 'visible' ${cityId ? sql`and v.city_id = (select ${cityId}::integer)` : sql``}
-        and (${value}, v.id) > ((select ${after.value}::integer), ${after.id}::uuid)
+      where v.status = 'visible' ${cityId ? sql`and v.city_id = ${cityId}` : sql``}
+        and (${value}, v.id) > (${after.value}::integer, ${after.id}::uuid)
       order by ${value}, v.id limit (select ${literal(sql, getSampleSize(cityId) * samplesPerHead)})`,
   };
 }

@@ -1,5 +1,11 @@
 import { hasHan, splitSearchWords } from '../../platform/search-text.ts';
-import { listIndexKeys, truncateSearchWord } from '../venues/index.ts';
+import {
+  buildTermKeyQuery,
+  formatCityPrefix,
+  formatNameKey,
+  isShortTerm,
+  truncateSearchWord,
+} from '../venues/index.ts';
 import { findKeywordGroups, isolateKeywords } from './keywords.ts';
 
 /** One condition as two tsquery strings: exact on `search_words`, and a superset on the indexed `search_keys`. */
@@ -10,19 +16,28 @@ export interface TextQuery {
 
 const maxTermCount = 12;
 
-function matchWord(word: string, mode: 'exact' | 'prefix'): TextQuery {
+type MatchMode = 'exact' | 'prefix';
+
+function formatOperand(lexeme: string, mode: MatchMode): string {
+  return mode === 'prefix' ? `'${lexeme}':*` : `'${lexeme}'`;
+}
+
+function matchWord(word: string, mode: MatchMode): TextQuery {
   const lexeme = truncateSearchWord(word);
+  return { words: formatOperand(lexeme, mode), keys: buildTermKeyQuery(lexeme) };
+}
+
+function matchName(text: string, mode: MatchMode): TextQuery {
+  const name = mode === 'exact' ? `^${text}$` : `^${text}`;
   return {
-    words: mode === 'prefix' ? `'${lexeme}':*` : `'${lexeme}'`,
-    keys: `'${listIndexKeys(lexeme).at(-1)}'`,
+    words: formatOperand(truncateSearchWord(name), mode),
+    keys: formatOperand(formatNameKey(name), mode),
   };
 }
 
-/** Many names start alike, so beyond the indexed prefixes the index is searched for the whole text. */
-function matchName(text: string, mode: 'exact' | 'prefix'): TextQuery {
-  const lexeme = mode === 'exact' ? `^${text}$` : `^${text}`;
-  const query = matchWord(lexeme, mode);
-  return listIndexKeys(lexeme).includes(lexeme) ? query : { ...query, keys: query.words };
+/** Rewrites `query` to search only the index keys of `cityId`. */
+export function restrictToCity(query: TextQuery, cityId: number): TextQuery {
+  return { ...query, keys: query.keys.replace(/'([^']+)'/g, `'${formatCityPrefix(cityId)}$1'`) };
 }
 
 export function matchFacet(facet: string): TextQuery {
@@ -46,6 +61,16 @@ function matchTermOrKeyword(term: string): TextQuery {
   ]);
 }
 
+/** Beside two longer terms, a short one is left out of the index search, where it would cost more than it excludes. */
+function matchEveryTerm(terms: string[], matchTerm: (term: string) => TextQuery): TextQuery {
+  const queries = terms.map(matchTerm);
+  const longQueries = queries.filter((_, index) => !isShortTerm(terms[index] ?? ''));
+  return {
+    words: combineQueries('&', queries).words,
+    keys: combineQueries('&', longQueries.length >= 2 ? longQueries : queries).keys,
+  };
+}
+
 /**
  * The relevance tiers of `query`, best first: a whole name, the start of a name, every term in a name, and every
  * term in a name or as a keyword. A query without letters or digits has none.
@@ -59,11 +84,8 @@ export function buildTierQueries(query: string): TextQuery[] {
   return [
     matchName(allTerms.join(''), 'exact'),
     matchName(allTerms.join(''), 'prefix'),
-    combineQueries(
-      '&',
-      terms.map((term) => matchWord(term, 'prefix')),
-    ),
-    ...(hasKeyword ? [combineQueries('&', keywordTerms.map(matchTermOrKeyword))] : []),
+    matchEveryTerm(terms, (term) => matchWord(term, 'prefix')),
+    ...(hasKeyword ? [matchEveryTerm(keywordTerms, matchTermOrKeyword)] : []),
   ];
 }
 

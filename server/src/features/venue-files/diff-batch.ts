@@ -24,7 +24,9 @@ async function removeRepeats(
   summary: ImportSummary,
 ): Promise<ResolvedVenue[]> {
   const rows = await tx<{ id: string }[]>`
-    insert into imported_venues select unnest(${venues.map(({ id }) => id)}::uuid[]) on conflict do nothing returning id`;
+    insert into imported_venues
+    select unnest(${venues.map(({ id }) => id)}::uuid[]), unnest(${venues.map(({ fields }) => fields.cityId)}::integer[])
+    on conflict do nothing returning id`;
   const newIds = new Set(rows.map(({ id }) => id));
   const distinctVenues: ResolvedVenue[] = [];
   for (const venue of venues) {

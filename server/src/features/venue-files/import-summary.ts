@@ -48,7 +48,7 @@ export function formatSummary({
   const skippedCount = rowCount - addedCount - updatedCount - unchangedCount;
   const largestCities = cities.slice(0, maxCityCount).map(({ name, venueCount }) => `${name} ${venueCount}`);
   return [
-    `${rowCount} rows: ${addedCount} added, ${updatedCount} updated, ${unchangedCount} unchanged, ${skippedCount} skipped.`,
+    `${rowCount} ${rowCount === 1 ? 'row' : 'rows'}: ${addedCount} added, ${updatedCount} updated, ${unchangedCount} unchanged, ${skippedCount} skipped.`,
     ...(cities.length > 0 ? [`Cities: ${formatList(largestCities, cities.length)}`] : []),
     ...[...skips].map(
       ([reason, { count, examples }]) => `Skipped ${count}, ${reason}: ${formatList(examples, count)}`,

@@ -42,7 +42,6 @@ export async function resolveVenueIds(tx: Transaction, venues: ImportedVenue[]):
       (select v.id from venues v
         where not k.has_own_id and point(v.lng, v.lat) <@ box(k.position - ${margin}, k.position + ${margin})
           and (v.osm_id is null or k.osm_id is null) and array[v.name_en, v.name_zh, v.name_local] && k.names
-          and (select i.id from imported_venues i where i.id = v.id) is null
         limit 1),
       k.id) as id
     from json_to_recordset(${tx.json(keys)}::json)

@@ -1,32 +1,39 @@
-import type postgres from 'postgres';
 import type { Transaction } from '../../platform/db/connection.ts';
-import { buildPartnerColumns, buildVenueRow } from '../venues/index.ts';
+import { buildVenueRow, splitPartnerLinks } from '../venues/index.ts';
 import type { ResolvedVenue } from './match-venues.ts';
 
-export type ImportRow = postgres.Row;
-
-export function buildImportRows(tx: Transaction, venues: ResolvedVenue[], now: Date): ImportRow[] {
-  return venues.map(({ id, osmId, isClosed, isVerified, fields: { links, category, cuisines, ...fields } }) =>
-    buildVenueRow({
-      id,
-      osmId,
-      ...fields,
-      category: category ?? 'other',
-      cuisines: cuisines ?? [],
-      ...buildPartnerColumns(tx, links ?? []),
-      source: 'import',
-      status: isClosed ? 'closed' : 'visible',
-      verifiedAt: isVerified ? now : null,
-      createdAt: now,
-    }),
-  );
+function buildImportRow({ id, osmId, isClosed, isVerified, fields }: ResolvedVenue): object {
+  const { links, category, cuisines, ...otherFields } = fields;
+  return buildVenueRow({
+    id,
+    osmId,
+    isClosed,
+    isVerified,
+    category: category ?? 'other',
+    cuisines: cuisines ?? [],
+    ...otherFields,
+    ...splitPartnerLinks(links ?? []),
+  });
 }
 
-export async function upsertVenues(tx: Transaction, rows: ImportRow[]): Promise<void> {
-  if (rows.length === 0) return;
+export async function upsertVenues(tx: Transaction, venues: ResolvedVenue[], now: Date): Promise<void> {
+  // One JSON parameter is much cheaper to bind than a parameter per value, and splitting lexemes than casting them.
   // The WHERE clause protects a venue that an editor changed after the import read it.
   await tx`
-    insert into venues ${tx(rows)}
+    insert into venues (
+      id, osm_id, name_en, name_zh, name_local, name_pinyin, city_id, lat, lng, category, cuisines, price_level,
+      address_en, address_local, phone, hours, reservation_url, delivery_url, partner_links, search_words, search_keys,
+      source, status, verified_at, created_at)
+    select id, "osmId", "nameEn", "nameZh", "nameLocal", "namePinyin", "cityId", lat, lng, category, cuisines, "priceLevel",
+      "addressEn", "addressLocal", phone, hours, "reservationUrl", "deliveryUrl", "partnerLinks",
+      array_to_tsvector(string_to_array("searchWords", ' ')), array_to_tsvector(string_to_array("searchKeys", ' ')),
+      'import', case when "isClosed" then 'closed' else 'visible' end,
+      case when "isVerified" then ${now}::timestamptz end, ${now}
+    from json_to_recordset(${JSON.stringify(venues.map(buildImportRow))}::text::json) as imported (
+      id uuid, "osmId" text, "nameEn" text, "nameZh" text, "nameLocal" text, "namePinyin" text, "cityId" integer,
+      lat float8, lng float8, category text, cuisines text[], "priceLevel" smallint, "addressEn" text,
+      "addressLocal" text, phone text, hours text, "reservationUrl" text, "deliveryUrl" text, "partnerLinks" jsonb,
+      "searchWords" text, "searchKeys" text, "isClosed" boolean, "isVerified" boolean)
     on conflict (id) do update set
       osm_id = excluded.osm_id, name_en = excluded.name_en, name_zh = excluded.name_zh,
       name_local = excluded.name_local, name_pinyin = excluded.name_pinyin, city_id = excluded.city_id,

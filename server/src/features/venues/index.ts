@@ -1,9 +1,10 @@
 export { buildFieldColumns, type FieldColumns, requireCityAt } from './field-columns.ts';
 export { isVenueReadable, selectCurrentVenueId } from './get-venue.ts';
-export { buildPartnerColumns, buildPartnerLinksJson } from './partner-links.ts';
+export { buildPartnerColumns, buildPartnerLinksJson, splitPartnerLinks } from './partner-links.ts';
 export { venuesFeature } from './routes.ts';
 export { moveSavesToVenue } from './saved-venues.ts';
-export { formatFacet, listIndexKeys, truncateSearchWord } from './search-columns.ts';
+export { formatFacet, truncateSearchWord } from './search-columns.ts';
+export { buildTermKeyQuery, formatCityPrefix, formatNameKey, isShortTerm } from './search-keys.ts';
 export { setVenueHidden } from './set-venue-hidden.ts';
 export {
   assignNames,

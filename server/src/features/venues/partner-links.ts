@@ -2,10 +2,10 @@ import type { PartnerKind } from '@expat/contract/labels/partners';
 import type { PartnerLink } from '@expat/contract/partner-links';
 import type { Fragment, Sql } from '../../platform/db/connection.ts';
 
-interface PartnerColumns {
+interface PartnerColumns<Links> {
   reservationUrl: string | null;
   deliveryUrl: string | null;
-  partnerLinks: ReturnType<Sql['json']>;
+  partnerLinks: Links;
 }
 
 /** The `PartnerLink[]` of the venue with the table alias `alias`, including reservation and delivery. */
@@ -17,11 +17,16 @@ export function buildPartnerLinksJson(sql: Sql, alias: string): Fragment {
     where url is not null)) || ${venue}.partner_links)`;
 }
 
-export function buildPartnerColumns(sql: Sql, links: PartnerLink[]): PartnerColumns {
+export function splitPartnerLinks(links: PartnerLink[]): PartnerColumns<PartnerLink[]> {
   const findUrl = (kind: PartnerKind): string | null => links.find((link) => link.kind === kind)?.url ?? null;
   return {
     reservationUrl: findUrl('reservation'),
     deliveryUrl: findUrl('delivery'),
-    partnerLinks: sql.json(links.filter(({ kind }) => kind !== 'reservation' && kind !== 'delivery')),
+    partnerLinks: links.filter(({ kind }) => kind !== 'reservation' && kind !== 'delivery'),
   };
+}
+
+export function buildPartnerColumns(sql: Sql, links: PartnerLink[]): PartnerColumns<ReturnType<Sql['json']>> {
+  const columns = splitPartnerLinks(links);
+  return { ...columns, partnerLinks: sql.json(columns.partnerLinks) };
 }

@@ -26,10 +26,18 @@ export function venueSummaryJson(sql: Sql, idColumn: string, audience: Audience)
   return sql`(select ${buildVenueRowJson(sql, audience)} from venues venue where venue.id = ${sql(idColumn)})`;
 }
 
-/** The `VenueWithCity` of the ID in `idColumn`, or null. */
-export function buildVenueWithCityJson(sql: Sql, idColumn: string, audience: Audience): Fragment {
+/** The `VenueWithCity` of the ID in `idColumn`, or null. With `commonCityId`, the city is built once for all rows. */
+export function buildVenueWithCityJson(
+  sql: Sql,
+  idColumn: string,
+  audience: Audience,
+  commonCityId?: number,
+): Fragment {
+  const city = commonCityId
+    ? sql`(select ${cityJson(sql, 'common.id')} from (select ${commonCityId}::integer as id) common)`
+    : cityJson(sql, 'venue.city_id');
   return sql`(
-    select json_build_object(${listSummaryFields(sql, audience)}, 'city', ${cityJson(sql, 'venue.city_id')})
+    select json_build_object(${listSummaryFields(sql, audience)}, 'city', ${city})
     from venues venue where venue.id = ${sql(idColumn)})`;
 }
 

@@ -8,6 +8,7 @@ export interface VenueDetails {
   nameEn: string | null;
   nameZh: string | null;
   nameLocal: string | null;
+  cityId: number;
   category: Category;
   cuisines: Cuisine[];
   priceLevel: number | null;

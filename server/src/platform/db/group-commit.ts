@@ -13,7 +13,7 @@ const pendingWritesByPool = new Map<Database, PendingWrite[]>();
 async function executeGroup(sql: Database, writes: PendingWrite[]): Promise<void> {
   if (writes.length === 1) return writes[0]?.resolve(writes[0].statement);
   try {
-    const [, ...results] = await sql.batch([
+    const [, ...results]: postgres.Row[][] = await sql.batch([
       // A group holds unrelated locks in no fixed order, so it gives up long before it could cause a deadlock error.
       sql`select set_config('lock_timeout', '20ms', true)`,
       ...writes.map(({ statement }) => statement),
