@@ -1,7 +1,7 @@
 import type { Leaderboard } from '@expat/contract/points';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { Column, maxFontScales, radius, Row, space, Text, themedStyles } from '../../ui';
+import { maxFontScales, radius, space, Text, themedStyles } from '../../ui';
 import { MemberRow } from '../profiles';
 import { useStrings } from './strings';
 
@@ -33,15 +33,16 @@ export function RankBadge({ rank }: { rank: number | null }): ReactNode {
 export function LeaderboardRow({ entry, detail }: { entry: Leaderboard['own']; detail?: string }): ReactNode {
   const t = useStrings();
   return (
-    <Row gap="md">
-      <RankBadge rank={entry.rank} />
-      <Column isFlexible>
-        <MemberRow member={entry.member} detail={detail} />
-      </Column>
-      <View accessible role="img" aria-label={t('pointCount', { count: entry.points })}>
-        <Text variant="title">{entry.points}</Text>
-      </View>
-    </Row>
+    <MemberRow
+      member={entry.member}
+      detail={detail}
+      leading={<RankBadge rank={entry.rank} />}
+      trailing={
+        <Text variant="title" role="img" aria-label={t('pointCount', { count: entry.points })}>
+          {entry.points}
+        </Text>
+      }
+    />
   );
 }
 

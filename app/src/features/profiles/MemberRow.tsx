@@ -19,6 +19,8 @@ interface MemberRowProps {
   /** Null for a deleted account, whose row cannot be pressed. */
   member: MemberSummary | null;
   detail?: string;
+  /** Precedes the avatar, inside the pressable area. */
+  leading?: ReactNode;
   /** Rendered outside the pressable area, so it may be a control. */
   trailing?: ReactNode;
   avatarSize?: number;
@@ -27,13 +29,21 @@ interface MemberRowProps {
 }
 
 /** A member's avatar, name and Expert mark, for lists and bylines. */
-export function MemberRow({ member, detail, trailing, avatarSize, onPress }: MemberRowProps): ReactNode {
+export function MemberRow({
+  member,
+  detail,
+  leading,
+  trailing,
+  avatarSize,
+  onPress,
+}: MemberRowProps): ReactNode {
   const common = useCommonStrings();
   const navigation = useNavigation();
   const isLargeText = useIsLargeText();
   const identityStyle = [styles.identity, isLargeText && styles.wideIdentity];
   const content = (
     <>
+      {leading}
       <Avatar member={member} size={avatarSize} />
       <Column isFlexible>
         <Row wraps={isLargeText} style={styles.name}>

@@ -9,7 +9,6 @@ import { usePalette } from '../theme/styles';
 import { type Space, space } from '../theme/tokens';
 import { RecyclingList } from './RecyclingList';
 import type { ListEntry } from './RecyclingRow';
-import { Column } from './stacks';
 import { usePullToRefresh } from './use-pull-to-refresh';
 
 interface PagedListProps<Item> {
@@ -63,42 +62,29 @@ export function PagedList<Item>({
   const deferredHeaderEntry: ListEntry = {
     key: 'deferredHeader',
     estimatedHeight: windowHeight,
-    render: () => (
-      <Column hasGutters style={spacing}>
-        {deferredHeader}
-      </Column>
-    ),
+    style: spacing,
+    render: () => deferredHeader,
   };
   const entries: ListEntry[] = [
     {
       key: 'start',
       estimatedHeight: header ? estimatedHeaderHeight : space.sm,
+      style: [styles.start, header ? spacing : null],
       render: () => (
-        <Column hasGutters gap="md" style={[styles.start, header ? spacing : null]}>
+        <>
           {header}
           <StaleNotice query={query} />
-        </Column>
+        </>
       ),
     },
     ...(deferredHeader ? [deferredHeaderEntry] : []),
     ...(items ?? []).map((item, index) => ({
       key: keyOf(item),
       estimatedHeight,
-      render: () => (
-        <Column hasGutters style={spacing}>
-          {renderItem(item, index)}
-        </Column>
-      ),
+      style: spacing,
+      render: () => renderItem(item, index),
     })),
-    {
-      key: 'end',
-      estimatedHeight,
-      render: () => (
-        <Column hasGutters style={styles.end}>
-          {renderEnd()}
-        </Column>
-      ),
-    },
+    { key: 'end', estimatedHeight, style: styles.end, render: renderEnd },
   ];
 
   return (
@@ -121,6 +107,6 @@ export function PagedList<Item>({
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   dimmed: { opacity: 0.5 },
-  start: { paddingTop: space.sm },
+  start: { gap: space.md, paddingTop: space.sm },
   end: { paddingBottom: space.xxl },
 });

@@ -1,10 +1,12 @@
 import { type ReactNode, useDeferredValue, useMemo } from 'react';
-import { type LayoutRectangle, StyleSheet, View } from 'react-native';
+import { type LayoutRectangle, type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+import { gutter } from '../theme/tokens';
 
 export interface ListEntry {
   key: string;
   /** Applies until the row has been measured. */
   estimatedHeight: number;
+  style: StyleProp<ViewStyle>;
   render: () => ReactNode;
 }
 
@@ -24,7 +26,7 @@ export function RecyclingRow({ entry, isInViewport, onMeasure }: RecyclingRowPro
       isReady && (
         <View
           testID="list-row"
-          style={styles.row}
+          style={[styles.row, entry.style]}
           onLayout={({ nativeEvent }) => onMeasure(entry.key, nativeEvent.layout)}
         >
           {entry.render()}
@@ -34,4 +36,6 @@ export function RecyclingRow({ entry, isInViewport, onMeasure }: RecyclingRowPro
   );
 }
 
-const styles = StyleSheet.create({ row: { position: 'absolute', left: 0, right: 0 } });
+const styles = StyleSheet.create({
+  row: { position: 'absolute', left: 0, right: 0, paddingHorizontal: gutter },
+});
