@@ -13,3 +13,7 @@ create table cities (
   search_aliases text not null default ''
 );
 create index on cities (region_code);
+
+create function list_city_spellings(names text, aliases text) returns tsvector language sql immutable
+  return array_to_tsvector(array_remove(string_to_array(names || aliases, '|'), ''));
+create index on cities using gin (list_city_spellings(search_names, search_aliases));

@@ -19,7 +19,9 @@ create table reviews (
   unique (author_id, venue_id)
 );
 create index on reviews (venue_id, created_at, id);
-create index on reviews (venue_id, lang, created_at, id);
+-- The included columns let a venue's aggregates and trending score be recomputed from the index alone.
+create index on reviews (venue_id, lang, created_at, id)
+  include (author_id, status, rating, is_by_local, spend_fen, tags);
 create index reviews_with_photos on reviews (venue_id, created_at, id) where photos <> '{}' and status = 'visible';
 create index on reviews (author_id, created_at, id);
 -- The People stack compares members' favourite venues from this index alone.

@@ -52,8 +52,10 @@ create table case_photos (
   primary key (case_id, photo_id)
 );
 
--- For the editors' member search.
-create index on users using gin (string_to_array(lower(display_name), null));
+-- For the editors' member search: any part of a name is the start of one of its suffixes.
+create function list_name_suffixes(name text) returns tsvector language sql immutable strict
+  return array_to_tsvector(array(select substr(lower(name), start, 16) from generate_series(1, length(name)) start));
+create index on users using gin (list_name_suffixes(display_name));
 create index on users (created_at, id);
 create index on users (created_at, id) where is_expert;
 create index on users (created_at, id) where suspended_at is not null;

@@ -61,7 +61,7 @@ export async function startCluster() {
     getLogLines: () => startedProcesses.flatMap(({ logLines }) => logLines),
 
     async killAndRestartProcess(processIndex) {
-      await runningProcesses[processIndex].kill('SIGKILL');
+      await runningProcesses[processIndex].stop('SIGKILL');
       runningProcesses[processIndex] = await startProcess();
     },
 

@@ -64,7 +64,7 @@ test('SIGTERM lets a request in progress finish, then exits with code 0', async 
     await tx`lock table codes`;
     response = client.send(accounts.signIn, signInInput);
     await expect.poll(countBlockedStatements).toBeGreaterThan(0);
-    exitCode = server.kill('SIGTERM');
+    exitCode = server.stop('SIGTERM').then(server.getExitCode);
     await expect.poll(isAcceptingRequests).toBe(false);
   });
 

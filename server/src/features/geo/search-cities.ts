@@ -20,13 +20,14 @@ function selectSuggestedIds(sql: Sql): Fragment {
 }
 
 function selectMatchingIds(sql: Sql, query: string): Fragment {
-  // "London, UK" and "上海市" name the cities London and 上海. The result holds no LIKE wildcard.
+  // "London, UK" and "上海市" name the cities London and 上海. The result holds no LIKE wildcard or quote.
   const prefix = splitSearchWords(query.replace(/[,，].*/, ''))
     .join('')
     .replace(/(?<=..)市$/, '');
+  if (!prefix) return sql`select id from cities where false`;
   return sql`
     select id from cities
-    where ${prefix !== ''} and (search_names like ${`%|${prefix}%`} or search_aliases like ${`%|${prefix}%`})
+    where list_city_spellings(search_names, search_aliases) @@ ${`'${prefix}':*`}::tsquery
     order by population * case
       when search_names like ${`%|${prefix}|%`} then 20
       when search_aliases like ${`%|${prefix}|%`} then 2

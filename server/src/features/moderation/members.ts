@@ -17,6 +17,9 @@ interface MemberFlags {
   isSuspended: boolean;
 }
 
+/** As in the SQL function `list_name_suffixes`. */
+const indexedSuffixLength = 16;
+
 /** The `MemberRecord` of a row of `users u`. */
 export function buildMemberRecordJson(sql: Sql): Fragment {
   return sql`json_build_object(
@@ -30,11 +33,11 @@ function selectMatchingUsers(sql: Sql, query: string): Fragment {
   if (!query) return sql`select * from users`;
   const address = parseAddress(query);
   if (address) return sql`select * from users where address = ${address.value}`;
-  // The first condition uses the index of each name's characters. OFFSET 0 keeps the planner from walking the
-  // created_at index instead, which reads a page per member.
+  const lexeme = [...query].slice(0, indexedSuffixLength).join('').replace(/['\\]/g, '\\$&');
+  // OFFSET 0 keeps the planner from walking the created_at index instead, which reads a page per member.
   return sql`
     select * from users
-    where string_to_array(lower(display_name), null) @> string_to_array(lower(${query}), null)
+    where list_name_suffixes(display_name) @@ lower(${`'${lexeme}':*`})::tsquery
       and strpos(lower(display_name), lower(${query})) > 0
     offset 0`;
 }
