@@ -116,6 +116,12 @@ export const stories = {
 
 export const storiesContract = {
   endpoints: stories,
-  errors: { story_incomplete: 422, story_too_long: 413, too_many_story_media: 422, story_media_missing: 422 },
+  errors: {
+    story_incomplete: 422,
+    story_too_long: 413,
+    too_many_story_media: 422,
+    story_media_missing: 422,
+    story_text_hidden: 422,
+  },
   events: {},
 } satisfies FeatureContract;

@@ -28,3 +28,11 @@ begin
 end $$;
 
 create trigger mirror_block after insert or delete on blocks for each row execute function mirror_block();
+
+-- Outlives a hidden post or story, so that deleting it and publishing its text again does not unhide it.
+create table hidden_texts (
+  author_id uuid not null references users on delete cascade,
+  text_hash text not null,
+  content_id uuid not null,
+  primary key (author_id, text_hash, content_id)
+);

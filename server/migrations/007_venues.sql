@@ -25,6 +25,7 @@ create table venues (
   -- Set when an editor adds, edits or verifies the venue. Imports then leave it unchanged.
   verified_at timestamptz(3),
   status text not null default 'visible' check (status in ('visible', 'hidden', 'closed', 'merged')),
+  status_before_hiding text not null default 'visible' check (status_before_hiding in ('visible', 'closed')),
   merged_into uuid references venues,
   -- These follow the venue's visible reviews.
   rating_sum integer not null default 0,

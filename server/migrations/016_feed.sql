@@ -21,14 +21,6 @@ create index on posts (venue_id, created_at) where venue_id is not null;
 create trigger store_photos_json before insert or update of photos on posts
 for each row execute function store_photos_json();
 
--- Outlives the post, so that deleting a hidden post and posting its text again does not unhide it.
-create table hidden_post_texts (
-  author_id uuid not null references users on delete cascade,
-  text_hash text not null,
-  post_id uuid not null,
-  primary key (author_id, text_hash, post_id)
-);
-
 create table post_likes (
   post_id uuid not null references posts on delete cascade,
   member_id uuid not null references users on delete cascade,

@@ -262,7 +262,10 @@ describe('members', () => {
   });
 
   test('search finds a member by part of the name or by the whole address, as typed', async () => {
-    const member = await world.member({ displayName: "Quinn O'Hara 100% \\ 小鹿", address: '+8613800138000' });
+    const member = await world.member({
+      displayName: "Quinn O'Hara 100% \\ 小鹿",
+      address: '+8613800138000',
+    });
     for (const query of ['qUINN', '鹿', '%', '\\', "uinn o'hara 100% \\ 小", '138 0013 8000']) {
       expect(await searchMemberIds({ query }), query).toEqual([member.id]);
     }

@@ -170,6 +170,13 @@ describe('editing and deleting', () => {
     expect(await getPoints(author)).toBe(0);
   });
 
+  test('the text of a hidden story cannot be published again after deleting it', async () => {
+    const story = await createTestStory(author);
+    await setHidden(story, true);
+    await deleteStory(author, story);
+    await expectRefusal(createTestStory(author, { title: 'Another title' }), 'story_text_hidden');
+  });
+
   test('restoring a hidden story returns its points once', async () => {
     const story = await createTestStory(author);
     for (const isHidden of [true, false, false]) await setHidden(story, isHidden);

@@ -2,6 +2,7 @@ import { curation } from '@expat/contract/curation';
 import { search } from '@expat/contract/search';
 import { venues } from '@expat/contract/venues';
 import { beforeAll, describe, expect, test } from 'vitest';
+import { setVenueHidden } from '../../../server/src/features/venues/index.ts';
 import { createTestEvent } from '../../support/events.ts';
 import { createTestPost } from '../../support/feed.ts';
 import { createTestReview } from '../../support/reviews.ts';
@@ -182,4 +183,23 @@ describe('a merge', () => {
       expect(results.map(({ reason }) => reason?.code).sort()).toEqual(['invalid_merge_target', undefined]);
     }
   });
+});
+
+test('a closed venue can be hidden, and is restored as closed', async () => {
+  const { id } = await createTestVenue(world, { status: 'closed' });
+  async function setHidden(isHidden) {
+    await setVenueHidden(world.ctx, world.sql, id, isHidden);
+    return (await world.sql`select status from venues where id = ${id}`)[0].status;
+  }
+
+  expect([await setHidden(true), await setHidden(false)]).toEqual(['hidden', 'closed']);
+});
+
+test('a venue that is moved to another city is found by a search in that city only', async () => {
+  const venue = await createTestVenue(world, { nameEn: 'Wandering Wok' });
+  await updateVenue(venue, { position: { lat: 51.5, lng: -0.12 } });
+
+  const countMatches = async (cityId) =>
+    (await editor.call(search.findVenues, { query: 'wandering', cityId })).items.length;
+  expect([await countMatches(cities.shanghai), await countMatches(cities.london)]).toEqual([0, 1]);
 });

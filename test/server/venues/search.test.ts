@@ -102,6 +102,36 @@ test('any text is a valid query', async () => {
   );
 });
 
+test('a venue is found at every keystroke of any of its last words', async () => {
+  const alphabets = ['abcé1', '老新咖啡廳绿𠮷', 'ラーメン', '한국식당', 'ผัดไทย', 'чай'];
+  const word = fc.oneof(
+    ...alphabets.map((letters) =>
+      fc.string({ unit: fc.constantFrom(...letters), minLength: 1, maxLength: 14 }),
+    ),
+  );
+  await fc.assert(
+    fc.asyncProperty(
+      fc.array(word, { minLength: 1, maxLength: 4 }),
+      fc.nat(),
+      fc.nat(),
+      async (words, start, length) => {
+        const { id } = await createTestVenue(world, {
+          nameEn: null,
+          nameZh: words.join(' '),
+          cityId: cities.bangkok,
+        });
+        const characters = [...words.slice(start % words.length).join(' ')];
+        const query = characters.slice(0, 1 + (length % characters.length)).join('');
+
+        const names = await findNames({ query, cityId: cities.bangkok });
+        await world.sql`delete from venues where id = ${id}`;
+        expect(names).toEqual([words.join(' ')]);
+      },
+    ),
+    { seed: 1, numRuns: 100 },
+  );
+});
+
 test('likely duplicates have a similar name nearby, also in pinyin, or are in the same building', async () => {
   const findDuplicates = async (name, lat) =>
     (await member.call(search.findDuplicates, { name, lat, lng: 121.5 })).map(({ nameZh }) => nameZh);

@@ -96,6 +96,10 @@ export const useStrings = defineStrings('stories', {
 });
 
 export const errors: ErrorWording<typeof storiesContract> = {
+  story_text_hidden: {
+    en: 'A story of yours with the same text was hidden after reports, so it can’t be published again.',
+    zh: '相同内容的故事因被举报已隐藏，不能再次发布。',
+  },
   story_incomplete: {
     en: 'A published story needs a title and some content.',
     zh: '发布故事需要标题和正文。',

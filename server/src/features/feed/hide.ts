@@ -1,6 +1,7 @@
 import type { Context } from '../../platform/context.ts';
 import type { Transaction } from '../../platform/db/connection.ts';
 import { restorePoints, revokePoints } from '../points/index.ts';
+import { deleteHiddenText, recordHiddenText } from '../visibility/index.ts';
 
 /** Hides or restores a post and its points. Idempotent, and does nothing if the post was deleted. */
 export async function setPostHidden(
@@ -11,16 +12,12 @@ export async function setPostHidden(
 ): Promise<void> {
   const [post] = await tx<{ authorId: string; text: string }[]>`
     update posts set status = ${isHidden ? 'hidden' : 'visible'} where id = ${postId} returning author_id, text`;
-  if (!isHidden) await tx`delete from hidden_post_texts where post_id = ${postId}`;
+  if (!isHidden) await deleteHiddenText(tx, postId);
   if (!post) return;
 
   const source = { memberId: post.authorId, kind: 'post', sourceId: postId } as const;
   await (isHidden ? revokePoints(ctx, tx, source) : restorePoints(ctx, tx, source));
-  if (isHidden && post.text) {
-    await tx`
-      insert into hidden_post_texts (author_id, text_hash, post_id)
-      values (${post.authorId}, md5(${post.text}), ${postId}) on conflict do nothing`;
-  }
+  if (isHidden) await recordHiddenText(tx, { id: postId, ...post });
 }
 
 /** Hides or restores a comment. Idempotent, and does nothing if the comment was deleted. */

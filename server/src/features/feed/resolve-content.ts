@@ -2,6 +2,7 @@ import type { feedContract, PostContent } from '@expat/contract/feed';
 import type { Fragment, Sql, Transaction } from '../../platform/db/connection.ts';
 import { attachMedia } from '../media/index.ts';
 import { selectCurrentVenueId } from '../venues/index.ts';
+import { isHiddenText } from '../visibility/index.ts';
 
 export interface ResolvedContent {
   venueId: string | null;
@@ -21,10 +22,7 @@ export function selectResolvedContent(
       coalesce(venue.city_id, (select city_id from events where id = ${content.eventId}), ${content.cityId}) as city_id,
       case
         when input.venue_id is not null and venue.id is null then 'post_venue_unavailable'
-        when exists (
-          select from hidden_post_texts
-          where author_id = ${authorId} and text_hash = md5(${content.text}) and post_id <> ${postId}
-        ) then 'post_text_hidden'
+        when ${isHiddenText(sql, { id: postId, authorId, text: content.text })} then 'post_text_hidden'
       end as error_code
     from (select ${content.venueId}::uuid as venue_id) input
     left join venues venue on venue.status <> 'hidden'

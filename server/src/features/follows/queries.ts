@@ -7,7 +7,7 @@ import { byTime, literal, pageJson } from '../../platform/db/paging.ts';
 import type { Viewer } from '../../platform/http/route.ts';
 import { citySummaryJson } from '../geo/index.ts';
 import { memberSummaryJson } from '../profiles/index.ts';
-import { visibleTo } from '../visibility/index.ts';
+import { isReachableMember } from '../visibility/index.ts';
 
 /** Whether `viewerId` follows the member in a column, such as `u.id`. */
 export function isFollowedBy(sql: Sql, idColumn: string, viewerId: string): Fragment {
@@ -27,10 +27,6 @@ function buildFollowListItemJson(sql: Sql, viewerId: string): Fragment {
     'followerCount', ${selectFollowerCount(sql, 'u.id')}, 'isFollowing', ${isFollowedBy(sql, 'u.id', viewerId)})`;
 }
 
-function isListable(sql: Sql, viewerId: string): Fragment {
-  return sql`u.display_name is not null and u.suspended_at is null and ${visibleTo(sql, viewerId, { member: 'u.id' })}`;
-}
-
 /** Selects the value of `statement`, or no row if the viewer may not see `memberId`. */
 export function selectIfMemberVisible(
   sql: Sql,
@@ -38,7 +34,7 @@ export function selectIfMemberVisible(
   viewerId: string,
   statement: Fragment,
 ): Fragment {
-  return sql`select (${statement}) from users u where u.id = ${memberId} and ${isListable(sql, viewerId)}`;
+  return sql`select (${statement}) from users u where u.id = ${memberId} and ${isReachableMember(sql, viewerId)}`;
 }
 
 export function selectFollowPage(
@@ -52,7 +48,7 @@ export function selectFollowPage(
   const rows = sql`
     select ${buildFollowListItemJson(sql, viewer.id)} as item, ${keyset.cursor} as cursor
     from follows f join users u on u.id = ${sql(listedColumn)}
-    where ${sql(ownerColumn)} = ${memberId} and ${keyset.isPastCursor} and ${isListable(sql, viewer.id)}
+    where ${sql(ownerColumn)} = ${memberId} and ${keyset.isPastCursor} and ${isReachableMember(sql, viewer.id)}
     order by ${keyset.order}`;
   return selectIfMemberVisible(sql, memberId, viewer.id, pageJson(sql, limit, rows));
 }
@@ -65,7 +61,7 @@ export function buildExpertsJson(
 ): Fragment {
   const experts = sql`
     select u.id, u.home_city_id from users u
-    where u.is_expert and not u.is_withheld and u.id <> ${viewerId} and ${isListable(sql, viewerId)}
+    where u.is_expert and not u.is_withheld and u.id <> ${viewerId} and ${isReachableMember(sql, viewerId)}
       and ${excludesFollowed ? sql`not ${isFollowedBy(sql, 'u.id', viewerId)}` : sql`true`}
     order by u.home_city_id is distinct from (select home_city_id from users where id = ${viewerId}),
       ${selectFollowerCount(sql, 'u.id')} desc, u.id

@@ -10,6 +10,7 @@ import type { RateRule } from '../../platform/rate-limits.ts';
 import { found, Refusal } from '../../platform/refusal.ts';
 import { runTransaction } from '../../platform/transaction.ts';
 import { awardPoints } from '../points/index.ts';
+import { isHiddenText } from '../visibility/index.ts';
 import { buildBodyColumns } from './body-columns.ts';
 import { attachStoryMedia } from './story-media.ts';
 import { replaceVenueTags } from './venue-tags.ts';
@@ -33,6 +34,16 @@ async function publishDraft(ctx: Context, tx: Transaction, { id, authorId }: Loc
   await awardPoints(ctx, tx, { memberId: authorId, kind: 'story', sourceId: id });
 }
 
+async function assertTextNotHidden(tx: Transaction, story: LockedStory): Promise<void> {
+  const { text } = found(
+    await tx<
+      { text: string }[]
+    >`select convert_html_to_text(body_html) as text from stories where id = ${story.id}`,
+  );
+  const rows = await tx`select where ${isHiddenText(tx, { ...story, text })}`;
+  if (rows.length > 0) throw new Refusal('story_text_hidden');
+}
+
 async function writeRevision(
   ctx: Context,
   tx: Transaction,
@@ -41,7 +52,8 @@ async function writeRevision(
 ): Promise<void> {
   const { blocks, coverId } = await attachStoryMedia(tx, story.id, story.authorId, content);
   const isComplete = blocks.length > 0 && publishedTitle.safeParse(content.title).success;
-  if ((content.publish || !story.isDraft) && !isComplete) throw new Refusal('story_incomplete');
+  const isPublished = content.publish || !story.isDraft;
+  if (isPublished && !isComplete) throw new Refusal('story_incomplete');
 
   const firstPhoto = blocks.find((block): block is MediaBlock => block.type === 'photo');
   const columns = {
@@ -52,6 +64,7 @@ async function writeRevision(
     editedAt: ctx.clock.now(),
   };
   await tx`update stories set ${tx(columns)}, blocks = ${JSON.stringify(blocks)}::text::json where id = ${story.id}`;
+  if (isPublished) await assertTextNotHidden(tx, story);
   if (content.publish && story.isDraft) await publishDraft(ctx, tx, story);
   await replaceVenueTags(tx, story.id, content.venueIds);
 }

@@ -4,6 +4,7 @@ import { found } from '../../platform/refusal.ts';
 import { runTransaction } from '../../platform/transaction.ts';
 import { deleteHolderMedia } from '../media/index.ts';
 import { restorePoints, revokePoints } from '../points/index.ts';
+import { deleteHiddenText, recordHiddenText } from '../visibility/index.ts';
 
 export async function deleteStory(ctx: Context, storyId: string, authorId: string): Promise<void> {
   await runTransaction(ctx, async (ctx, tx) => {
@@ -21,9 +22,12 @@ export async function setStoryHidden(
   isHidden: boolean,
 ): Promise<void> {
   const [fromState, toState] = isHidden ? ['published', 'hidden'] : ['hidden', 'published'];
-  const [story] = await tx<{ authorId: string }[]>`
-    update stories set state = ${toState} where id = ${storyId} and state = ${fromState} returning author_id`;
+  const [story] = await tx<{ id: string; authorId: string; text: string }[]>`
+    update stories set state = ${toState} where id = ${storyId} and state = ${fromState}
+    returning id, author_id, convert_html_to_text(body_html) as text`;
+  if (!isHidden) await deleteHiddenText(tx, storyId);
   if (!story) return;
+  if (isHidden) await recordHiddenText(tx, story);
   await (isHidden ? revokePoints : restorePoints)(ctx, tx, {
     memberId: story.authorId,
     kind: 'story',

@@ -1,14 +1,18 @@
 import type { Context } from '../../platform/context.ts';
 import type { Transaction } from '../../platform/db/connection.ts';
 
-/** Hides or restores a venue for moderation. A closed or merged venue keeps its status. */
+/** Hides or restores a venue for moderation. A merged venue keeps its status, and a closed one is restored as closed. */
 export async function setVenueHidden(
   _ctx: Context,
   tx: Transaction,
   venueId: string,
   isHidden: boolean,
 ): Promise<void> {
-  await tx`
-    update venues set status = ${isHidden ? 'hidden' : 'visible'}
-    where id = ${venueId} and status in ('visible', 'hidden')`;
+  if (isHidden) {
+    await tx`
+      update venues set status = 'hidden', status_before_hiding = status
+      where id = ${venueId} and status in ('visible', 'closed')`;
+  } else {
+    await tx`update venues set status = status_before_hiding where id = ${venueId} and status = 'hidden'`;
+  }
 }
