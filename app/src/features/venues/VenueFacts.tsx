@@ -4,8 +4,9 @@ import { cuisineLabels } from '@expat/contract/labels/cuisines';
 import type { VenueSummary } from '@expat/contract/venues';
 import Star from 'lucide-react-native/icons/star';
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { useFormat, useLocale } from '../../i18n';
-import { Icon, Row, Text, useIsLargeText } from '../../ui';
+import { Icon, Row, space, Text, useIsLargeText } from '../../ui';
 import { useDevicePosition } from '../geo';
 import { useStrings } from './strings';
 
@@ -25,7 +26,7 @@ export function VenueFacts({ venue }: { venue: VenueSummary }): ReactNode {
   const countText = `(${format.count(venue.reviewCount)})`;
   const facts = [
     !rating && t('noRatings'),
-    // Large text moves these facts to a second line, and the count stays with the rating.
+    // Large text may move these facts to a second line, so the count stays with the rating.
     rating && !isLargeText && countText,
     venue.priceLevel && formatPriceLevel(venue.priceLevel),
     position && format.distance(measureDistance(position, venue)),
@@ -33,7 +34,7 @@ export function VenueFacts({ venue }: { venue: VenueSummary }): ReactNode {
   ];
 
   return (
-    <Row gap="xs" wraps={isLargeText}>
+    <Row gap="xs" wraps={isLargeText} style={isLargeText && styles.wrappingRow}>
       {rating ? (
         <Row
           gap="xs"
@@ -58,3 +59,5 @@ export function VenueFacts({ venue }: { venue: VenueSummary }): ReactNode {
     </Row>
   );
 }
+
+const styles = StyleSheet.create({ wrappingRow: { columnGap: space.lg } });
