@@ -18,11 +18,11 @@ create table monthly_points (
   points integer not null,
   -- The earned_at of the month's latest active entry: when this total was reached.
   reached_at timestamptz(3),
+  -- Ascends in rank order: most points, then earliest to reach them. Null without points.
+  rank_key numeric generated always as (extract(epoch from reached_at - '1970-01-01Z') - points * 1e11) stored,
   primary key (member_id, month)
 );
--- Negated so that all columns ascend and "ranked ahead" is a single row comparison.
-alter table monthly_points add negated_points integer generated always as (-points) stored;
-create index on monthly_points (month, negated_points, reached_at, member_id);
+create index on monthly_points (month, rank_key, member_id);
 
 create table monthly_winners (
   month date not null,
@@ -60,3 +60,30 @@ for each row when (new.is_active) execute function update_point_totals();
 
 create trigger update_totals_after_update after update on point_entries
 for each row when (new.is_active <> old.is_active) execute function update_point_totals();
+
+-- How many members were ahead of a rank_key when the checkpoints were last rebuilt.
+create table rank_checkpoints (
+  month date not null,
+  rank_key numeric not null,
+  ahead_count integer not null,
+  primary key (month, rank_key)
+);
+
+-- Each departure from (-1) and arrival at (+1) a rank_key since then. Append-only, so writers never wait for each other.
+create table rank_changes (
+  month date not null,
+  rank_key numeric,
+  delta smallint not null
+);
+
+create function log_rank_change() returns trigger language plpgsql as $$
+begin
+  insert into rank_changes
+  select old.month, old.rank_key, -1 where tg_op <> 'INSERT'
+  union all
+  select new.month, new.rank_key, 1 where tg_op <> 'DELETE';
+  return null;
+end $$;
+
+create trigger log_rank_change after insert or update or delete on monthly_points
+for each row execute function log_rank_change();

@@ -18,6 +18,8 @@ create table reviews (
   created_at timestamptz(3) not null,
   unique (author_id, venue_id)
 );
+-- Requests favour venues with many reviews, so generic plans must not assume the average venue's two or three.
+alter table reviews alter venue_id set (n_distinct = -0.01);
 create index on reviews (venue_id, created_at, id);
 -- The included columns let a venue's aggregates and trending score be recomputed from the index alone.
 create index on reviews (venue_id, lang, created_at, id)

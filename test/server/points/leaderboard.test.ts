@@ -3,7 +3,12 @@ import { feed } from '@expat/contract/feed';
 import { points, pointValues } from '@expat/contract/points';
 import * as fc from 'fast-check';
 import { beforeEach, expect, test } from 'vitest';
-import { awardPoints, restorePoints, revokePoints } from '../../../server/src/features/points/index.ts';
+import {
+  awardPoints,
+  rebuildRankCheckpoints,
+  restorePoints,
+  revokePoints,
+} from '../../../server/src/features/points/index.ts';
 import { recordWinnersJob } from '../../../server/src/features/points/record-winners.ts';
 import { createTestPost, getTotalPoints, insertTestBlock } from '../../support/feed.ts';
 import { createTestMembers } from '../../support/members.ts';
@@ -136,6 +141,43 @@ test('the list holds 50 members, and a member below it gets their own rank', asy
 
   expect(getMemberIds(entries)).toEqual(members.slice(0, 50).map(({ id }) => id));
   expect(own.rank).toBe(53);
+});
+
+test('own rank equals the rank in the list, however old the checkpoints are', async () => {
+  const members = await createTestMembers(world, 7);
+  const sourceId = randomUUID();
+  const operations = {
+    award: (source) => applyToLedger(awardPoints, source),
+    revoke: (source) => applyToLedger(revokePoints, source),
+    advanceClock: () => world.clock.advance({ seconds: 1 }),
+    rebuild: () => rebuildRankCheckpoints(world.ctx, 2),
+  };
+  const step = fc.tuple(
+    fc.constantFrom('award', 'award', ...Object.keys(operations)),
+    fc.constantFrom(...members.map(({ id }) => id)),
+    fc.constantFrom('review', 'post'),
+  );
+
+  await fc.assert(
+    fc.asyncProperty(fc.array(step, { minLength: 6 }), async (steps) => {
+      for (const [name, memberId, kind] of steps) await operations[name]({ memberId, kind, sourceId });
+      for (const viewer of members) {
+        const { entries, own } = await getLeaderboard(viewer);
+        expect(own.rank).toBe(entries.find(({ member }) => member.id === viewer.id)?.rank ?? null);
+      }
+    }),
+    { seed: 12, numRuns: 20 },
+  );
+});
+
+test('an account deleted since the last checkpoint no longer counts as ahead', async () => {
+  const members = await createTestMembers(world, 3);
+  for (const member of members) await earnPoints(member, 'post');
+  await rebuildRankCheckpoints(world.ctx, 2);
+
+  await world.sql`delete from users where id = ${members[0].id}`;
+
+  expect((await getLeaderboard(members[2])).own.rank).toBe(2);
 });
 
 test('blocked and suspended members are omitted without leaving a gap in the ranks', async () => {

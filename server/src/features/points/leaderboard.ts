@@ -4,6 +4,7 @@ import { jsonArray } from '../../platform/db/json.ts';
 import { literal } from '../../platform/db/paging.ts';
 import { memberSummaryJson } from '../profiles/index.ts';
 import { buildMonthKey, buildRankKey, getMonthStart } from './month.ts';
+import { countMembersAhead } from './rank-checkpoints.ts';
 
 const leaderboardSize = 50;
 
@@ -14,13 +15,13 @@ function selectEntries(sql: Sql, rows: Fragment): Fragment {
     from (${rows}) e`;
 }
 
-/** Counts the index range ahead of the viewer, then subtracts the few excluded members in it. */
+/** Counts the members ahead of the viewer, then subtracts the few excluded ones among them. */
 function selectOwnRank(sql: Sql, month: Fragment, viewerId: string): Fragment {
   const isAhead = sql`other.month = own.month and (${buildRankKey(sql, 'other')}) < (${buildRankKey(sql, 'own')})`;
   return sql`
     select viewer.id as member_id, coalesce(own.points, 0) as points,
       case when own.points > 0 then 1
-        + (select count(*) from monthly_points other where ${isAhead})
+        + ${countMembersAhead(sql)}
         - (select count(*) from excluded where (
             select ${isAhead} from monthly_points other where other.member_id = excluded.id and other.month = own.month))
       end as rank
@@ -36,7 +37,7 @@ export function selectLeaderboard({ sql, clock }: Context, viewerId: string): Fr
     select row_number() over () as rank, top.points, top.member_id
     from (
       select total.points, total.member_id from monthly_points total
-      where total.month = ${month} and total.negated_points < 0 and total.member_id not in (select id from excluded)
+      where total.month = ${month} and total.rank_key is not null and total.member_id not in (select id from excluded)
       order by ${buildRankKey(sql, 'total')} limit ${literal(sql, leaderboardSize)}) top`;
   const winnerRows = sql`
     select rank, points, member_id from monthly_winners

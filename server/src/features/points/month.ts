@@ -14,5 +14,5 @@ export function buildMonthKey(sql: Sql, monthStart: DateTime): Fragment {
 /** The ranking order of a row of `monthly_points` aliased `alias`: most points, then earliest to reach them. */
 export function buildRankKey(sql: Sql, alias: string): Fragment {
   const row = sql(alias);
-  return sql`${row}.negated_points, ${row}.reached_at, ${row}.member_id`;
+  return sql`${row}.rank_key, ${row}.member_id`;
 }
