@@ -26,22 +26,16 @@ begin
   return (select row_to_json(photo) from (select id, width, height, placeholder from media where id = photo_id) photo);
 end $$;
 
--- The contract's Photo[]. A photo never changes, so the result can be stored beside its ids.
-create function build_photos_json(photo_ids uuid[]) returns json language plpgsql stable strict as $$
+-- Derives the column photos_json, a Photo[], from the column photos. A photo never changes, so it cannot become stale.
+create function store_photos_json() returns trigger language plpgsql as $$
 declare
   photos json[] := '{}';
   photo json;
 begin
-  for index in 1..cardinality(photo_ids) loop
-    photo := build_photo_json(photo_ids[index]);
+  for index in 1..cardinality(new.photos) loop
+    photo := build_photo_json(new.photos[index]);
     if photo is not null then photos := photos || photo; end if;
   end loop;
-  return array_to_json(photos);
-end $$;
-
--- For a table with the columns photos and photos_json.
-create function store_photos_json() returns trigger language plpgsql as $$
-begin
-  new.photos_json := build_photos_json(new.photos);
+  new.photos_json := array_to_json(photos);
   return new;
 end $$;

@@ -2,6 +2,7 @@
 alter table users
   add display_name text,
   add photos uuid[] not null default '{}',
+  add photos_json json not null,
   add birth_year smallint,
   add home_city_id integer references cities,
   add nationality text,
@@ -18,7 +19,10 @@ alter table users
   -- Set by moderation, unlike the status `hidden`, which the member chooses.
   add is_withheld boolean not null default false,
   -- The contract's MemberSummary, which nearly every list item embeds.
-  add summary_json json;
+  add summary_json json not null;
+
+create trigger store_photos_json before insert or update of photos on users
+for each row execute function store_photos_json();
 
 create function store_member_summary() returns trigger language plpgsql as $$
 begin

@@ -142,3 +142,20 @@ test('after a cold start with no network, Discover, the feed, saved places and a
   await expect(getOfflineBanner(phone)).toBeVisible();
   await expectText('Plane Tree Coffee');
 });
+
+test('Try again recovers from a stored response that crashes its screen', async ({ world, openPhone }) => {
+  const phone = await openPhone({ member: await world.member() });
+  // The preview reports a crash through console.error, which would fail the test.
+  await phone.addInitScript('console.error = () => {}');
+  await phone.restartApp('/feed');
+  await phone.route(
+    '**/api/leaderboard',
+    async (route) => route.fulfill({ response: await route.fetch(), json: {} }),
+    { times: 1 },
+  );
+
+  await phone.getByRole('button', { name: 'Leaderboard' }).click();
+  await phone.getByRole('button', { name: 'Try again / 重试' }).click();
+
+  await expect(phone.getByRole('button', { name: 'How to earn points' })).toBeVisible();
+});

@@ -88,3 +88,17 @@ test('a notification raises the badge, opens its screen from the inbox and is th
   await phone.getByRole('button', { name: 'Back' }).click();
   await expect(inboxButton).toHaveText('Notifications');
 });
+
+test('an account without a profile is deleted from the setup screen', async ({ world, openPhone }) => {
+  const account = await world.member({ displayName: null });
+  const phone = await openPhone({ member: account });
+
+  await phone.getByRole('button', { name: 'Delete account' }).click();
+  await phone.getByRole('button', { name: 'Send me a code' }).click();
+  await expect(phone.getByLabel('6-digit code')).toBeVisible();
+  await phone.getByLabel('6-digit code').fill(world.lastCode(account.address));
+  await phone.getByRole('button', { name: 'Delete my account' }).click();
+
+  await expect(phone.getByRole('button', { name: 'Send code' })).toBeVisible();
+  expect(await world.sql`select from users where address = ${account.address}`).toHaveLength(0);
+});

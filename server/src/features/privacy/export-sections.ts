@@ -7,7 +7,11 @@ export interface ExportSection {
 }
 
 export const exportSections: Record<string, ExportSection> = {
-  profile: { table: 'users', ownerColumns: ['id'], omittedColumns: ['auth_subject', 'summary_json'] },
+  profile: {
+    table: 'users',
+    ownerColumns: ['id'],
+    omittedColumns: ['auth_subject', 'photos_json', 'summary_json'],
+  },
   termsAcceptances: { table: 'terms_acceptances', ownerColumns: ['user_id'] },
   sessions: { table: 'sessions', ownerColumns: ['user_id'], omittedColumns: ['id'] },
   media: { table: 'media', ownerColumns: ['owner_id'] },

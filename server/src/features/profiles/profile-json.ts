@@ -13,7 +13,7 @@ export function buildProfileJson(ctx: Context, viewerId: string): Fragment {
   const isWithheld = sql`u.is_withheld and u.id <> ${viewerId}`;
   return sql`json_build_object(
     'id', u.id, 'displayName', u.display_name, 'isExpert', u.is_expert,
-    'photos', case when ${isWithheld} then '[]' else build_photos_json(u.photos) end,
+    'photos', case when ${isWithheld} then '[]' else u.photos_json end,
     'bio', case when ${isWithheld} then '' else u.bio end,
     'age', ${buildAge(ctx)},
     'homeCity', ${citySummaryJson(sql, 'u.home_city_id')}, 'nationality', u.nationality,
