@@ -11,8 +11,6 @@ import { renewUploads, storeUpload } from './upload.ts';
 import { findCaseMediaDirectory } from './withhold.ts';
 
 function sendPublicFile(reply: FastifyReply, directory: string, fileName: string): FastifyReply {
-  // The story editor's web view has an opaque origin, which helmet's default policy would block.
-  reply.header('cross-origin-resource-policy', 'cross-origin');
   return reply.sendFile(fileName, directory, { maxAge: '365d', immutable: true });
 }
 
