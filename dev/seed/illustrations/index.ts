@@ -54,11 +54,11 @@ const sceneRenderers = {
 
 export type SceneName = keyof typeof sceneRenderers;
 
-/** Renders a 1200 × 900 JPEG. `variant` selects the palette, and an odd value also mirrors the image. */
+/** Renders an 800 × 600 JPEG. `variant` selects the palette, and an odd value also mirrors the image. */
 export function renderSceneImage(scene: SceneName, variant: number): Promise<Buffer> {
   const palette = palettes[variant % palettes.length] ?? palettes[0];
   const shapes = [drawRect([0, 0], [1200, 900], palette.background), ...sceneRenderers[scene](palette)];
-  const svg = `<svg xmlns="http://www.w3.org/2000/svg" width="1200" height="900">${shapes.join('')}</svg>`;
+  const svg = `<svg xmlns="http://www.w3.org/2000/svg" width="800" height="600" viewBox="0 0 1200 900">${shapes.join('')}</svg>`;
   return sharp(Buffer.from(svg))
     .flop(variant % 2 === 1)
     .jpeg({ quality: 92 })
