@@ -19,6 +19,7 @@ export function isPlaceholder(value: string): boolean {
 
 /** Parses degrees written as 31.23, 31,23, 31.23°N or 31°13′48″N. */
 export function parseCoordinate(text: string, axis: 'lat' | 'lng'): number {
+  if (/^-?\d+\.\d+$/.test(text)) return Number(text);
   const normalised = text
     .normalize('NFKC')
     .toUpperCase()

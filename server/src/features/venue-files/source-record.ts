@@ -22,6 +22,7 @@ export class RecordError extends Error {
 
 /** "Name (EN)", "name:en" and "nameEn" all become "nameen". */
 export function normaliseKey(key: string): string {
+  if (/^[a-z]*$/.test(key)) return key;
   return convertToSimplified(key.normalize('NFKD').toLowerCase()).replace(/[^\p{L}\p{N}@]/gu, '');
 }
 

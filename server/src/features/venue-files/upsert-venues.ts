@@ -1,23 +1,8 @@
 import type { Transaction } from '../../platform/db/connection.ts';
-import { buildVenueRow, splitPartnerLinks } from '../venues/index.ts';
-import type { ResolvedVenue } from './match-venues.ts';
 
-function buildImportRow({ id, osmId, isClosed, isVerified, fields }: ResolvedVenue): object {
-  const { links, category, cuisines, ...otherFields } = fields;
-  return buildVenueRow({
-    id,
-    osmId,
-    isClosed,
-    isVerified,
-    category: category ?? 'other',
-    cuisines: cuisines ?? [],
-    ...otherFields,
-    ...splitPartnerLinks(links ?? []),
-  });
-}
-
-export async function upsertVenues(tx: Transaction, venues: ResolvedVenue[], now: Date): Promise<void> {
-  // One JSON parameter is much cheaper to bind than a parameter per value, and splitting lexemes than casting them.
+/** `rowsJson` comes from `serialiseImportRows`. */
+export async function upsertVenues(tx: Transaction, rowsJson: string, now: Date): Promise<void> {
+  // Splitting the lexemes is cheaper than casting their text to tsvector.
   // The WHERE clause protects a venue that an editor changed after the import read it.
   await tx`
     insert into venues (
@@ -29,7 +14,7 @@ export async function upsertVenues(tx: Transaction, venues: ResolvedVenue[], now
       array_to_tsvector(string_to_array("searchWords", ' ')), array_to_tsvector(string_to_array("searchKeys", ' ')),
       'import', case when "isClosed" then 'closed' else 'visible' end,
       case when "isVerified" then ${now}::timestamptz end, ${now}
-    from json_to_recordset(${JSON.stringify(venues.map(buildImportRow))}::text::json) as imported (
+    from json_to_recordset(${rowsJson}::text::json) as imported (
       id uuid, "osmId" text, "nameEn" text, "nameZh" text, "nameLocal" text, "namePinyin" text, "cityId" integer,
       lat float8, lng float8, category text, cuisines text[], "priceLevel" smallint, "addressEn" text,
       "addressLocal" text, phone text, hours text, "reservationUrl" text, "deliveryUrl" text, "partnerLinks" jsonb,
