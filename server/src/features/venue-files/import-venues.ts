@@ -48,7 +48,10 @@ async function* readBatches(
   if (batch.length > 0) yield batch;
 }
 
-/** Runs four stages at once: this thread parses rows, `readTx` compares them, a worker derives their search columns, and `writeTx` stores them. */
+/**
+ * Runs four stages at once: this thread parses rows, `readTx` compares them, a worker derives their search columns,
+ * and `writeTx` stores them.
+ */
 async function importBatches(
   readTx: Transaction,
   writeTx: Transaction,

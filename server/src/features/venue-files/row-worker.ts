@@ -15,7 +15,7 @@ function buildImportRow({ id, osmId, isClosed, isVerified, fields }: ResolvedVen
   });
 }
 
-/** The rows of `venues`, with their pinyin and search columns, as JSON. */
+/** The rows of `venues`, with their pinyin and search columns, as JSON. Nulls are omitted, so that PostgreSQL parses less. */
 export default function serialiseImportRows(venues: ResolvedVenue[]): string {
-  return JSON.stringify(venues.map(buildImportRow));
+  return JSON.stringify(venues.map(buildImportRow), (_key, value: unknown) => value ?? undefined);
 }
