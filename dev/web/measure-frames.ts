@@ -23,22 +23,33 @@ export async function measureOpenMs(
   return performance.now() - startedAt;
 }
 
-/** Scrolls at a constant speed, and returns the interval before each frame in milliseconds. */
-export async function measureScrollIntervals(
+/** Scrolls at a constant speed. Returns each frame's interval in milliseconds, and whether a visible row was empty. */
+export async function measureScrollFrames(
   scroller: HTMLElement,
   { durationMs, pointsPerSecond }: { durationMs: number; pointsPerSecond: number },
-): Promise<number[]> {
-  const intervals: number[] = [];
+): Promise<{ intervalMs: number; hasBlankRow: boolean }[]> {
+  const cells = scroller.querySelector('[data-testid=list-row]')?.parentElement?.parentElement?.children;
+  if (!cells) throw new Error('The list has no rows.');
   const initialOffset = scroller.scrollTop;
+  const viewport = scroller.getBoundingClientRect();
+  const isInViewport = (cell: Element): boolean => {
+    const { top, bottom } = cell.getBoundingClientRect();
+    return top < viewport.bottom && bottom > viewport.top;
+  };
+
+  const frames = [];
   const startedAt = await new Promise<number>(requestAnimationFrame);
   let previousFrameAt = startedAt;
   while (previousFrameAt - startedAt < durationMs) {
     const frameAt = await new Promise<number>(requestAnimationFrame);
-    intervals.push(frameAt - previousFrameAt);
+    frames.push({
+      intervalMs: frameAt - previousFrameAt,
+      hasBlankRow: [...cells].some((cell) => cell.childElementCount === 0 && isInViewport(cell)),
+    });
     scroller.scrollTop = initialOffset + (pointsPerSecond * (frameAt - startedAt)) / 1000;
     previousFrameAt = frameAt;
   }
-  return intervals;
+  return frames;
 }
 
 /** Jumps to the end of a paged list until it has grown by a page `pageCount` times. */

@@ -122,3 +122,25 @@ test('the number of mounted rows stays bounded while scrolling through pages', a
 
   expect(await phone.getByTestId('list-row').count()).toBeLessThan(20);
 });
+
+test('a fling on a slow phone renders every post that passes the viewport', async ({ world, openPhone }) => {
+  const [reader, author] = [await world.member(), await world.member()];
+  await createTestFollow(reader, author);
+  await insertTestPosts(world, author, 20);
+  const phone = await openPhone({ member: reader, path: '/feed' });
+  await phone.getByRole('article').first().waitFor();
+  const devTools = await phone.context().newCDPSession(phone);
+  await devTools.send('Emulation.setCPUThrottlingRate', { rate: 6 });
+
+  const renderedPostCount = await phone.getByTestId('list-scroller').evaluate(async (list) => {
+    const renderedPosts = new Set();
+    while (list.scrollTop + list.clientHeight < list.scrollHeight - 1) {
+      list.scrollTop += 150;
+      await new Promise((resolve) => requestAnimationFrame(() => setTimeout(resolve)));
+      for (const marker of list.textContent.match(/Post \d+\./g) ?? []) renderedPosts.add(marker);
+    }
+    return renderedPosts.size;
+  });
+
+  expect(renderedPostCount).toBe(20);
+});

@@ -107,6 +107,6 @@ export function PagedList<Item>({
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   dimmed: { opacity: 0.5 },
-  start: { gap: space.md, paddingTop: space.sm },
+  start: { paddingTop: space.sm },
   end: { paddingBottom: space.xxl },
 });

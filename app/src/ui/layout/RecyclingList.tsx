@@ -39,6 +39,7 @@ export function RecyclingList({
   const list = useRef<ComponentRef<typeof RecyclerListView>>(null);
   const windowSize = useWindowDimensions();
   const [heights] = useState(() => new Map<string, number>());
+  const [pendingKeys] = useState(() => new Set<string>());
   const latestEntries = useRef(entries);
   latestEntries.current = entries;
 
@@ -79,6 +80,12 @@ export function RecyclingList({
     return top + layout.height > 0 && top < windowSize.height;
   }
 
+  /** Each scroll update restarts a background render, so during a fling a pending row would stay blank. */
+  function renderPendingRows(visibleIndexes: number[]): void {
+    const visibleEntries = visibleIndexes.flatMap((index) => latestEntries.current[index] ?? []);
+    if (visibleEntries.some(({ key }) => pendingKeys.has(key))) list.current?.forceRerender();
+  }
+
   return (
     <RecyclerListView
       ref={list}
@@ -90,10 +97,12 @@ export function RecyclingList({
           key={entry.key}
           entry={entry}
           isInViewport={isInViewport(index)}
+          pendingKeys={pendingKeys}
           onMeasure={handleMeasure}
         />
       )}
       renderAheadOffset={renderAheadPoints}
+      onVisibleIndicesChanged={renderPendingRows}
       onEndReached={onEndReached}
       onEndReachedThresholdRelative={2}
       // With an initial size, the first rows render with the screen instead of after a layout pass.

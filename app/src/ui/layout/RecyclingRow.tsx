@@ -1,6 +1,6 @@
-import { type ReactNode, useDeferredValue, useMemo } from 'react';
+import { type ReactNode, useDeferredValue, useLayoutEffect, useMemo } from 'react';
 import { type LayoutRectangle, type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
-import { gutter } from '../theme/tokens';
+import { gutter, space } from '../theme/tokens';
 
 export interface ListEntry {
   key: string;
@@ -13,12 +13,20 @@ export interface ListEntry {
 interface RecyclingRowProps {
   entry: ListEntry;
   isInViewport: boolean;
+  /** Holds `entry.key` while the row waits for its background render. */
+  pendingKeys: Set<string>;
   onMeasure: (key: string, layout: LayoutRectangle) => void;
 }
 
-/** A row that mounts outside the viewport renders at background priority, in slices between scroll frames. */
-export function RecyclingRow({ entry, isInViewport, onMeasure }: RecyclingRowProps): ReactNode {
-  const isReady = useDeferredValue(true, isInViewport);
+/** A row that mounts outside the viewport renders at background priority, unless it enters the viewport first. */
+export function RecyclingRow({ entry, isInViewport, pendingKeys, onMeasure }: RecyclingRowProps): ReactNode {
+  const isReady = useDeferredValue(true, isInViewport) || isInViewport;
+
+  useLayoutEffect(() => {
+    if (isReady) return;
+    pendingKeys.add(entry.key);
+    return () => void pendingKeys.delete(entry.key);
+  }, [isReady, pendingKeys, entry.key]);
 
   // Memoised, because the library renders every cell again whenever one is resized.
   return useMemo(
@@ -37,5 +45,5 @@ export function RecyclingRow({ entry, isInViewport, onMeasure }: RecyclingRowPro
 }
 
 const styles = StyleSheet.create({
-  row: { position: 'absolute', left: 0, right: 0, paddingHorizontal: gutter },
+  row: { position: 'absolute', left: 0, right: 0, gap: space.md, paddingHorizontal: gutter },
 });
