@@ -56,7 +56,7 @@ const wordings: Record<Locale, Wording> = {
 };
 
 const parse = (instant: string, zone?: string): DateTime =>
-  DateTime.fromISO(instant, { zone, locale: 'en-US' });
+  DateTime.fromMillis(Date.parse(instant), { zone, locale: 'en-US' });
 
 export function createDateFormats(locale: Locale, nowMs: () => number): DateFormats {
   const wording = wordings[locale];

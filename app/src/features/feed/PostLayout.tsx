@@ -22,7 +22,7 @@ interface PostLayoutProps {
   onComment: () => void;
 }
 
-/** The parts of a post that its card and its screen share. */
+/** The parts of a post that its card and its screen share. The parent sets the gap between them. */
 export function PostLayout({ post, trailing, text, onComment }: PostLayoutProps): ReactNode {
   const t = useStrings();
   const common = useCommonStrings();
@@ -32,7 +32,7 @@ export function PostLayout({ post, trailing, text, onComment }: PostLayoutProps)
     post.editedAt && common('edited'),
   ];
   return (
-    <Column gap="md">
+    <>
       <MemberRow member={post.author} detail={details.filter(Boolean).join(' · ')} trailing={trailing} />
       {post.isHidden && <Notice icon={EyeOff} text={t('hidden')} />}
       {post.text !== '' && (
@@ -49,7 +49,7 @@ export function PostLayout({ post, trailing, text, onComment }: PostLayoutProps)
         </Row>
       )}
       <PostActions post={post} onComment={onComment} />
-    </Column>
+    </>
   );
 }
 

@@ -17,10 +17,10 @@ export function PostList<Item extends Post>({ renderHeading, ...list }: PostList
       {...list}
       keyOf={({ id }) => id}
       renderItem={(post, index) => (
-        <Column gap="md">
+        <>
           {renderHeading?.(post, index)}
           <PostCard post={post} />
-        </Column>
+        </>
       )}
       estimatedHeight={320}
       skeleton={

@@ -38,12 +38,14 @@ export function PostScreen({ route, navigation }: ScreenProps<'Post'>): ReactNod
   );
   const header = post && (
     <Column gap="lg">
-      <PostLayout
-        post={post}
-        trailing={<FollowButton memberId={post.author.id} isFollowing={page.isFollowingAuthor} />}
-        text={<Text selectable>{post.text}</Text>}
-        onComment={() => commentInputRef.current?.focus()}
-      />
+      <Column gap="md">
+        <PostLayout
+          post={post}
+          trailing={<FollowButton memberId={post.author.id} isFollowing={page.isFollowingAuthor} />}
+          text={<Text selectable>{post.text}</Text>}
+          onComment={() => commentInputRef.current?.focus()}
+        />
+      </Column>
       <Divider />
       <Text variant="title" role="heading">
         {t('comments')}

@@ -1,5 +1,5 @@
 import { type ReactNode, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import type { FormPhoto } from '../../data';
 import { Picture, radius, space, Touchable } from '../../ui';
 import { getDisplayAspectRatio } from './aspect-ratio';
@@ -17,8 +17,7 @@ interface PhotoGridProps {
 export function PhotoGrid({ photos, isCompact }: PhotoGridProps): ReactNode {
   const t = useStrings();
   const [viewedIndex, setViewedIndex] = useState<number>();
-  const [first] = photos;
-  if (!first) return null;
+  if (photos.length === 0) return null;
 
   const isSingle = photos.length === 1 && !isCompact;
   const tiles = photos.map((photo, index) => (
@@ -26,7 +25,7 @@ export function PhotoGrid({ photos, isCompact }: PhotoGridProps): ReactNode {
       key={photo.id}
       label={t('photoNumber', { number: index + 1, total: photos.length })}
       onPress={() => setViewedIndex(index)}
-      style={styles.tile}
+      style={isSingle ? { aspectRatio: getDisplayAspectRatio(photo) } : styles.tile}
     >
       <Picture
         photo={photo}
@@ -37,9 +36,9 @@ export function PhotoGrid({ photos, isCompact }: PhotoGridProps): ReactNode {
   ));
 
   return (
-    <View>
+    <>
       {isSingle ? (
-        <View style={{ aspectRatio: getDisplayAspectRatio(first) }}>{tiles}</View>
+        tiles
       ) : (
         <Tiles columns={photos.length === 4 && !isCompact ? 2 : 3} gap={space.xs}>
           {tiles}
@@ -48,7 +47,7 @@ export function PhotoGrid({ photos, isCompact }: PhotoGridProps): ReactNode {
       {viewedIndex !== undefined && (
         <PhotoViewer photos={photos} startAt={viewedIndex} onClose={() => setViewedIndex(undefined)} />
       )}
-    </View>
+    </>
   );
 }
 

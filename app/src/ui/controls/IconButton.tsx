@@ -30,6 +30,14 @@ export function IconButton({
   style,
 }: IconButtonProps): ReactNode {
   const styles = useStyles();
+  const iconElement = (
+    <Icon
+      shape={icon}
+      size={ground ? 19 : 23}
+      tone={tone ?? toneOn[ground ?? 'surface']}
+      isFilled={isFilled}
+    />
+  );
   return (
     <Touchable
       label={label}
@@ -37,14 +45,7 @@ export function IconButton({
       disabled={isDisabled}
       style={[styles.target, isDisabled && styles.disabled, style]}
     >
-      <View style={[styles.disc, ground && styles[ground]]}>
-        <Icon
-          shape={icon}
-          size={ground ? 19 : 23}
-          tone={tone ?? toneOn[ground ?? 'surface']}
-          isFilled={isFilled}
-        />
-      </View>
+      {ground ? <View style={[styles.disc, styles[ground]]}>{iconElement}</View> : iconElement}
     </Touchable>
   );
 }
