@@ -35,9 +35,9 @@ export function createConnection(serverUrl: string): Connection {
     if (isProbing) return;
     isProbing = true;
     clearTimeout(nextProbe);
-    const patience = new AbortController();
-    const timeout = setTimeout(() => patience.abort(), probeTimeoutMs);
-    const hasAnswered = await fetch(serverUrl + service.health.path, { signal: patience.signal }).then(
+    const controller = new AbortController();
+    const timeout = setTimeout(() => controller.abort(), probeTimeoutMs);
+    const hasAnswered = await fetch(serverUrl + service.health.path, { signal: controller.signal }).then(
       ({ headers }) => noteReply(headers.get(serverTimeHeader)),
       () => false,
     );

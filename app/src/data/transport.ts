@@ -11,10 +11,10 @@ const callTimeoutMs = 20_000;
 const uploadStallMs = 90_000;
 
 export async function sendJson(serverUrl: string, { path, ...request }: HttpRequest): Promise<Reply> {
-  const patience = new AbortController();
-  const timeout = setTimeout(() => patience.abort(), callTimeoutMs);
+  const controller = new AbortController();
+  const timeout = setTimeout(() => controller.abort(), callTimeoutMs);
   try {
-    const response = await fetch(serverUrl + path, { ...request, signal: patience.signal });
+    const response = await fetch(serverUrl + path, { ...request, signal: controller.signal });
     return {
       status: response.status,
       text: await response.text(),

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { Text } from '../content/Text';
 import { useFontScale, useMaxFontScale } from '../theme/font-scale';
 import { themedStyles } from '../theme/styles';
-import { maxFontScales, radius, space, touchTarget } from '../theme/tokens';
+import { radius, space, touchTarget } from '../theme/tokens';
 import type { Option } from './Choices';
 import { Touchable } from './Touchable';
 
@@ -18,7 +18,7 @@ interface SegmentedProps<Value> {
 export function Segmented<Value>({ label, options, value, onChange }: SegmentedProps<Value>): ReactNode {
   const styles = useStyles();
   const segmentWidth = useFontScale() > 1 ? styles.labelWidth : styles.equalWidth;
-  const maxFontScale = Math.min(useMaxFontScale(), maxFontScales.pinned);
+  const maxFontScale = useMaxFontScale('pinned');
   return (
     <View role="radiogroup" aria-label={label} style={styles.track}>
       {options.map((option) => (

@@ -9,7 +9,7 @@ import { IconButton } from '../controls/IconButton';
 import { Touchable } from '../controls/Touchable';
 import { FontScaleLimit, useMaxFontScale } from '../theme/font-scale';
 import { themedStyles, usePalette } from '../theme/styles';
-import { maxFontScales, radius, space } from '../theme/tokens';
+import { radius, space } from '../theme/tokens';
 
 interface SearchFieldProps {
   label: string;
@@ -29,7 +29,7 @@ export function SearchField({ label, value, onChange, autoFocus }: SearchFieldPr
         aria-label={label}
         placeholder={label}
         placeholderTextColor={usePalette().muted}
-        maxFontSizeMultiplier={Math.min(useMaxFontScale(), maxFontScales.pinned)}
+        maxFontSizeMultiplier={useMaxFontScale('pinned')}
         value={value}
         onChangeText={onChange}
         autoFocus={autoFocus}

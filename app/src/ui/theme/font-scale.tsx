@@ -22,8 +22,9 @@ export function FontScaleLimit({ limit, children }: FontScaleLimitProps): ReactN
   return <MaxFontScaleContext value={maxFontScales[limit]}>{children}</MaxFontScaleContext>;
 }
 
-export function useMaxFontScale(): number {
-  return useContext(MaxFontScaleContext);
+/** The nearest `FontScaleLimit`, or `limit` if that is lower. */
+export function useMaxFontScale(limit: keyof typeof maxFontScales = 'content'): number {
+  return Math.min(useContext(MaxFontScaleContext), maxFontScales[limit]);
 }
 
 /** The factor by which text is enlarged under the nearest limit. It is 1 when text is reduced. */

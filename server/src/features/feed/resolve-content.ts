@@ -22,7 +22,7 @@ export function selectResolvedContent(
       coalesce(venue.city_id, (select city_id from events where id = ${content.eventId}), ${content.cityId}) as city_id,
       case
         when input.venue_id is not null and venue.id is null then 'post_venue_unavailable'
-        when ${isHiddenText(sql, { id: postId, authorId, text: content.text })} then 'post_text_hidden'
+        when ${isHiddenText(sql, { id: postId, authorId }, content.text)} then 'post_text_hidden'
       end as error_code
     from (select ${content.venueId}::uuid as venue_id) input
     left join venues venue on venue.status <> 'hidden'

@@ -35,12 +35,8 @@ async function publishDraft(ctx: Context, tx: Transaction, { id, authorId }: Loc
 }
 
 async function assertTextNotHidden(tx: Transaction, story: LockedStory): Promise<void> {
-  const { text } = found(
-    await tx<
-      { text: string }[]
-    >`select convert_html_to_text(body_html) as text from stories where id = ${story.id}`,
-  );
-  const rows = await tx`select where ${isHiddenText(tx, { ...story, text })}`;
+  const rows = await tx`
+    select from stories s where s.id = ${story.id} and ${isHiddenText(tx, story, tx`convert_html_to_text(s.body_html)`)}`;
   if (rows.length > 0) throw new Refusal('story_text_hidden');
 }
 

@@ -19,7 +19,11 @@ export async function deleteHiddenText(sql: Sql, contentId: string): Promise<voi
 }
 
 /** Whether other content of the same author was hidden with this text. */
-export function isHiddenText(sql: Sql, { id, authorId, text }: AuthoredText): Fragment {
+export function isHiddenText(
+  sql: Sql,
+  { id, authorId }: Omit<AuthoredText, 'text'>,
+  text: string | Fragment,
+): Fragment {
   return sql`exists (
     select from hidden_texts where author_id = ${authorId} and text_hash = md5(${text}) and content_id <> ${id})`;
 }
