@@ -24,6 +24,9 @@ beforeAll(async () => {
     { nameEn: 'McDonald’s', nameZh: '麦当劳' },
     { nameZh: '海底捞火锅', lat: 31.25, lng: 121.5 },
     { nameZh: '绿波廊', cuisines: ['shanghainese'] },
+    { nameZh: '莱莱小笼' },
+    { nameZh: '小杨生煎' },
+    { nameEn: 'Duck King' },
     { nameLocal: 'ラーメン一番' },
     { nameEn: 'Bund' },
     { nameEn: 'Bund Terrace', ratingSum: 3, reviewCount: 1 },
@@ -63,6 +66,23 @@ test.each([
   ['本帮菜', ['绿波廊']],
 ])('the category or cuisine word %s crosses languages', async (query, names) => {
   expect(await findNames({ query })).toEqual(names);
+});
+
+test.each([
+  ['soup dumplings', '莱莱小笼'],
+  ['xiaolongbao', '莱莱小笼'],
+  ['potstickers', '小杨生煎'],
+  ['烤鸭', 'Duck King'],
+])('the dish %s finds %s, which is named in the other language', async (query, name) => {
+  expect(await findNames({ query })).toEqual([name]);
+});
+
+test.each(['best hot pot near me', '附近的火锅'])('the stop words in %s are ignored', async (query) => {
+  expect(await findNames({ query })).toEqual(['海底捞火锅']);
+});
+
+test('a query of only stop words is matched against names', async () => {
+  expect(await findNames({ query: 'near me' })).toEqual([]);
 });
 
 test('characters that are not adjacent in a name do not match', async () => {

@@ -3,10 +3,12 @@ import { type Cuisine, cuisineLabels } from '@expat/contract/labels/cuisines';
 import { createLazyValue } from '../../platform/lazy.ts';
 import { convertToSyllables, hasHan, splitSearchWords } from '../../platform/search-text.ts';
 import { formatFacet } from '../venues/index.ts';
+import { dishSynonyms } from './dishes.ts';
 
-/** A category or cuisine, with the words that name it in either language. */
+/** A category, cuisine or dish, with the words that name it in either language. */
 export interface KeywordGroup {
-  facet: string;
+  /** Null for a dish, which is found only in names. */
+  facet: string | null;
   words: string[];
   /** `words` and their pinyin. */
   spellings: string[];
@@ -36,7 +38,7 @@ const cuisineSynonyms: Partial<Record<Cuisine, string>> = {
   hunan: '湖南菜',
   xinjiang: 'uyghur',
   chinese: '中国菜',
-  dumplings: 'dumpling wonton 饺子 水饺 小笼 生煎 馄饨',
+  dumplings: 'dumpling wonton 饺子 水饺 小笼 汤包 生煎 锅贴 馄饨',
   dim_sum: 'yumcha 点心 早茶',
   noodles: 'noodle ramen 面馆 拉面 面条 米线',
   barbecue: 'bbq grill 烤肉 烤串',
@@ -53,18 +55,27 @@ const cuisineSynonyms: Partial<Record<Cuisine, string>> = {
   dessert: 'desserts icecream 冰淇淋 糖水',
 };
 
-function createGroup(facet: string, label: { en: string; zh: string }, synonyms = ''): KeywordGroup {
-  const words = [splitSearchWords(label.en).join(''), label.zh, ...splitSearchWords(synonyms)];
+// Ignored beside a keyword, as in "best dumplings near me".
+const stopWords = new Set('best good near nearby me place places shop 附近 附近的 好吃的'.split(' '));
+
+function createGroup(facet: string | null, words: string[]): KeywordGroup {
   return { facet, words, spellings: words.flatMap((word) => [word, convertToSyllables([word]).join('')]) };
+}
+
+function createFacetGroup(facet: string, label: { en: string; zh: string }, synonyms = ''): KeywordGroup {
+  return createGroup(facet, [splitSearchWords(label.en).join(''), label.zh, ...splitSearchWords(synonyms)]);
 }
 
 const getGroups = createLazyValue(() => [
   ...Object.entries(categoryLabels)
     .filter(([id]) => id !== 'other')
-    .map(([id, label]) => createGroup(formatFacet('category', id), label, categorySynonyms[id as Category])),
+    .map(([id, label]) =>
+      createFacetGroup(formatFacet('category', id), label, categorySynonyms[id as Category]),
+    ),
   ...Object.entries(cuisineLabels).map(([id, label]) =>
-    createGroup(formatFacet('cuisine', id), label, cuisineSynonyms[id as Cuisine]),
+    createFacetGroup(formatFacet('cuisine', id), label, cuisineSynonyms[id as Cuisine]),
   ),
+  ...dishSynonyms.map((synonyms) => createGroup(null, splitSearchWords(synonyms))),
 ]);
 
 const getKeywords = createLazyValue(() => new Set(getGroups().flatMap(({ spellings }) => spellings)));
@@ -92,4 +103,8 @@ export function isolateKeywords(terms: string[]): string[] {
   return second !== undefined && getKeywords().has(first + second)
     ? [first + second, ...isolateKeywords(rest)]
     : [...splitTrailingKeyword(first), ...isolateKeywords(terms.slice(1))];
+}
+
+export function removeStopWords(terms: string[]): string[] {
+  return terms.filter((term) => !stopWords.has(term));
 }

@@ -6,7 +6,7 @@ import {
   isShortTerm,
   truncateSearchWord,
 } from '../venues/index.ts';
-import { findKeywordGroups, isolateKeywords } from './keywords.ts';
+import { findKeywordGroups, isolateKeywords, removeStopWords } from './keywords.ts';
 
 /** One condition as two tsquery strings: exact on `search_words`, and a superset on the indexed `search_keys`. */
 export interface TextQuery {
@@ -56,7 +56,7 @@ function matchTermOrKeyword(term: string): TextQuery {
   const translations = groups.flatMap(({ words }) => words).filter((word) => hasHan(word) !== hasHan(term));
   return combineQueries('|', [
     matchWord(term, 'prefix'),
-    ...groups.map(({ facet }) => matchFacet(facet)),
+    ...groups.flatMap(({ facet }) => (facet ? [matchFacet(facet)] : [])),
     ...translations.map((word) => matchWord(word, hasHan(word) ? 'prefix' : 'exact')),
   ]);
 }
@@ -79,7 +79,7 @@ export function buildTierQueries(query: string): TextQuery[] {
   const allTerms = splitSearchWords(query);
   if (allTerms.length === 0) return [];
   const terms = allTerms.slice(0, maxTermCount);
-  const keywordTerms = isolateKeywords(terms);
+  const keywordTerms = removeStopWords(isolateKeywords(terms));
   const hasKeyword = keywordTerms.some((term) => findKeywordGroups(term).length > 0);
   return [
     matchName(allTerms.join(''), 'exact'),
