@@ -93,6 +93,20 @@ test('a whole name ranks above a prefix and a later word, and closed or hidden v
   expect(await findNames({ query: 'bund' })).toEqual(['Bund', 'Bund Terrace', 'On the Bund']);
 });
 
+test('reviewed venues come first, then unreviewed ones from the city centre outwards', async () => {
+  const expectedVenues = [
+    { nameEn: 'Harbour Reviewed', lat: 31.6, ratingSum: 3, reviewCount: 1 },
+    { nameEn: 'Harbour Central', lat: 31.22 },
+    { nameEn: 'Harbour Inner', lat: 31.25 },
+    { nameEn: 'Harbour Outer', lat: 31.3 },
+    { nameEn: 'Harbour Rural', lat: 31.5 },
+  ];
+  for (const venue of expectedVenues.toReversed())
+    await createTestVenue(world, { nameZh: null, category: 'other', ...venue });
+
+  expect(await findNames({ query: 'harbour' })).toEqual(expectedVenues.map(({ nameEn }) => nameEn));
+});
+
 test('a venue in another city is found only worldwide', async () => {
   expect(await findNames({ query: 'crown' })).toEqual([]);
   expect(await findNames({ query: 'crown', cityId: undefined })).toEqual(['The Crown']);

@@ -1,6 +1,6 @@
 import type { Fragment, Sql } from '../../platform/db/connection.ts';
 
-/** The ids of a city's 300 most reviewed venues. The limit makes the cost independent of the city's size. */
+/** The ids of a city's first 300 venues by `popularity_order`. The limit makes the cost independent of its size. */
 export function selectPopularVenueIds(sql: Sql, cityIdColumn: string): Fragment {
   return sql`
     select id from venues where city_id = ${sql(cityIdColumn)} and status = 'visible'
