@@ -43,6 +43,7 @@ test('acceptance 11: a post composed offline is saved as a draft and sent when b
 
   await expect(phone.getByRole('article')).toContainText('Written on the metro');
   await expect(phone.getByText('1 draft is waiting to be sent.')).toBeHidden();
+  await expect.poll(() => phone.toastTexts).toContain('Your post was sent');
   expect(await listPosts(member)).toHaveLength(1);
 });
 

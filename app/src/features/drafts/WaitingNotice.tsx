@@ -7,11 +7,12 @@ import { Notice } from '../../ui';
 import { useStrings } from './strings';
 
 /** Counts the submitted drafts of `kind` that are waiting or were rejected. `slot` restricts it to one slot. */
-export function WaitingNotice({ kind, slot }: { kind: string; slot?: string }): ReactNode {
+export function WaitingNotice({ kind, slot }: { kind: string | string[]; slot?: string }): ReactNode {
   const t = useStrings();
   const navigation = useNavigation();
+  const kindNames = [kind].flat();
   const drafts = useAtomValue(draftsAtom).filter(
-    (draft) => draft.kind === kind && (!slot || draft.slot === slot),
+    (draft) => kindNames.includes(draft.kind) && (!slot || draft.slot === slot),
   );
   const waitingCount = drafts.filter(({ state }) => state === 'waiting').length;
   const refusedCount = drafts.filter(({ state, failure }) => state === 'editing' && failure).length;

@@ -1,4 +1,5 @@
 import { type AppFeature, screen } from '../../navigation';
+import { DeferredSendListener } from './DeferredSendListener';
 import { DraftsScreen } from './DraftsScreen';
 
 declare module '../../navigation/routes' {
@@ -7,4 +8,7 @@ declare module '../../navigation/routes' {
   }
 }
 
-export const draftsFeature: AppFeature = { screens: [screen('Drafts', DraftsScreen, 'drafts')] };
+export const draftsFeature: AppFeature = {
+  screens: [screen('Drafts', DraftsScreen, 'drafts')],
+  Companion: DeferredSendListener,
+};

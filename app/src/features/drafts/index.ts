@@ -1,4 +1,5 @@
 export { ComposerStatus } from './ComposerStatus';
+export { announceDeferredSends } from './deferred-sends';
 export { draftsFeature } from './feature';
 export { useComposer } from './use-composer';
 export { WaitingNotice } from './WaitingNotice';

@@ -11,7 +11,7 @@ import { useCommonStrings } from '../../i18n';
 import { useNavigation } from '../../navigation';
 import { Column, IconButton, Screen, Segmented, space, useDialogs } from '../../ui';
 import { WaitingNotice } from '../drafts';
-import { LatestStories } from '../stories';
+import { LatestStories, storyDraftKind } from '../stories';
 import { FollowingFeed } from './FollowingFeed';
 import { postDraftKind } from './post-draft';
 import { useStrings } from './strings';
@@ -58,7 +58,7 @@ export function FeedScreen(): ReactNode {
           value={view}
           onChange={setView}
         />
-        {view !== 'stories' && <WaitingNotice kind={postDraftKind.name} />}
+        {view !== 'stories' && <WaitingNotice kind={[postDraftKind.name, storyDraftKind.name]} />}
       </Column>
       {view === 'following' && <FollowingFeed onShowTrending={() => setView('trending')} />}
       {view === 'trending' && <TrendingFeed />}

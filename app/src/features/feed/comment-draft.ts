@@ -1,11 +1,13 @@
 import { commentText, feed } from '@expat/contract/feed';
 import { z } from 'zod';
-import type { DraftKind } from '../../data';
+import { announceDeferredSends } from '../drafts';
 
 export const commentDraftSchema = z.object({ text: commentText });
 
+const sentText = { en: 'Your comment was sent', zh: '评论已发送' };
+
 /** The slot is the post id. */
-export const commentDraftKind: DraftKind<z.input<typeof commentDraftSchema>> = {
+export const commentDraftKind = announceDeferredSends<z.input<typeof commentDraftSchema>>(sentText, {
   name: 'comment',
   label: { en: 'Comment', zh: '评论' },
   summarise: ({ text }) => text.trim(),
@@ -14,4 +16,4 @@ export const commentDraftKind: DraftKind<z.input<typeof commentDraftSchema>> = {
     api.call(feed.createComment, { id, postId: slot, text: content.text }),
   refreshes: [feed.getPost],
   openComposer: (navigation, { slot }) => navigation.navigate('Post', { postId: slot }),
-};
+});

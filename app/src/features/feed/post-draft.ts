@@ -5,7 +5,8 @@ import { members } from '@expat/contract/members';
 import { points } from '@expat/contract/points';
 import type { VenueSummary } from '@expat/contract/venues';
 import { z } from 'zod';
-import { type DraftKind, formPhoto, formVideo, isLocal } from '../../data';
+import { formPhoto, formVideo, isLocal } from '../../data';
+import { announceDeferredSends } from '../drafts';
 import { patchListedPost } from './post-cache';
 
 const postDraft = z.object({
@@ -42,7 +43,9 @@ export function createPostDraftSchema(messages: {
     .refine(({ city }) => city !== null, { path: ['city'], error: messages.cityRequired });
 }
 
-export const postDraftKind: DraftKind<PostDraft> = {
+const sentText = { en: 'Your post was sent', zh: '动态已发布' };
+
+export const postDraftKind = announceDeferredSends<PostDraft>(sentText, {
   name: 'post',
   label: { en: 'Post', zh: '动态' },
   summarise: ({ text }) => text.trim(),
@@ -71,4 +74,4 @@ export const postDraftKind: DraftKind<PostDraft> = {
   refreshes: [feed.getPost],
   openComposer: (navigation, { id, content }) =>
     navigation.navigate('PostComposer', { draftId: id, ...(content.postId && { postId: content.postId }) }),
-};
+});

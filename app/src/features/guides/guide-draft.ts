@@ -1,12 +1,15 @@
 import { discover } from '@expat/contract/discover';
 import { guides } from '@expat/contract/guides';
-import { type DraftKind, isLocal } from '../../data';
+import { isLocal } from '../../data';
+import { announceDeferredSends } from '../drafts';
 import { buildGuideContent, type GuideForm } from './guide-form';
 
 /** The slot of an unpublished guide. The slot of an edit is the guide's id. */
 export const newGuideSlot = 'new';
 
-export const guideDraftKind: DraftKind<GuideForm> = {
+const sentText = { en: 'Your list or guide was sent', zh: '清单或攻略已发布' };
+
+export const guideDraftKind = announceDeferredSends<GuideForm>(sentText, {
   name: 'guide',
   label: { en: 'List or guide', zh: '清单或攻略' },
   summarise: ({ title }) => [title.en, title.zh].filter(Boolean).join(' · '),
@@ -24,4 +27,4 @@ export const guideDraftKind: DraftKind<GuideForm> = {
   ],
   openComposer: (navigation, { id, slot }) =>
     navigation.navigate('GuideEditor', { draftId: id, ...(slot !== newGuideSlot && { guideId: slot }) }),
-};
+});

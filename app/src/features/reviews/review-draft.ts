@@ -4,11 +4,14 @@ import { points } from '@expat/contract/points';
 import { reviews } from '@expat/contract/reviews';
 import { search } from '@expat/contract/search';
 import { venues } from '@expat/contract/venues';
-import { type DraftKind, isLocal } from '../../data';
+import { isLocal } from '../../data';
+import { announceDeferredSends } from '../drafts';
 import { parseSpend, type ReviewForm } from './review-form';
 
+const sentText = { en: 'Your review was sent', zh: '点评已发布' };
+
 /** A review draft's slot is the venue id. */
-export const reviewDraftKind: DraftKind<ReviewForm> = {
+export const reviewDraftKind = announceDeferredSends<ReviewForm>(sentText, {
   name: 'review',
   label: { en: 'Review', zh: '点评' },
   summarise: ({ venueName, body }) => [venueName, body].filter(Boolean).join(' · '),
@@ -37,4 +40,4 @@ export const reviewDraftKind: DraftKind<ReviewForm> = {
   ],
   openComposer: (navigation, { id, slot }) =>
     navigation.navigate('ReviewEditor', { venueId: slot, draftId: id }),
-};
+});

@@ -3,3 +3,4 @@ export { LatestStories } from './LatestStories';
 export { StoryCard } from './StoryCard';
 export { StoryGrid } from './StoryGrid';
 export { StoryRow } from './StoryRow';
+export { storyDraftKind } from './story-draft';

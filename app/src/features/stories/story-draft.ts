@@ -6,7 +6,8 @@ import { getBlockText } from '@expat/contract/story-body/blocks';
 import { sanitiseBody } from '@expat/contract/story-body/sanitise';
 import { serialiseBody } from '@expat/contract/story-body/serialise';
 import type { VenueSummary } from '@expat/contract/venues';
-import { type DraftKind, type FormPhoto, type FormVideo, isLocal } from '../../data';
+import { type FormPhoto, type FormVideo, isLocal } from '../../data';
+import { announceDeferredSends } from '../drafts';
 
 export interface StoryDraft {
   /** Null until the story has been saved to the server. */
@@ -58,7 +59,9 @@ export const storyQueries = [
   points.getLeaderboard,
 ];
 
-export const storyDraftKind: DraftKind<StoryDraft> = {
+const sentText = { en: 'Your story was sent', zh: '故事已提交' };
+
+export const storyDraftKind = announceDeferredSends<StoryDraft>(sentText, {
   name: 'story',
   label: { en: 'Story', zh: '故事' },
   summarise: ({ title, bodyHtml }) =>
@@ -85,4 +88,4 @@ export const storyDraftKind: DraftKind<StoryDraft> = {
       'StoryEditor',
       content.storyId ? { storyId: content.storyId, draftId: id } : { draftId: id },
     ),
-};
+});
