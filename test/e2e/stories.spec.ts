@@ -239,6 +239,26 @@ test('a refused tip shows a toast and can be tried again', async ({ world, openP
   ]);
 });
 
+test('a tip paid as the connection drops is confirmed after its sheet was closed', async ({
+  world,
+  openPhone,
+}) => {
+  const story = await createTestStory(await world.member());
+  const phone = await openPhone({ member: await world.member(), path: `/stories/${story.id}` });
+  await getButton(phone, 'Tip').click();
+  await getButton(phone, 'Pay ¥5 with WeChat Pay').click();
+  await expect(getButton(phone, 'Pay')).toBeEnabled();
+  await phone.setOffline(true);
+  await answerCashier(phone, 'pay');
+
+  await getButton(phone, 'Close').click();
+  await getButton(phone, 'Tip').click();
+  await expect(phone.getByText(/no need to pay again/)).toBeVisible();
+
+  await phone.setOffline(false);
+  await expect.poll(() => phone.toastTexts).toContain('Your payment went through.');
+});
+
 test('without WeChat, paying is disabled and says why', async ({ world, openPhone }) => {
   const story = await createTestStory(await world.member());
   const phone = await openPhone({ member: await world.member(), path: `/stories/${story.id}` });

@@ -7,6 +7,7 @@ export const useStrings = defineStrings('payments', {
   notInstalled: { en: 'Install WeChat to pay with WeChat Pay.', zh: '请先安装微信，再使用微信支付。' },
   failed: { en: 'Payment failed. You weren’t charged.', zh: '支付失败，未扣款。' },
   expired: { en: 'The payment timed out. Start again.', zh: '支付已超时，请重新发起。' },
+  confirmed: { en: 'Your payment went through.', zh: '支付成功。' },
   unconfirmed: {
     en: 'We’re confirming your payment with WeChat Pay. There’s no need to pay again.',
     zh: '正在确认支付结果，请勿重复支付。',

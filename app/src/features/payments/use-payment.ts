@@ -1,12 +1,12 @@
-import type { InputOf } from '@expat/contract/core/endpoint';
 import { payments, type PaymentState } from '@expat/contract/payments';
-import { useMutation, useQuery } from '@tanstack/react-query';
+import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
-import { toFailure, useIsOnline, useServiceConfig, useServices } from '../../data';
+import { useIsOnline, useServiceConfig, useServices } from '../../data';
 import { useErrorText } from '../../i18n';
 import { useDevice } from '../../ports/device';
 import { toast } from '../../ui';
 import { useStrings } from './strings';
+import { usePaymentConfirmation } from './use-payment-confirmation';
 
 interface PaymentFlow {
   /**
@@ -36,22 +36,15 @@ function useUnavailableReason(): string | undefined {
   return wechatStatus === 'ready' ? undefined : t(wechatStatus);
 }
 
-export function usePayment(): PaymentFlow {
+/** `subjectId` is the event or story that is paid for. */
+export function usePayment(subjectId: string): PaymentFlow {
   const t = useStrings();
   const errorText = useErrorText();
   const device = useDevice();
   const { api } = useServices();
   const unavailableReason = useUnavailableReason();
   const [isPaying, setPaying] = useState(false);
-
-  // A mutation in `online` mode pauses while offline and resumes on reconnection.
-  const confirmation = useMutation({
-    mutationFn: (report: InputOf<typeof payments.reportResult>) => api.call(payments.reportResult, report),
-    networkMode: 'online',
-    retry: (_failureCount, error) => toFailure(error).code === 'offline',
-  });
-  const isConfirmationDelayed =
-    confirmation.isPending && (confirmation.isPaused || confirmation.failureCount > 0);
+  const { confirmPayment, isDelayed } = usePaymentConfirmation(subjectId);
 
   async function runCheckout(paymentId: string): Promise<PaymentState> {
     const { state: initialState, launch } = await api.call(payments.launchPayment, { paymentId });
@@ -60,7 +53,7 @@ export function usePayment(): PaymentFlow {
     const result = await device.payments.openCashier(launch);
     const request =
       result === 'success'
-        ? confirmation.mutateAsync({ paymentId, result })
+        ? confirmPayment(paymentId)
         : api.call(payments.reportResult, { paymentId, result });
     // If this report is lost, the server still learns the outcome by notification or polling.
     const response = await request.catch(() => undefined);
@@ -83,5 +76,9 @@ export function usePayment(): PaymentFlow {
     }
   }
 
-  return { pay, isPaying, unavailableReason: isConfirmationDelayed ? t('unconfirmed') : unavailableReason };
+  return {
+    pay,
+    isPaying: isPaying || isDelayed,
+    unavailableReason: isDelayed ? t('unconfirmed') : unavailableReason,
+  };
 }

@@ -21,7 +21,7 @@ export function useJoinEvent(eventId: string, priceFen: number): JoinEvent {
   const errorText = useErrorText();
   const navigation = useNavigation();
   const { api, cache } = useServices();
-  const payment = usePayment();
+  const payment = usePayment(eventId);
   const { requestPermission } = usePushPermission();
   const offlineReason = useIsOnline() ? undefined : t('needsConnection');
 
@@ -52,7 +52,7 @@ export function useJoinEvent(eventId: string, priceFen: number): JoinEvent {
 
   return {
     joinEvent: () => mutate(),
-    isJoining: isPending,
+    isJoining: isPending || payment.isPaying,
     unavailableReason: priceFen > 0 ? payment.unavailableReason : offlineReason,
   };
 }

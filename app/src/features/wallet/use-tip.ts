@@ -17,7 +17,7 @@ interface TipFlow {
 export function useTip(storyId: string): TipFlow {
   const { platform } = useDevice();
   const { cache } = useServices();
-  const { pay, isPaying, unavailableReason } = usePayment();
+  const { pay, isPaying, unavailableReason } = usePayment(storyId);
   const [paidFen, setPaidFen] = useState<number>();
   // Paying the same amount again resumes its pending tip, so an unconfirmed payment is never charged twice.
   const [pendingIdByAmount] = useState(() => new Map<number, string>());
