@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { endpoint, type FeatureContract, noContent } from './core/endpoint.ts';
+import { endpoint, type FeatureContract, noContent, noInput } from './core/endpoint.ts';
 import { bilingual, id, instant } from './core/fields.ts';
 import { pageOf, paging } from './core/paging.ts';
 import { line } from './core/text.ts';
@@ -92,10 +92,26 @@ const logEntry = z.object({
 });
 export type LogEntry = z.infer<typeof logEntry>;
 
+const queueCounts = z.object({
+  openCases: z.int(),
+  unverifiedVenues: z.int(),
+  waitingPayouts: z.int(),
+  failedRefunds: z.int(),
+});
+export type QueueCounts = z.infer<typeof queueCounts>;
+
 /** `version` is what the editor saw, null for deleted content. A later edit makes the request fail. */
 const approvalInput = z.object({ caseId: id, version: contentVersion.nullable() });
 
 export const moderation = {
+  countQueues: endpoint({
+    method: 'GET',
+    path: '/moderation/queue-counts',
+    summary: 'How many items in each queue await an editor, counted up to 100',
+    access: 'editor',
+    input: noInput,
+    output: queueCounts,
+  }),
   listCases: endpoint({
     method: 'GET',
     path: '/moderation/cases',

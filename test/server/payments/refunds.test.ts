@@ -1,3 +1,4 @@
+import { moderation } from '@expat/contract/moderation';
 import { payments } from '@expat/contract/payments';
 import { wallet } from '@expat/contract/wallet';
 import { afterEach, beforeEach, expect, test } from 'vitest';
@@ -97,6 +98,12 @@ test.each([
     amountFen: 500,
     payer: { id: payer.id },
   });
+});
+
+test('a failed refund raises the editors’ queue count', async () => {
+  const { failedRefunds } = await editor.call(moderation.countQueues, {});
+  await startRefund(emptyMerchantBalance);
+  expect(await editor.call(moderation.countQueues, {})).toMatchObject({ failedRefunds: failedRefunds + 1 });
 });
 
 test('an editor can retry a rejected refund', async () => {

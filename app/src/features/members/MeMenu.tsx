@@ -7,7 +7,6 @@ import Images from 'lucide-react-native/icons/images';
 import MapPinned from 'lucide-react-native/icons/map-pinned';
 import Plane from 'lucide-react-native/icons/plane';
 import Settings from 'lucide-react-native/icons/settings';
-import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Star from 'lucide-react-native/icons/star';
 import Ticket from 'lucide-react-native/icons/ticket';
 import Trophy from 'lucide-react-native/icons/trophy';
@@ -17,6 +16,7 @@ import { draftsAtom, useAccount } from '../../data';
 import { useCommonStrings } from '../../i18n';
 import { useNavigation } from '../../navigation';
 import { CountBadge, ListRow, RowGroup, ShortcutGrid } from '../../ui';
+import { ModerationRow } from '../moderation';
 import { useUnreadNotificationCount } from '../notifications';
 import { useStrings } from './strings';
 import { UnreadBadge } from './UnreadBadge';
@@ -69,13 +69,7 @@ export function MeMenu(): ReactNode {
           }
           onPress={() => navigation.navigate('Drafts')}
         />
-        {isEditor && (
-          <ListRow
-            title={t('moderation')}
-            icon={ShieldCheck}
-            onPress={() => navigation.navigate('Moderation')}
-          />
-        )}
+        {isEditor && <ModerationRow />}
         {(isExpert || isEditor) && (
           <ListRow title={t('myGuides')} icon={MapPinned} onPress={() => navigation.navigate('MyGuides')} />
         )}

@@ -19,5 +19,4 @@ export const useStrings = defineStrings('members', {
   inbox: { en: 'Notifications', zh: '通知' },
   unreadCount: { en: '{{count}} unread', zh: '{{count}} 条未读' },
   settings: { en: 'Settings', zh: '设置' },
-  moderation: { en: 'Moderation', zh: '内容管理' },
 });

@@ -8,20 +8,20 @@ import Wallet from 'lucide-react-native/icons/wallet';
 import type { ReactNode } from 'react';
 import { useCommonStrings } from '../../i18n';
 import { useNavigation } from '../../navigation';
-import { ShortcutGrid } from '../../ui';
+import { RowGroup, ShortcutGrid } from '../../ui';
+import { QueueRow } from './QueueRow';
 import { useStrings } from './strings';
+import { useQueueCounts } from './use-queue-counts';
 
 export function EditorTools(): ReactNode {
   const t = useStrings();
   const common = useCommonStrings();
   const navigation = useNavigation();
+  const counts = useQueueCounts();
   const editorTools = [
     { label: common('events'), icon: Ticket, route: 'ManageEvents' },
     { label: t('guides'), icon: BookOpen, route: 'MyGuides' },
-    { label: t('venues'), icon: MapPin, route: 'VenueQueue' },
     { label: t('members'), icon: UsersRound, route: 'MemberSearch' },
-    { label: t('payouts'), icon: Wallet, route: 'Payouts' },
-    { label: t('refunds'), icon: Undo2, route: 'OwedRefunds' },
     { label: t('actionLog'), icon: ScrollText, route: 'ActionLog' },
   ] as const;
   const shortcuts = editorTools.map(({ label, icon, route }) => ({
@@ -29,5 +29,20 @@ export function EditorTools(): ReactNode {
     icon,
     onPress: () => navigation.navigate(route),
   }));
-  return <ShortcutGrid shortcuts={shortcuts} />;
+  const queues = [
+    { title: t('venues'), icon: MapPin, route: 'VenueQueue', count: counts.unverifiedVenues },
+    { title: t('payouts'), icon: Wallet, route: 'Payouts', count: counts.waitingPayouts },
+    { title: t('refunds'), icon: Undo2, route: 'OwedRefunds', count: counts.failedRefunds },
+  ] as const;
+
+  return (
+    <>
+      <ShortcutGrid shortcuts={shortcuts} />
+      <RowGroup>
+        {queues.map(({ route, ...row }) => (
+          <QueueRow key={route} {...row} onPress={() => navigation.navigate(route)} />
+        ))}
+      </RowGroup>
+    </>
+  );
 }

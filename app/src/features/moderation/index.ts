@@ -1,1 +1,2 @@
 export { moderationFeature } from './feature';
+export { ModerationRow } from './ModerationRow';

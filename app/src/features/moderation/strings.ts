@@ -4,10 +4,11 @@ import { defineStrings, type ErrorWording } from '../../i18n';
 export const useStrings = defineStrings('moderation', {
   title: { en: 'Moderation', zh: '内容管理' },
   guides: { en: 'Lists and guides', zh: '清单与攻略' },
-  venues: { en: 'Places', zh: '地点' },
+  venues: { en: 'Places to verify', zh: '待核实地点' },
   payouts: { en: 'Payouts', zh: '提现审核' },
   refunds: { en: 'Refunds owed', zh: '待退款' },
   members: { en: 'Members', zh: '用户' },
+  waitingCount: { en: '{{count}} waiting', zh: '{{count}} 项待处理' },
   actionLog: { en: 'Action log', zh: '操作记录' },
   reports: { en: 'Reports', zh: '举报' },
   openCases: { en: 'To review', zh: '待处理' },

@@ -5,9 +5,11 @@ import { selectLogPage } from './action-log.ts';
 import { getCasePhoto, selectCase, selectCasePage } from './cases.ts';
 import { decideCase } from './decisions.ts';
 import { selectMemberPage, setExpertBadge, setSuspension } from './members.ts';
+import { selectQueueCounts } from './queue-counts.ts';
 
 export const moderationFeature: Feature = {
   routes: [
+    read(moderation.countQueues, selectQueueCounts),
     read(moderation.listCases, selectCasePage),
     read(moderation.getCase, selectCase),
     action(moderation.getCasePhoto, getCasePhoto),
