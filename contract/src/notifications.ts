@@ -83,6 +83,14 @@ export const notifications = {
     input: z.object({ until: instant }),
     output: noContent,
   }),
+  markMatchRead: endpoint({
+    method: 'POST',
+    path: '/notifications/matches/:matchId/read',
+    summary: 'Mark the notifications of a match and of its accepted proposals as read',
+    access: 'member',
+    input: z.object({ matchId: id }),
+    output: noContent,
+  }),
   getSettings: endpoint({
     method: 'GET',
     path: '/notification-settings',

@@ -256,3 +256,23 @@ describe('push delivery', () => {
     expect(await listAttempts(token)).toEqual([]);
   });
 });
+
+describe('marking a match as read', () => {
+  test.each([
+    ['match', true],
+    ['proposalAccepted', true],
+    ['proposalCancelled', false],
+  ])('its notification of kind %s then has isRead %s', async (kind, isRead) => {
+    const { emma, haoran, match } = await createTestChat(world);
+    await notify(emma, { kind, actorId: haoran.id, matchId: match.id, venueId: randomUUID() });
+    await emma.call(notifications.markMatchRead, { matchId: match.id });
+    expect(await listTestInbox(emma)).toContainEqual(expect.objectContaining({ kind, isRead }));
+  });
+
+  test('the notification of another match stays unread', async () => {
+    const { emma, haoran, match } = await createTestChat(world);
+    await notify(emma, { kind: 'match', actorId: haoran.id, matchId: randomUUID() });
+    await emma.call(notifications.markMatchRead, { matchId: match.id });
+    expect(await countUnread(emma)).toBe(1);
+  });
+});

@@ -5,6 +5,7 @@ import type { Fragment, Sql } from '../../platform/db/connection.ts';
 import { byTime, pageJson } from '../../platform/db/paging.ts';
 import type { Viewer } from '../../platform/http/route.ts';
 import type { Job } from '../../platform/jobs.ts';
+import { found } from '../../platform/refusal.ts';
 import { visibleTo } from '../visibility/index.ts';
 import { buildNotificationJson } from './notification-json.ts';
 
@@ -43,6 +44,20 @@ export async function markInboxRead(
   const { count } = await sql`
     update notifications set is_read = true
     where recipient_id = ${viewer.id} and not is_read and created_at <= ${until}`;
+  if (count > 0) realtime.toMembers([viewer.id], 'inboxChanged', {});
+}
+
+/** Other kinds stay unread, because the card of a declined or cancelled proposal may be far up the chat. */
+export async function markMatchRead(
+  { sql, realtime }: Context,
+  { matchId }: ParsedInputOf<typeof notifications.markMatchRead>,
+  viewer: Viewer,
+): Promise<void> {
+  found(await sql`select id from matches where id = ${matchId} and ${viewer.id} in (user_a, user_b)`);
+  const { count } = await sql`
+    update notifications set is_read = true
+    where recipient_id = ${viewer.id} and not is_read
+      and kind in ('match', 'proposalAccepted') and params ->> 'matchId' = ${matchId}`;
   if (count > 0) realtime.toMembers([viewer.id], 'inboxChanged', {});
 }
 
