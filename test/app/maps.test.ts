@@ -7,7 +7,7 @@ import { createClusterIndex } from '../../app/src/features/maps/clusters.ts';
 import { buildDirectionsUrl } from '../../app/src/features/maps/directions.ts';
 import { computeScale, fitCamera, getScreenOffset } from '../../app/src/features/maps/geometry.ts';
 import { frameLandmarks, selectLandmarks } from '../../app/src/features/maps/landmark-layout.ts';
-import { getLocalName } from '../../app/src/features/maps/local-text.ts';
+import { formatNearLandmark, getLocalName } from '../../app/src/features/maps/local-text.ts';
 import { buildMapStyle } from '../../app/src/features/maps/map-style.ts';
 import { palettes } from '../../app/src/ui/theme/tokens.ts';
 
@@ -121,4 +121,12 @@ describe('style', () => {
     );
     expect(Math.max(...steps)).toBeLessThan(180);
   });
+});
+
+test.each([
+  ['CN', '上海博物馆', '上海博物馆附近'],
+  ['JP', '上野公園', '上野公園の近く'],
+  ['GB', 'Hyde Park', 'Near Hyde Park'],
+])('a driver in %s reads that the venue is near %s', (regionCode, landmarkName, expectedText) => {
+  expect(formatNearLandmark(landmarkName, regionCode)).toBe(expectedText);
 });

@@ -49,7 +49,7 @@ test('a suggested place is proposed, accepted, pinned and shared in both languag
   await englishPhone.getByRole('button', { name: 'Send proposal' }).click();
 
   await expect(chinesePhone.getByTestId('proposal-card')).toContainText(
-    /18:30.*已由编辑核实.*1 条其他用户的点评/,
+    /18:30.*安福路8号.*已由编辑核实.*1 条其他用户的点评/,
   );
   await chinesePhone.getByRole('button', { name: '接受' }).click();
   await expect(englishPhone.getByRole('button', { name: /^Meet-up · .*6:30 pm Pepper House/ })).toBeVisible();

@@ -17,8 +17,9 @@ import {
   Section,
   Text,
 } from '../../ui';
+import { useAreaText } from '../geo';
 import { getStreetAddress, useDirections } from '../maps';
-import { getVenueName, VenuePicture } from '../venues';
+import { formatReadableName, VenuePicture } from '../venues';
 import { DateBlock } from './DateBlock';
 import { EventCover, kindIcons } from './EventCover';
 import { EventPills } from './EventPills';
@@ -53,6 +54,7 @@ export function EventOverview({ event }: { event: EventDetail }): ReactNode {
   const locale = useLocale();
   const navigation = useNavigation();
   const { showDirections } = useDirections();
+  const areaText = useAreaText(event.venue);
 
   return (
     <Column gap="lg">
@@ -73,9 +75,11 @@ export function EventOverview({ event }: { event: EventDetail }): ReactNode {
         <Row>
           <Column isFlexible>
             <ListRow
-              leading={<VenuePicture venue={event.venue} size="thumb" style={styles.venuePicture} />}
-              title={getVenueName(event.venue, locale)}
-              detail={getStreetAddress(event.address, locale)}
+              leading={
+                <VenuePicture venue={event.venue} size="thumb" hasIcon={false} style={styles.venuePicture} />
+              }
+              title={formatReadableName(event.venue, locale)}
+              detail={getStreetAddress(event.address, locale) ?? areaText ?? undefined}
               trailing={null}
               onPress={() => navigation.navigate('Venue', { venueId: event.venue.id })}
             />

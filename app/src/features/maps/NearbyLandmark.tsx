@@ -5,7 +5,7 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import type { ReactNode } from 'react';
 import { useFormat } from '../../i18n';
 import { Icon, Row, Text } from '../../ui';
-import { getLocalName } from './local-text';
+import { formatNearLandmark, getLocalName } from './local-text';
 import { useNearbyVenues } from './use-landmarks';
 
 const landmarkCategories: Category[] = ['shopping', 'museum', 'park', 'cinema', 'hotel', 'arts'];
@@ -21,11 +21,12 @@ export function NearbyLandmark({ venue }: { venue: VenueAddress }): ReactNode {
       measureDistance(venue, other) <= maxLandmarkDistanceMetres,
   );
   if (!landmark) return null;
+  const landmarkName = getLocalName({ ...landmark, regionCode: venue.regionCode });
   return (
     <Row>
       <Icon shape={MapPin} size={24} tone="black" />
       <Text variant="section" tone="black" selectable>
-        {getLocalName({ ...landmark, regionCode: venue.regionCode })} ·{' '}
+        {formatNearLandmark(landmarkName, venue.regionCode)} ·{' '}
         {format.distance(measureDistance(venue, landmark))}
       </Text>
     </Row>

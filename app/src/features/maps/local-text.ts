@@ -13,6 +13,24 @@ const driverRequests: Record<string, string> = {
   VN: 'Vui lòng đưa tôi đến đây',
 };
 
+const formatNearInChinese = (name: string): string => `${name}附近`;
+
+const nearFormatters: Record<string, (name: string) => string> = {
+  CN: formatNearInChinese,
+  HK: formatNearInChinese,
+  MO: formatNearInChinese,
+  TW: formatNearInChinese,
+  JP: (name) => `${name}の近く`,
+  KR: (name) => `${name} 근처`,
+  TH: (name) => `ใกล้ ${name}`,
+  VN: (name) => `Gần ${name}`,
+};
+
+/** "Near `landmarkName`" in the language of `regionCode`. */
+export function formatNearLandmark(landmarkName: string, regionCode: string): string {
+  return nearFormatters[regionCode]?.(landmarkName) ?? `Near ${landmarkName}`;
+}
+
 /** "Please take me here" in the language of the venue's region. */
 export function getDriverRequest({ regionCode }: VenueAddress): string {
   return driverRequests[regionCode] ?? 'Please take me here';

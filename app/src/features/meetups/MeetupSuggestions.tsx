@@ -9,7 +9,7 @@ import { useNavigation } from '../../navigation';
 import { Column, LoadFailure, RowsSkeleton, Section, Text } from '../../ui';
 import { EventRow } from '../events';
 import { formatCityName } from '../geo';
-import { getVenueName, VenueRow } from '../venues';
+import { getVenueName, VenueResultRow } from '../venues';
 import { IconLine } from './IconLine';
 import { useStrings } from './strings';
 import { formatTaste } from './taste-names';
@@ -55,7 +55,7 @@ export function MeetupSuggestions({ matchId, onSelectVenue }: MeetupSuggestionsP
       {venues.map(({ venue, reason }) => (
         <Column key={venue.id} gap="xs">
           <IconLine icon={Sparkles} tone="jade" text={formatReason(reason)} />
-          <VenueRow venue={venue} onPress={() => onSelectVenue(venue.id)} />
+          <VenueResultRow venue={venue} onPress={() => onSelectVenue(venue.id)} />
         </Column>
       ))}
       {eventSuggestion && (

@@ -1,7 +1,9 @@
 import type { MeetupPlan } from '@expat/contract/meetups';
 import type { ReactNode } from 'react';
-import { useFormat } from '../../i18n';
+import { useFormat, useLocale } from '../../i18n';
 import { Card, Column, Divider, Pill, Row, Text, useIsLargeText } from '../../ui';
+import { useAreaText } from '../geo';
+import { getStreetAddress } from '../maps';
 import { VenueRow } from '../venues';
 import { AnswerButtons, CancelProposalButton, PlanShortcuts } from './ProposalActions';
 import { usePlanClock } from './queries';
@@ -27,6 +29,8 @@ export function ProposalCard({ acceptedActions, ...plan }: ProposalCardProps): R
   const { proposal, member } = plan;
   const t = useStrings();
   const format = useFormat();
+  const locale = useLocale();
+  const areaText = useAreaText(proposal.venue);
   const isLargeText = useIsLargeText();
   const nowMs = usePlanClock();
   const state = getProposalState(proposal, nowMs);
@@ -51,7 +55,7 @@ export function ProposalCard({ acceptedActions, ...plan }: ProposalCardProps): R
           {format.dateTime(proposal.at, proposal.timeZone)}
         </Text>
       </Column>
-      <VenueRow venue={proposal.venue} />
+      <VenueRow venue={proposal.venue} note={getStreetAddress(proposal.address, locale) ?? areaText} />
       {isActive && (
         <>
           <Divider />

@@ -17,7 +17,7 @@ import {
   themedStyles,
   usePalette,
 } from '../../ui';
-import { getVenueName } from '../venues';
+import { formatReadableName } from '../venues';
 import { Caption } from './Caption';
 import { useStrings } from './strings';
 import { TicketPills } from './TicketPills';
@@ -93,7 +93,7 @@ export function TicketStub({ ticket }: { ticket: Ticket }): ReactNode {
         <Row>
           <Icon shape={MapPin} size={17} tone="muted" />
           <Text variant="label" numberOfLines={2}>
-            {getVenueName(event.venue, locale)}
+            {formatReadableName(event.venue, locale)}
           </Text>
         </Row>
       </Column>

@@ -9,6 +9,8 @@ import { getVenueName, type NamedVenue } from './venue-names';
 interface VenuePictureProps {
   venue: NamedVenue & Pick<VenueSummary, 'category' | 'cover'>;
   size: PhotoSize;
+  /** False for a picture so small that the category icon would overlap the initial. */
+  hasIcon?: boolean;
   /** Sets the dimensions. */
   style?: StyleProp<ImageStyle>;
 }
@@ -18,7 +20,7 @@ function getInitial(venue: NamedVenue): string {
 }
 
 /** The cover photo or, without one, the first character of the name as a stamp on the category's tint. */
-export function VenuePicture({ venue, size, style }: VenuePictureProps): ReactNode {
+export function VenuePicture({ venue, size, hasIcon = true, style }: VenuePictureProps): ReactNode {
   const palette = usePalette();
   if (venue.cover) return <Picture photo={venue.cover} size={size} style={style} />;
 
@@ -34,9 +36,11 @@ export function VenuePicture({ venue, size, style }: VenuePictureProps): ReactNo
   return (
     <FontScaleLimit limit="fixed">
       <View aria-hidden style={[styles.frame, { backgroundColor: palette[tintOf(tone)] }, style]}>
-        <View style={isThumb ? styles.badge : styles.watermark}>
-          <Icon shape={categoryIcons[venue.category]} size={isThumb ? 16 : 116} tone={tone} />
-        </View>
+        {hasIcon && (
+          <View style={isThumb ? styles.badge : styles.watermark}>
+            <Icon shape={categoryIcons[venue.category]} size={isThumb ? 16 : 116} tone={tone} />
+          </View>
+        )}
         {isThumb ? (
           initial
         ) : (

@@ -5,7 +5,7 @@ export { venuesFeature } from './feature';
 export { PartnerLinksField } from './PartnerLinksField';
 export { useSavedVenues } from './saved-venues';
 export { SaveVenueButton } from './SaveVenueButton';
-export { getVenueName, getVenueNames } from './venue-names';
+export { formatReadableName, getVenueName, getVenueNames } from './venue-names';
 export { VenueCard } from './VenueCard';
 export { VenueChip } from './VenueChip';
 export { formatPriceLevel, VenueFacts } from './VenueFacts';
