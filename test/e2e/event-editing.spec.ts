@@ -70,6 +70,7 @@ test('without the camera, the door works by typed code, name search and a free t
   const search = door.getByRole('searchbox', { name: 'Name or ticket code' });
   const result = door.getByTestId('check-in-result');
   await expect(door.getByText(/Allow the camera in Settings/)).toBeVisible();
+  await expect(door.getByText(/Check the date/)).toHaveCount(0);
 
   for (const [typedCode, expectedResult] of [
     ['ko1 x7q', 'Valid'],
@@ -88,7 +89,7 @@ test('without the camera, the door works by typed code, name search and a free t
   await expect(door.getByRole('dialog')).toHaveCount(0);
   await expect(door.getByText('1 of 2 checked in')).toBeVisible();
 
-  await door.runSearch('kofi');
+  await expect(search).toHaveValue('Kofi');
   await expect(door.getByText('Emma')).toHaveCount(0);
   await getButton(door, 'Check in').click();
   await expect(door.getByText('2 of 2 checked in')).toBeVisible();

@@ -50,6 +50,7 @@ test('acceptance 6: paying ¥1 gives a paid ticket whose QR code checks in at th
   const screenshot = { name: 'ticket.png', mimeType: 'image/png', buffer: await phone.screenshot() };
   const door = await openPhone({ member: await world.editor(), path: `/events/${event.id}` });
   await getButton(door, 'Check guests in').click();
+  await expect(door.getByText(/^Check the date/)).toBeVisible();
   await door.getByLabel(/^Camera stand-in/).setInputFiles(screenshot);
 
   await expect(door.getByTestId('check-in-result')).toHaveText(/^ValidEmma/);

@@ -1,4 +1,5 @@
 import { getEventTopic } from '@expat/contract/events';
+import type { MemberSummary } from '@expat/contract/profiles';
 import { parseShortCode, tickets } from '@expat/contract/tickets';
 import Gift from 'lucide-react-native/icons/gift';
 import Users from 'lucide-react-native/icons/users';
@@ -17,9 +18,11 @@ import {
   Screen,
   SearchField,
   Text,
+  toast,
   useDebouncedValue,
 } from '../../../ui';
 import { CheckInBanner } from './CheckInBanner';
+import { EventDateNotice } from './EventDateNotice';
 import { GrantTicketSheet } from './GrantTicketSheet';
 import { GuestRow } from './GuestRow';
 import { useStrings } from './strings';
@@ -60,6 +63,12 @@ export function DoorScreen({ route }: ScreenProps<'Door'>): ReactNode {
     checkCode(code);
   }
 
+  /** Filters the list to the new guest, who is usually checked in next. */
+  function showNewGuest({ displayName }: MemberSummary): void {
+    toast.success(t('granted', { name: displayName }));
+    setSearch(displayName);
+  }
+
   const grantAction = { label: t('grantTicket'), onPress: () => setGranting(true) };
   // The camera gives way to the search results, which would otherwise be under the keyboard.
   const scanner = event && (
@@ -77,6 +86,7 @@ export function DoorScreen({ route }: ScreenProps<'Door'>): ReactNode {
   return (
     <Screen title={event?.title[locale] ?? t('title')} actions={<IconButton icon={Gift} {...grantAction} />}>
       <Column hasGutters gap="sm">
+        {event && <EventDateNotice event={event} />}
         <Text variant="title">{event ? countText : null}</Text>
         <ProgressBar label={countText} fraction={checkedInCount / Math.max(guestCount, 1)} tone="jade" />
         <SearchField label={t('search')} value={search} onChange={setSearch} />
@@ -97,7 +107,9 @@ export function DoorScreen({ route }: ScreenProps<'Door'>): ReactNode {
           />
         }
       />
-      {isGranting && <GrantTicketSheet eventId={eventId} onClose={() => setGranting(false)} />}
+      {isGranting && (
+        <GrantTicketSheet eventId={eventId} onGranted={showNewGuest} onClose={() => setGranting(false)} />
+      )}
     </Screen>
   );
 }

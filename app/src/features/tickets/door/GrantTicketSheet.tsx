@@ -21,10 +21,16 @@ import { useStrings } from './strings';
 
 interface GrantTicketSheetProps {
   eventId: string;
+  onGranted: (member: MemberSummary) => void;
   onClose: () => void;
 }
 
-function RecipientList({ eventId, search, onClose }: GrantTicketSheetProps & { search: string }): ReactNode {
+function RecipientList({
+  eventId,
+  search,
+  onGranted,
+  onClose,
+}: GrantTicketSheetProps & { search: string }): ReactNode {
   const t = useStrings();
   const errorText = useErrorText();
   const { confirm } = useDialogs();
@@ -35,7 +41,11 @@ function RecipientList({ eventId, search, onClose }: GrantTicketSheetProps & { s
   );
   const grantTicket = useAction(tickets.grantTicket, {
     refreshes: [tickets.listGuests],
-    onSuccess: onClose,
+    onSuccess(_output, { memberId }) {
+      const member = query.data?.find(({ id }) => id === memberId);
+      if (member) onGranted(member);
+      onClose();
+    },
     onError: (error) =>
       toast.error(toFailure(error).code === 'event_full' ? t('grantNeedsSeat') : errorText(error)),
   });

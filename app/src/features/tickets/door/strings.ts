@@ -3,6 +3,10 @@ import { defineStrings } from '../../../i18n';
 export const useStrings = defineStrings('door', {
   title: { en: 'Check-in', zh: '现场签到' },
   checkedInCount: { en: '{{checkedIn}} of {{total}} checked in', zh: '已签到 {{checkedIn}}/{{total}} 人' },
+  checkDate: {
+    en: 'Check the date: this event is on {{time}}.',
+    zh: '请核对场次，本场活动的时间是 {{time}}。',
+  },
   search: { en: 'Name or ticket code', zh: '搜索昵称或输入票码' },
   checkCode: { en: 'Check code {{code}}', zh: '核验票码 {{code}}' },
   noGuests: { en: 'Nobody has a ticket yet', zh: '还没有人报名' },
@@ -49,6 +53,7 @@ export const useStrings = defineStrings('door', {
   noMembers: { en: 'No members found', zh: '没有找到用户' },
   grantQuestion: { en: 'Give {{name}} a free ticket?', zh: '确定赠送门票给 {{name}}？' },
   grant: { en: 'Give ticket', zh: '确认赠送' },
+  granted: { en: '{{name}} now has a ticket', zh: '已赠票给 {{name}}' },
   grantNeedsSeat: {
     en: 'Every seat is taken. Add seats in Edit event first.',
     zh: '名额已满，请先在“编辑活动”中增加名额。',
