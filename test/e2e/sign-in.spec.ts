@@ -28,8 +28,8 @@ test('signing in by phone in Chinese offers a retry while the server is out of r
   await world.member({ address: '+8613800138000' });
   const phone = await openPhone();
   await phone.getByRole('radio', { name: '中文' }).click();
-  await phone.getByRole('radio', { name: '手机号' }).click();
-  await phone.getByLabel('手机号码').fill('138 0013 8000');
+  await expect(phone.getByRole('radio', { name: '手机号' })).toBeChecked();
+  await phone.getByRole('textbox', { name: '手机号' }).fill('138 0013 8000');
 
   await phone.setOffline(true);
   await phone.getByRole('button', { name: '获取验证码' }).click();

@@ -27,6 +27,8 @@ const keyboards = {
   phone: { inputMode: 'tel', autoComplete: 'tel', placeholder: '+86 138 0000 0000' },
 } as const;
 
+type SignInMethod = keyof typeof keyboards;
+
 interface AddressStepProps {
   lastSentTo: string;
   onSent: (address: string) => void;
@@ -39,7 +41,10 @@ export function AddressStep({ lastSentTo, onSent }: AddressStepProps): ReactNode
   const locale = useLocale();
   const errorText = useErrorText();
   const callingCodes = useServiceConfig()?.smsCallingCodes ?? [];
-  const [method, setMethod] = useState<'email' | 'phone'>(lastSentTo.startsWith('+') ? 'phone' : 'email');
+  const lastMethod = lastSentTo.startsWith('+') ? 'phone' : 'email';
+  const [chosenMethod, setChosenMethod] = useState<SignInMethod | null>(lastSentTo ? lastMethod : null);
+  // Chinese apps sign in by phone number.
+  const method = chosenMethod ?? (locale === 'zh' && callingCodes.includes('86') ? 'phone' : 'email');
   const [wasUnreachable, setUnreachable] = useState(false);
   const form = useSchemaForm(addressForm, { address: lastSentTo });
 
@@ -57,9 +62,9 @@ export function AddressStep({ lastSentTo, onSent }: AddressStepProps): ReactNode
   const submitForm = (): void =>
     void form.handleSubmit(({ address }) => requestCode.run({ address, locale }))();
 
-  function changeMethod(newMethod: typeof method): void {
+  function changeMethod(newMethod: SignInMethod): void {
     if (newMethod !== method) form.reset({ address: '' });
-    setMethod(newMethod);
+    setChosenMethod(newMethod);
   }
 
   return (
@@ -104,6 +109,8 @@ export function AddressStep({ lastSentTo, onSent }: AddressStepProps): ReactNode
               : undefined
           }
           {...keyboards[method]}
+          // Typing fixes the method, so a later language switch or config response keeps the field.
+          onChange={() => setChosenMethod(method)}
           autoCapitalize="none"
           autoCorrect={false}
           enterKeyHint="send"

@@ -7,7 +7,7 @@ export const useStrings = defineStrings('accounts', {
   email: { en: 'Email', zh: '邮箱' },
   phone: { en: 'Phone', zh: '手机号' },
   emailAddress: { en: 'Email address', zh: '邮箱地址' },
-  phoneNumber: { en: 'Phone number', zh: '手机号码' },
+  phoneNumber: { en: 'Phone number', zh: '手机号' },
   phoneHint: { en: 'For numbers that start with {{codes}}.', zh: '支持以 {{codes}} 开头的号码。' },
   sendCode: { en: 'Send code', zh: '获取验证码' },
   newHere: {
@@ -21,8 +21,8 @@ export const useStrings = defineStrings('accounts', {
   code: { en: '6-digit code', zh: '6 位验证码' },
   incompleteCode: { en: 'Enter all {{digits}} digits.', zh: '请输入 {{digits}} 位数字验证码。' },
   codeSentTo: {
-    en: 'Sent to {{address}}. It expires in {{minutes}} minutes.',
-    zh: '已发送至 {{address}}，{{minutes}} 分钟内有效。',
+    en: 'Code sent to {{address}}. It expires in {{minutes}} minutes.',
+    zh: '验证码已发送至 {{address}}，{{minutes}} 分钟内有效。',
   },
   resend: { en: 'Send a new code', zh: '重新获取验证码' },
   resendIn: { en: 'Send a new code in {{seconds}} s', zh: '{{seconds}} 秒后可重新获取' },
@@ -42,7 +42,7 @@ export const useStrings = defineStrings('accounts', {
 export const errors: ErrorWording<typeof accountsContract> = {
   invalid_address: {
     en: 'Enter a valid email address or mobile number.',
-    zh: '请输入正确的邮箱地址或手机号码。',
+    zh: '请输入正确的邮箱地址或手机号。',
   },
   sms_unavailable: {
     en: 'We can’t text that number right now. Use email instead.',

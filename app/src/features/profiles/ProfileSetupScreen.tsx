@@ -6,7 +6,17 @@ import { StyleSheet } from 'react-native';
 import { draftsAtom, sessionAtom, useApiQuery, useServices } from '../../data';
 import { useCommonStrings } from '../../i18n';
 import { useNavigation } from '../../navigation';
-import { Button, Column, EmptyState, ProgressBar, Screen, Scroll, space, Text } from '../../ui';
+import {
+  Column,
+  EmptyState,
+  ProgressBar,
+  Screen,
+  Scroll,
+  space,
+  Text,
+  Touchable,
+  touchTarget,
+} from '../../ui';
 import { HeaderLanguageSwitch, useSignOut } from '../accounts';
 import { formSections } from './fields/sections';
 import { FormFooter } from './FormFooter';
@@ -60,12 +70,15 @@ function SetupSteps({ composer }: { composer: ProfileComposer }): ReactNode {
         </Column>
         <Fields control={composer.form.control} />
         {stepIndex === 0 && (
-          <Button
+          <Touchable
             label={common('deleteAccount')}
-            variant="plain"
             onPress={() => navigation.navigate('DeleteAccount')}
             style={styles.deleteAccount}
-          />
+          >
+            <Text variant="detail" tone="muted">
+              {common('deleteAccount')}
+            </Text>
+          </Touchable>
         )}
       </Scroll>
     </Screen>
@@ -107,5 +120,5 @@ export function ProfileSetupScreen(): ReactNode {
 
 const styles = StyleSheet.create({
   progress: { paddingVertical: space.sm },
-  deleteAccount: { alignSelf: 'center', marginTop: 'auto' },
+  deleteAccount: { alignSelf: 'center', justifyContent: 'center', minHeight: touchTarget, marginTop: 'auto' },
 });

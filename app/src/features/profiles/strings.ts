@@ -59,6 +59,7 @@ export const useStrings = defineStrings('profiles', {
 
   interests: { en: 'Interests', zh: '兴趣' },
   interestsRange: { en: 'Choose {{min}} to {{max}}', zh: '选择 {{min}}–{{max}} 项' },
+  interestsInvalid: { en: 'Choose {{min}} to {{max}} interests.', zh: '请选择 {{min}}–{{max}} 项兴趣。' },
   tastes: { en: 'Favourite food', zh: '口味' },
 
   status: { en: 'Status', zh: '状态' },
