@@ -165,4 +165,9 @@ test('the private question after a meet-up leads to a review or a report', async
   await chinesePhone.getByRole('button', { name: '很愉快' }).click();
   await chinesePhone.getByRole('button', { name: '点评“花椒小馆”' }).click();
   await expect(chinesePhone).toHaveURL(new RegExp(`venues/${venue.id}/review`));
+
+  await chinesePhone.getByRole('radio', { name: '5 星' }).click();
+  await chinesePhone.getByLabel('点评内容').fill('麻婆豆腐很下饭，店里也安静，适合第一次见面慢慢聊。');
+  await chinesePhone.getByRole('button', { name: '发布点评' }).click();
+  await expect(chinesePhone).toHaveURL(new RegExp(`venues/${venue.id}$`));
 });

@@ -5,7 +5,7 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import { type ReactNode, useState } from 'react';
 import { toFailure, useApiQuery } from '../../data';
 import { useCommonStrings, useLocale } from '../../i18n';
-import type { ScreenProps } from '../../navigation';
+import { type ScreenProps, useNavigation } from '../../navigation';
 import { Button, Divider, Field, Loaded, Notice, Pill, Row, Screen, Scroll } from '../../ui';
 import { ComposerStatus, useComposer } from '../drafts';
 import { getVenueName, VenueName } from '../venues';
@@ -43,8 +43,18 @@ function ReviewComposer({ venueId, draftId, current }: ReviewComposerProps): Rea
   const t = useStrings();
   const common = useCommonStrings();
   const locale = useLocale();
+  const navigation = useNavigation();
   const { venue, review = null, visitMark } = current ?? {};
   const [blank] = useState(() => buildInitialForm(venue ? getVenueName(venue, locale) : '', locale, review));
+  // False when the editor was opened from a meet-up's follow-up, the drafts or a link.
+  const isOverVenue = navigation.getState().routes.at(-2)?.name === 'Venue';
+
+  function openVenue(outcome: 'sent' | 'waiting'): void {
+    // Offline, the venue's page may not be cached.
+    if (outcome === 'sent') navigation.replace('Venue', { venueId });
+    else navigation.goBack();
+  }
+
   const composer = useComposer({
     kind: reviewDraftKind,
     slot: venueId,
@@ -52,6 +62,7 @@ function ReviewComposer({ venueId, draftId, current }: ReviewComposerProps): Rea
     schema: reviewForm,
     blank,
     sentText: current && !review ? t('posted', { points: pointValues.review }) : t('saved'),
+    onSubmitted: review || isOverVenue ? undefined : openVenue,
   });
   const { errors } = composer.form.formState;
 
