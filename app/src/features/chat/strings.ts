@@ -23,7 +23,7 @@ export const useStrings = defineStrings('chat', {
 
   friends: { en: 'Friends', zh: '交友' },
   dating: { en: 'Dating', zh: '约会' },
-  matchedOn: { en: 'You matched with {{name}} on {{date}}', zh: '你和 {{name}} 于 {{date}} 配对成功' },
+  matchedOn: { en: 'You matched with {{name}} on {{date}}', zh: '{{date}}，你和 {{name}} 配对成功' },
   viewProfile: { en: 'View profile', zh: '查看主页' },
   unmatch: { en: 'Unmatch', zh: '解除配对' },
   unmatchTitle: { en: 'Unmatch {{name}}?', zh: '和 {{name}} 解除配对？' },

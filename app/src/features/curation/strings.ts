@@ -45,7 +45,7 @@ export const useStrings = defineStrings('curation', {
   verified: { en: 'Place verified', zh: '已核实' },
   editVenue: { en: 'Edit place', zh: '编辑地点' },
   saveAndVerify: { en: 'Save and verify', zh: '保存并核实' },
-  saved: { en: 'Place saved', zh: '已保存' },
+  saved: { en: 'Place updated', zh: '地点已更新' },
   closedNotice: { en: 'Marked as permanently closed.', zh: '已标记为停业。' },
   hiddenNotice: {
     en: 'Hidden after reports. Restore it in Moderation.',

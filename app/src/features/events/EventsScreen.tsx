@@ -78,6 +78,10 @@ export function EventsScreen(): ReactNode {
       const action = { label: common('chooseCity'), onPress: openCityPicker };
       return <EmptyState icon={MapPin} title={t('chooseCityPrompt')} action={action} />;
     }
+    if (role === 'editor' && !kind) {
+      const action = { label: t('newEvent'), onPress: () => navigation.navigate('EventEditor') };
+      return <EmptyState icon={CalendarDays} title={t('noEvents')} action={action} />;
+    }
     const action = kind
       ? { label: t('showAllEvents'), onPress: () => setKind(undefined) }
       : { label: t('tryAnotherCity'), onPress: openCityPicker };

@@ -32,7 +32,7 @@ export const useStrings = defineStrings('matching', {
   like: { en: 'Like', zh: '喜欢' },
   pass: { en: 'Pass', zh: '跳过' },
   undoPass: { en: 'Undo pass', zh: '撤销跳过' },
-  viewProfile: { en: 'View full profile', zh: '查看完整资料' },
+  viewProfile: { en: 'View full profile', zh: '查看主页' },
   changeStatus: { en: 'Change', zh: '修改' },
   empty: { en: 'No one new for now', zh: '暂时没有新的推荐' },
   emptyDetail: {

@@ -15,11 +15,11 @@ export const useStrings = defineStrings('meetups', {
 
   suggestionsTitle: { en: 'Where should we meet?', zh: '去哪儿见面？' },
   bothSaved: { en: 'You both saved it', zh: '你们都收藏了这里' },
-  bothRatedHighly: { en: 'You both rated it highly', zh: '你们都给过好评' },
+  bothRatedHighly: { en: 'You both rated it highly', zh: '你们都给这里打了高分' },
   sharedTaste: { en: 'You both like {{taste}}', zh: '你们都喜欢{{taste}}' },
   theirTaste: { en: 'They like {{taste}}', zh: '对方喜欢{{taste}}' },
   ownTaste: { en: 'You like {{taste}}', zh: '你喜欢{{taste}}' },
-  editorPick: { en: 'Editors’ pick', zh: '编辑推荐' },
+  editorPick: { en: 'Editors’ pick', zh: '编辑精选' },
   wellRated: { en: 'Well rated by members', zh: '用户评分高' },
   cafe: { en: 'A café is good for a first meet-up', zh: '初次见面，咖啡馆更轻松' },
   seatsForTwo: { en: 'An event with seats for two', zh: '近期活动，名额还够你们俩' },

@@ -48,6 +48,7 @@ export function SearchControls({
     (a, b) => Number(b.value === leadingCategory) - Number(a.value === leadingCategory),
   );
   const filterCount = countFilters(filters);
+  const sortLabel = t(sort === 'distance' && !position ? 'centreDistance' : sort);
 
   async function selectSort(selected: SearchSort): Promise<void> {
     // Without a device position, distances are measured from the city centre.
@@ -76,7 +77,7 @@ export function SearchControls({
       <FontScaleLimit limit="pinned">
         <Rail gap="sm">
           <CityScopeChip city={city} onChange={onCityChange} />
-          <Chip icon={sortIcons[sort]} label={t(sort)} onPress={showSortMenu} />
+          <Chip icon={sortIcons[sort]} label={sortLabel} onPress={showSortMenu} />
           <Chip
             role="button"
             icon={SlidersHorizontal}

@@ -13,6 +13,7 @@ export const useStrings = defineStrings('search', {
   relevance: { en: 'Best match', zh: '综合排序' },
   rating: { en: 'Top rated', zh: '好评优先' },
   distance: { en: 'Nearest', zh: '距离优先' },
+  centreDistance: { en: 'Most central', zh: '市中心优先' },
   category: { en: 'Category', zh: '分类' },
   price: { en: 'Price', zh: '价位' },
   minRating: { en: 'Rating', zh: '评分' },

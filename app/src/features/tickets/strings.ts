@@ -4,8 +4,8 @@ import { defineStrings, type ErrorWording } from '../../i18n';
 export const useStrings = defineStrings('tickets', {
   editEvent: { en: 'Edit event', zh: '编辑活动' },
   openDoor: { en: 'Check guests in', zh: '现场签到' },
-  inviteMatch: { en: 'Invite a match', zh: '邀请配对的人' },
-  postAbout: { en: 'Post about it', zh: '发条动态' },
+  inviteMatch: { en: 'Invite a match', zh: '约人一起去' },
+  postAbout: { en: 'Post about it', zh: '发动态' },
   metTonight: { en: 'Met tonight', zh: '今晚相遇' },
   metTonightDetail: { en: 'Find the people you met there', zh: '找到你在活动上遇见的人' },
 
