@@ -40,4 +40,7 @@ await runCommand(async () => {
     await environment.close();
   });
   console.log(`\n  App       ${preview.url}\n  Server    ${environment.url}\n  Database  ${url}\n`);
+  if (options.empty) {
+    console.log(`  Admin commands on this database:\n  DATABASE_URL='${url}' npm run admin -- --help\n`);
+  }
 });
