@@ -154,8 +154,10 @@ test('the private question after a meet-up leads to a review or a report', async
   openChat,
 }) => {
   const { venue } = await createAcceptedMeetup(world, pair, 1);
-  world.clock.advance({ hours: 5 });
   const englishPhone = await openChat(pair.emma);
+  await expect(englishPhone.getByRole('button', { name: /^Meet-up · / })).toBeVisible();
+  world.clock.advance({ hours: 5 });
+  await world.runJobs();
   const chinesePhone = await openChat(pair.haoran);
 
   await englishPhone.getByRole('button', { name: 'There was a problem' }).click();

@@ -32,6 +32,8 @@ export function ChatSync(): null {
     if (message.content.kind === 'meetProposal') cache.refresh(meetups.listPlans);
   });
   useSocketEvent('matchCreated', () => cache.refresh(chat.listChats));
+  // The question after a meet-up becomes due with time, and only its notification announces that.
+  useSocketEvent('inboxChanged', () => cache.refresh(meetups.listPlans));
   useSocketEvent('messageChanged', refreshAll);
   useSocketEvent('matchEnded', refreshAll);
   return null;
