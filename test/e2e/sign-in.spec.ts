@@ -1,3 +1,4 @@
+import { accounts } from '@expat/contract/accounts';
 import { expect, test } from '../support/phones.ts';
 
 test('a member signs in with a mailed code, after a wrong one, and stays signed in', async ({
@@ -40,4 +41,16 @@ test('signing in by phone in Chinese offers a retry while the server is out of r
   await expect(phone.getByText('已发送至 +8613800138000')).toBeVisible();
   await phone.getByLabel('6 位验证码').fill(world.lastCode('+8613800138000'));
   await expect(phone.getByRole('tab', { name: '发现' })).toBeVisible();
+});
+
+test('a session that ends elsewhere returns to Welcome with an explanation', async ({ world, openPhone }) => {
+  const member = await world.member();
+  const phone = await openPhone({ member });
+  await phone.waitForSocket();
+  await expect(phone.getByText('No venues yet in this city')).toBeVisible();
+
+  await member.call(accounts.signOutEverywhere, {});
+
+  await expect(phone.getByLabel('Email address')).toBeVisible();
+  await expect.poll(() => phone.toastTexts).toContain('You’ve been signed out. Sign in again.');
 });

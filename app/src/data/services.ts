@@ -39,13 +39,19 @@ export interface Services {
 
 export const isSocketReadyAtom = atom(false);
 
-export function openServices({ device, store, connection, draftKinds }: Runtime): Services {
+export function openServices(
+  { device, store, connection, draftKinds }: Runtime,
+  onUnexpectedSignOut: () => void,
+): Services {
   const session = store.get(sessionAtom);
   const token = session?.token;
 
   function onSignedOut(): void {
     // A late reply to an old session must not end a newer one.
-    if (store.get(sessionAtom)?.token === token) store.set(sessionAtom, null);
+    if (!token || store.get(sessionAtom)?.token !== token) return;
+    // A running action, such as the member's own sign-out, reports its outcome itself.
+    if (queryClient.isMutating() === 0) onUnexpectedSignOut();
+    store.set(sessionAtom, null);
   }
 
   const api = createApi({ device, connection, token, onSignedOut });

@@ -1,6 +1,6 @@
 import type { FeatureContract } from '@expat/contract/core/endpoint';
 import type { commonErrors } from '@expat/contract/core/errors';
-import type { Bilingual } from '@expat/contract/core/fields';
+import type { Bilingual, Locale } from '@expat/contract/core/fields';
 import { useCallback } from 'react';
 import { type Failure, toFailure } from '../data/api-error';
 import { formatWait } from './numbers';
@@ -42,15 +42,14 @@ addErrorWording({
   unavailable: { en: 'The server is busy. Try again in a moment.', zh: '服务器繁忙，请稍后再试。' },
 } satisfies Record<keyof typeof commonErrors | 'offline' | 'file_missing', Bilingual>);
 
+export function formatError(lng: Locale, error: Error | Failure): string {
+  const { code, details } = error instanceof Error ? toFailure(error) : error;
+  const wait = formatWait(lng, Number(details?.retryAfterSeconds ?? 60));
+  return i18n.t([code, 'internal'], { lng, ns: 'errors', replace: { ...details, wait } });
+}
+
 /** Words any failure in the member's language. */
 export function useErrorText(): (error: Error | Failure) => string {
-  const lng = useLocale();
-  return useCallback(
-    (error) => {
-      const { code, details } = error instanceof Error ? toFailure(error) : error;
-      const wait = formatWait(lng, Number(details?.retryAfterSeconds ?? 60));
-      return i18n.t([code, 'internal'], { lng, ns: 'errors', replace: { ...details, wait } });
-    },
-    [lng],
-  );
+  const locale = useLocale();
+  return useCallback((error) => formatError(locale, error), [locale]);
 }

@@ -4,6 +4,9 @@ import { type ReactNode, useEffect, useState } from 'react';
 import { AccountContext } from '../data/account';
 import { openServices, type Runtime, type Services, ServicesContext } from '../data/services';
 import { sessionAtom } from '../data/session';
+import { formatError } from '../i18n/errors';
+import { localeAtom } from '../i18n/locale';
+import { toast } from '../ui';
 
 /** Gives each session its own services, and draws nothing while one gives way to the next. */
 export function ServicesProvider({
@@ -19,7 +22,9 @@ export function ServicesProvider({
 
   useEffect(() => {
     let isCurrent = true;
-    const opened = openServices(runtime);
+    const opened = openServices(runtime, () =>
+      toast.error(formatError(runtime.store.get(localeAtom), { code: 'signed_out' })),
+    );
     void opened.restored
       .catch((error) => runtime.device.errorReporter.report(error))
       .then(() => isCurrent && setServices(opened));
