@@ -63,6 +63,8 @@ export function usePayment(subjectId: string): PaymentFlow {
   }
 
   async function pay(paymentId: string): Promise<PaymentState> {
+    // A previous attempt's failure must not stay on screen over this one's result.
+    toast.hide();
     setPaying(true);
     try {
       const state = await runCheckout(paymentId);

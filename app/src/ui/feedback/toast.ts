@@ -32,4 +32,5 @@ export const toast = {
   success: createToastFunction('success'),
   error: createToastFunction('error'),
   info: createToastFunction('info'),
+  hide: (): void => Toast.hide(),
 };
