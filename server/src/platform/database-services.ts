@@ -1,5 +1,6 @@
 import { Pool } from 'pg';
 import type { Context } from './context.ts';
+import { addRoleToUrl } from './db/address.ts';
 import { recordFault } from './faults.ts';
 import { createJobQueue } from './jobs.ts';
 import { createRateLimits } from './rate-limits.ts';
@@ -19,7 +20,7 @@ export async function openDatabaseServices(
   hub: SocketHub,
 ): Promise<DatabaseServices> {
   // The job queue and the rate limiter are written for node-postgres, so they share a small pool of its kind.
-  const pool = new Pool({ connectionString: databaseUrl, max: 3 });
+  const pool = new Pool({ connectionString: addRoleToUrl(databaseUrl, ctx.sql), max: 3 });
   pool.on('error', (error) => recordFault(ctx, error, 'idle database connection'));
   const jobs = createJobQueue(pool, (error) => recordFault(ctx, error, 'job queue'));
   const realtime = await openRealtime(ctx, hub);

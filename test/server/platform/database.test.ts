@@ -3,7 +3,9 @@ import { paging } from '@expat/contract/core/paging';
 import { expect, test } from 'vitest';
 import { claimDevelopmentDatabase } from '../../../dev/databases.ts';
 import { canReach } from '../../../server/src/features/visibility/index.ts';
+import { addRoleToUrl, siblingUrl } from '../../../server/src/platform/db/address.ts';
 import { fetchJson } from '../../../server/src/platform/db/json.ts';
+import { migrate } from '../../../server/src/platform/db/migrate.ts';
 import { byTime, pageJson } from '../../../server/src/platform/db/paging.ts';
 import { isFirstSubmission } from '../../../server/src/platform/db/submissions.ts';
 import { expectRefusal, useWorld } from '../../support/use-world.ts';
@@ -77,4 +79,18 @@ test('development refuses a database that it did not start from empty', async ()
   await expect(claimDevelopmentDatabase(world.ctx.settings.DATABASE_URL)).rejects.toThrow(
     'already holds data',
   );
+});
+
+test('a URL without a role gets the role of the main connection', async () => {
+  const [{ role }] = await world.sql`select session_user as role`;
+
+  const url = new URL(addRoleToUrl('postgresql:///expat?host=/tmp', world.sql));
+
+  expect(Object.fromEntries(url.searchParams)).toEqual({ host: '/tmp', user: role });
+});
+
+test('a missing database is reported with the advice to create it', async () => {
+  const url = siblingUrl(world.ctx.settings.DATABASE_URL, `missing_${randomUUID()}`);
+
+  await expect(migrate(url)).rejects.toThrow('create the database with createdb');
 });

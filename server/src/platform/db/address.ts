@@ -1,7 +1,7 @@
 import { existsSync } from 'node:fs';
 import { userInfo } from 'node:os';
 import { OperatorError } from '../operator-error.ts';
-import { withDatabase } from './connection.ts';
+import { type Database, withDatabase } from './connection.ts';
 
 const databaseMissing = '3D000';
 
@@ -24,14 +24,20 @@ export function siblingUrl(url: string, name: string): string {
   return sibling.href;
 }
 
+/** `url` with the role that `sql` uses. Given no role, node-postgres reads only $USER, which services often lack. */
+export function addRoleToUrl(url: string, sql: Database): string {
+  const urlWithRole = new URL(url);
+  urlWithRole.searchParams.set('user', sql.options.user as string);
+  return urlWithRole.href;
+}
+
 export function explainUnreachable(error: Error & { code?: string }): never {
-  throw new OperatorError(
-    [
-      `Cannot use PostgreSQL: ${error.message || error.code}`,
-      'Start PostgreSQL 15 or later, then either set DATABASE_URL or give yourself a role:',
-      '  sudo -u postgres createuser --createdb "$USER"',
-    ].join('\n'),
-  );
+  const advice =
+    error.code === databaseMissing
+      ? 'Check the name in DATABASE_URL, or create the database with createdb.'
+      : 'Start PostgreSQL 15 or later, then either set DATABASE_URL or give yourself a role:\n' +
+        '  sudo -u postgres createuser --createdb "$USER"';
+  throw new OperatorError(`Cannot use PostgreSQL: ${error.message || error.code}\n${advice}`);
 }
 
 /** Whether the database had to be made. */

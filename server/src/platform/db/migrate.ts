@@ -1,13 +1,16 @@
 import { fileURLToPath } from 'node:url';
 import { runner } from 'node-pg-migrate';
-import { explainUnreachable } from './address.ts';
+import { addRoleToUrl, explainUnreachable } from './address.ts';
 import { withDatabase } from './connection.ts';
 
 /** Applies the migrations not yet run. Processes that start together wait for one another. */
 export async function migrate(databaseUrl: string): Promise<void> {
-  await withDatabase(databaseUrl, (sql) => sql`select`).catch(explainUnreachable);
+  const urlWithRole = await withDatabase(databaseUrl, async (sql) => {
+    await sql`select`;
+    return addRoleToUrl(databaseUrl, sql);
+  }).catch(explainUnreachable);
   await runner({
-    databaseUrl,
+    databaseUrl: urlWithRole,
     dir: fileURLToPath(new URL('../../../migrations', import.meta.url)),
     direction: 'up',
     migrationsTable: 'migrations',
