@@ -29,7 +29,7 @@ export interface Scenario {
 const standardAppearance: Appearance = { colorScheme: 'light', width: 390, height: 844 };
 const narrowAppearance: Appearance = { colorScheme: 'light', width: 320, height: 640 };
 /** Shows the content that large text moves below the first screenful. */
-const tallAppearance: Appearance = { colorScheme: 'light', width: 360, height: 1800 };
+const tallAppearance: Appearance = { colorScheme: 'light', width: 320, height: 1800 };
 const allAppearances: Scenario['appearances'] = [
   standardAppearance,
   { ...standardAppearance, colorScheme: 'dark' },
