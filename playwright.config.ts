@@ -14,7 +14,12 @@ export default defineConfig({
   timeout: 180_000,
   expect: { timeout: 30_000 },
   reporter: 'list',
-  use: { launchOptions: chromiumOptions(), actionTimeout: 30_000, screenshot: 'only-on-failure' },
+  use: {
+    // A page lives for seconds, so V8's optimising compilers cost more CPU time than they save.
+    launchOptions: chromiumOptions(['--js-flags=--liftoff-only --no-maglev --no-turbofan']),
+    actionTimeout: 30_000,
+    screenshot: 'only-on-failure',
+  },
   // Node runs this TypeScript itself, and faster than Playwright's own transform.
   build: { external: ['**/{contract,server,dev}/**'] },
 });

@@ -9,6 +9,8 @@ const disabledFeatures = [
   // Chromium otherwise renders two hidden address-bar pages per window, at over a CPU-second each time.
   'WebUIOmniboxAimPopup',
   'WebUIOmniboxPopup',
+  // A spare renderer is started for each browser context, and a one-page context never uses it.
+  'SpareRendererForSitePerProcess',
   // This flag replaces Playwright's own list, so its entries against background requests are repeated.
   'AimEnabled',
   'MediaRouter',
@@ -25,10 +27,15 @@ function findChromium(): string {
   return path;
 }
 
-export function chromiumOptions(): LaunchOptions {
+export function chromiumOptions(extraArgs: string[] = []): LaunchOptions {
   // Maps need WebGL, which a machine without a graphics card draws in software.
   return {
     executablePath: findChromium(),
-    args: ['--enable-unsafe-swiftshader', '--disable-quic', `--disable-features=${disabledFeatures.join()}`],
+    args: [
+      '--enable-unsafe-swiftshader',
+      '--disable-quic',
+      `--disable-features=${disabledFeatures.join()}`,
+      ...extraArgs,
+    ],
   };
 }

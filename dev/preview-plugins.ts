@@ -45,3 +45,16 @@ export function secondOrigin(): Plugin {
     },
   };
 }
+
+/** On loopback, compressing the bundle for each page load costs far more time than it saves. */
+export function disableCompression(): Plugin {
+  return {
+    name: 'disable-compression',
+    configurePreviewServer({ middlewares }) {
+      middlewares.use(({ headers }, _response, next) => {
+        delete headers['accept-encoding'];
+        next();
+      });
+    },
+  };
+}

@@ -8,7 +8,7 @@ import {
   type PreviewServer,
   type ViteDevServer,
 } from 'vite';
-import { offlineSwitch, secondOrigin } from './preview-plugins.ts';
+import { disableCompression, offlineSwitch, secondOrigin } from './preview-plugins.ts';
 
 export interface Preview {
   url: string;
@@ -77,7 +77,7 @@ export async function serveBuiltPreview(serverUrl: string): Promise<Preview> {
     await preview({
       ...viteConfig(false),
       logLevel: 'silent',
-      plugins: [offlineSwitch()],
+      plugins: [offlineSwitch(), disableCompression()],
       preview: hostOptions(serverUrl, 0),
     }),
   );

@@ -7,6 +7,12 @@ import { startWorld } from './world.ts';
 
 export { expect };
 
+/** Runs in each frame, and writes only on the first load. Playwright's `storageState` would open a second page. */
+function seedLocalStorage(entries) {
+  if (window !== window.top || localStorage.length > 0) return;
+  for (const [name, value] of entries) localStorage.setItem(name, value);
+}
+
 /**
  * `world` is a server of the test's own. `openPhone` gives a Playwright page with the app in it, plus
  * the methods of `addPhoneControls`. Any console error on any phone fails the test.
@@ -36,13 +42,12 @@ export const test = base.extend({
       // A preview each, so that one phone can go offline alone.
       const preview = await serveBuiltPreview(world.url);
       // Foreground pushes appear as toasts, which would replace the toasts that a test asserts.
-      const stored = Object.entries({ notifications: 'denied', ...permissions }).map(([name, value]) => ({
-        name: `permission.${name}`,
-        value,
-      }));
+      const storageEntries = Object.entries({ notifications: 'denied', ...permissions }).map(
+        ([name, value]) => [`permission.${name}`, value],
+      );
       if (member) {
         const session = { token: member.token, account: await member.call(accounts.current, {}) };
-        stored.push({ name: 'session', value: JSON.stringify(session) });
+        storageEntries.push(['session', JSON.stringify(session)]);
       }
       const context = await browser.newContext({
         baseURL: preview.url,
@@ -50,13 +55,13 @@ export const test = base.extend({
         locale: language === 'zh' ? 'zh-CN' : 'en-GB',
         timezoneId: 'Asia/Shanghai',
         reducedMotion: 'reduce',
-        storageState: { cookies: [], origins: [{ origin: preview.url, localStorage: stored }] },
         ...contextOptions,
       });
       opened.push(context, preview);
 
       const phone = await addPhoneControls(await context.newPage(), preview.url);
       errorsByPage.push(collectPageErrors(phone));
+      await phone.addInitScript(seedLocalStorage, storageEntries);
       if (initScript) await phone.addInitScript(initScript);
       await phone.goto(path);
       return phone;

@@ -1,3 +1,4 @@
+import type { Endpoint } from '@expat/contract/core/endpoint';
 import { serverTimeHeader } from '@expat/contract/core/request';
 import { transportLimits } from '@expat/contract/core/limits';
 import { socketPath } from '@expat/contract/core/socket';
@@ -24,14 +25,16 @@ const socketOptions = {
   closeTimeout: 1000,
 };
 
-function addRoute(scope: FastifyInstance, ctx: Context, route: Route): void {
-  const { method, path, body, sendsFile } = route.endpoint;
+function setBodyParser(scope: FastifyInstance, body: Endpoint['body']): void {
   if (body) scope.removeAllContentTypeParsers();
   if (body === 'stream') scope.addContentTypeParser('*', (_request, stream, done) => done(null, stream));
   if (body === 'bytes') {
     scope.addContentTypeParser('*', { parseAs: 'buffer' }, (_request, bytes, done) => done(null, bytes));
   }
+}
 
+function addRoute(scope: FastifyInstance, ctx: Context, route: Route): void {
+  const { method, path, sendsFile } = route.endpoint;
   scope.route({
     method,
     url: path,
@@ -82,10 +85,11 @@ export async function createHttp(ctx: Context, routes: Route[], hub: SocketHub):
   });
 
   http.get(socketPath, { websocket: true }, (socket) => serveSocket(ctx, hub, socket));
-  for (const route of routes) {
-    // A scope each, so that one route's body parser is not another's.
+  // One scope for each kind of body, because a scope's routes share its body parsers.
+  for (const [body, scopeRoutes] of Map.groupBy(routes, ({ endpoint }) => endpoint.body)) {
     http.register((scope, _options, done) => {
-      addRoute(scope, ctx, route);
+      setBodyParser(scope, body);
+      for (const route of scopeRoutes) addRoute(scope, ctx, route);
       done();
     });
   }
