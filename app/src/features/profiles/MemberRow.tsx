@@ -46,7 +46,7 @@ export function MemberRow({
       {leading}
       <Avatar member={member} size={avatarSize} />
       <Column isFlexible>
-        <Row wraps={isLargeText} style={styles.name}>
+        <Row wraps style={styles.name}>
           <Text variant="label" tone={member ? 'ink' : 'muted'} numberOfLines={1}>
             {member?.displayName ?? common('formerMember')}
           </Text>

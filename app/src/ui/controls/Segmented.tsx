@@ -17,7 +17,8 @@ interface SegmentedProps<Value> {
 /** Switches between two to four views or modes. */
 export function Segmented<Value>({ label, options, value, onChange }: SegmentedProps<Value>): ReactNode {
   const styles = useStyles();
-  const segmentWidth = useFontScale() > 1 ? styles.labelWidth : styles.equalWidth;
+  // An equal share of a narrow screen can be shorter than one word.
+  const segmentWidth = useFontScale() > 1 || options.length > 2 ? styles.labelWidth : styles.equalWidth;
   const maxFontScale = useMaxFontScale('pinned');
   return (
     <View role="radiogroup" aria-label={label} style={styles.track}>

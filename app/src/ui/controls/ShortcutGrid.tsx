@@ -19,7 +19,9 @@ const maxColumnCount = 4;
 /** A card of labelled icons that open other screens. */
 export function ShortcutGrid({ shortcuts }: { shortcuts: Shortcut[] }): ReactNode {
   const { width, fontScale } = useWindowDimensions();
-  const columnCount = Math.min(maxColumnCount, Math.floor(width / fontScale / minWidthPerColumn) || 1);
+  const fittingColumnCount = Math.min(maxColumnCount, Math.floor(width / fontScale / minWidthPerColumn) || 1);
+  const rowCount = Math.ceil(shortcuts.length / fittingColumnCount);
+  const columnCount = Math.ceil(shortcuts.length / rowCount);
   return (
     <Card isBare style={styles.grid}>
       {shortcuts.map(({ label, icon, onPress }) => (
