@@ -1,4 +1,5 @@
 import { createSigner, createVerifier } from 'fast-jwt';
+import { LRUCache } from 'lru-cache';
 import { Refusal } from '../refusal.ts';
 
 export interface Claims {
@@ -14,6 +15,8 @@ export interface Tokens {
   verify(token: string): Claims;
 }
 
+const maxCachedTokenCount = 20_000;
+
 export function createTokens(secret: string): Tokens {
   const sign = createSigner({ key: secret, algorithm: 'HS256' });
   const verify = createVerifier({
@@ -21,11 +24,16 @@ export function createTokens(secret: string): Tokens {
     algorithms: ['HS256'],
     requiredClaims: ['sub', 'memberId', 'sessionId'],
   });
+  // Tokens have no expiry, so a valid signature stays valid. The library's own cache would store rejected tokens too.
+  const claimsByToken = new LRUCache<string, Claims>({
+    max: maxCachedTokenCount,
+    memoMethod: (token) => verify(token) as Claims,
+  });
   return {
     sign,
     verify(token) {
       try {
-        return verify(token) as Claims;
+        return claimsByToken.memo(token);
       } catch {
         throw new Refusal('signed_out');
       }
