@@ -1,3 +1,9 @@
+/* Android's font. Without it Linux falls back to one that is much wider than any phone's. */
+@import '@fontsource/roboto/400.css';
+@import '@fontsource/roboto/500.css';
+@import '@fontsource/roboto/600.css';
+@import '@fontsource/roboto/700.css';
+
 html,
 body,
 #root {

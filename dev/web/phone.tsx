@@ -25,7 +25,9 @@ import { waitForStorageUnlock } from './storage-locks';
 
 /** Runs the app on the phone's own adapters where their libraries work in a browser, and on stand-ins elsewhere. */
 export async function mount(root: HTMLElement): Promise<void> {
-  await waitForStorageUnlock();
+  // A font that arrived after the first render would move the layout.
+  const fontLoads = [400, 500, 600, 700].map((weight) => document.fonts.load(`${weight} 1em Roboto`));
+  await Promise.all([waitForStorageUnlock(), ...fontLoads]);
   const serverUrl = `${window.location.origin}/api`;
   const device: Device = {
     serverUrl,
