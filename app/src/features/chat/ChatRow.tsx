@@ -5,7 +5,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useFormat, useLocale } from '../../i18n';
 import { useNavigation } from '../../navigation';
-import { Avatar, Column, Icon, Row, space, Text, Touchable } from '../../ui';
+import { Avatar, Column, Icon, Row, space, Text, Touchable, useIsLargeText } from '../../ui';
 import { useMessageDrafts } from './message-draft';
 import { useStrings } from './strings';
 import { UnreadBadge } from './UnreadBadge';
@@ -34,13 +34,14 @@ export function ChatRow({ summary }: { summary: ChatSummary }): ReactNode {
   const format = useFormat();
   const navigation = useNavigation();
   const previewText = usePreviewText(summary);
+  const isLargeText = useIsLargeText();
 
   return (
     <Touchable label={null} onPress={() => navigation.navigate('Chat', { matchId })} style={styles.row}>
       <Avatar member={member} size={56} />
       <Column isFlexible gap="xs">
-        <Row>
-          <Row isFlexible gap="xs">
+        <Row wraps={isLargeText}>
+          <Row isFlexible={!isLargeText} wraps={isLargeText} gap="xs">
             <Text variant="title" numberOfLines={1}>
               {member.displayName}
             </Text>

@@ -20,12 +20,13 @@ import {
   Text,
   themedStyles,
   Touchable,
+  useIsLargeText,
 } from '../../ui';
 import { useStrings } from './strings';
 
 interface GuideCardProps {
   guide: GuideSummary;
-  /** `wide` puts the cover above the title, `compact` beside it. */
+  /** `wide` puts the cover above the title, `compact` beside it. Large text always gets `wide`. */
   layout: 'wide' | 'compact';
   /** Set in a rail. Without it, the card fills its parent's width. */
   width?: number;
@@ -38,7 +39,7 @@ export function GuideCard({ guide, layout, width, detail }: GuideCardProps): Rea
   const common = useCommonStrings();
   const styles = useStyles();
   const navigation = useNavigation();
-  const isWide = layout === 'wide';
+  const isWide = useIsLargeText() || layout === 'wide';
   const facts = [
     guide.venueCount > 0 && t('placeCount', { count: guide.venueCount }),
     detail ?? guide.expert?.displayName ?? t('byEditors'),

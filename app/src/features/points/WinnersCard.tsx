@@ -3,7 +3,7 @@ import Trophy from 'lucide-react-native/icons/trophy';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useNavigation } from '../../navigation';
-import { Avatar, Card, Icon, Row, space, Text, Touchable } from '../../ui';
+import { Avatar, Card, Icon, Row, space, Text, Touchable, FontScaleLimit } from '../../ui';
 import { RankBadge } from './LeaderboardRow';
 import { useStrings } from './strings';
 
@@ -18,29 +18,31 @@ export function WinnersCard({ winners }: { winners: LeaderboardEntry[] }): React
           {t('winners')}
         </Text>
       </Row>
-      <Row align="flex-start">
-        {winners.map(({ rank, points, member }) => (
-          <Touchable
-            key={rank}
-            label={null}
-            onPress={() => navigation.navigate('Member', { memberId: member.id })}
-            style={styles.winner}
-          >
-            <View>
-              <Avatar member={member} size={60} />
-              <View style={styles.badge}>
-                <RankBadge rank={rank} />
+      <FontScaleLimit limit="pinned">
+        <Row align="flex-start">
+          {winners.map(({ rank, points, member }) => (
+            <Touchable
+              key={rank}
+              label={null}
+              onPress={() => navigation.navigate('Member', { memberId: member.id })}
+              style={styles.winner}
+            >
+              <View>
+                <Avatar member={member} size={60} />
+                <View style={styles.badge}>
+                  <RankBadge rank={rank} />
+                </View>
               </View>
-            </View>
-            <Text variant="label" isCentred numberOfLines={1} style={styles.name}>
-              {member.displayName}
-            </Text>
-            <Text variant="detail" tone="muted" isCentred>
-              {t('pointCount', { count: points })}
-            </Text>
-          </Touchable>
-        ))}
-      </Row>
+              <Text variant="label" isCentred numberOfLines={1} style={styles.name}>
+                {member.displayName}
+              </Text>
+              <Text variant="detail" tone="muted" isCentred>
+                {t('pointCount', { count: points })}
+              </Text>
+            </Touchable>
+          ))}
+        </Row>
+      </FontScaleLimit>
     </Card>
   );
 }

@@ -1,7 +1,7 @@
 import type { StorySummary } from '@expat/contract/stories';
 import type { ReactNode } from 'react';
 import type { LoadablePages } from '../../data';
-import { CardSkeleton, Column, PagedList, Row } from '../../ui';
+import { CardSkeleton, Column, PagedList, Row, FontScaleLimit } from '../../ui';
 import { StoryCard } from './StoryCard';
 
 type StoryPair = [StorySummary, StorySummary | undefined];
@@ -14,10 +14,12 @@ function groupInPairs(stories: StorySummary[]): StoryPair[] {
 
 function GridRow({ left, right }: { left: ReactNode; right: ReactNode }): ReactNode {
   return (
-    <Row gap="md" align="flex-start">
-      <Column isFlexible>{left}</Column>
-      <Column isFlexible>{right}</Column>
-    </Row>
+    <FontScaleLimit limit="pinned">
+      <Row gap="md" align="flex-start">
+        <Column isFlexible>{left}</Column>
+        <Column isFlexible>{right}</Column>
+      </Row>
+    </FontScaleLimit>
   );
 }
 

@@ -2,7 +2,7 @@ import type { VenueSummary } from '@expat/contract/venues';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useNavigation } from '../../navigation';
-import { Column, radius, Row, space, Text, Touchable } from '../../ui';
+import { Column, radius, Row, space, Text, Touchable, useIsLargeText } from '../../ui';
 import { VenueFacts } from './VenueFacts';
 import { VenueName } from './VenueName';
 import { VenuePicture } from './VenuePicture';
@@ -20,12 +20,17 @@ export interface VenueRowProps {
 
 export function VenueRow({ venue, onPress, trailing, note }: VenueRowProps): ReactNode {
   const navigation = useNavigation();
+  const isLargeText = useIsLargeText();
   const openVenue = (): void => navigation.push('Venue', { venueId: venue.id });
   return (
     <Row gap="none">
-      <Touchable label={null} onPress={() => (onPress ?? openVenue)()} style={styles.row}>
+      <Touchable
+        label={null}
+        onPress={() => (onPress ?? openVenue)()}
+        style={[styles.content, !isLargeText && styles.row]}
+      >
         <VenuePicture venue={venue} size="thumb" style={styles.picture} />
-        <Column isFlexible>
+        <Column isFlexible={!isLargeText}>
           <VenueName venue={venue} numberOfLines={2} />
           <VenueFacts venue={venue} />
           {note ? (
@@ -41,6 +46,7 @@ export function VenueRow({ venue, onPress, trailing, note }: VenueRowProps): Rea
 }
 
 const styles = StyleSheet.create({
-  row: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: space.md },
+  content: { flex: 1, gap: space.md },
+  row: { flexDirection: 'row', alignItems: 'center' },
   picture: { width: 72, height: 72, borderRadius: radius.field },
 });

@@ -71,6 +71,7 @@ const styles = StyleSheet.create({
     gap: space.sm,
     minHeight: 52,
     minWidth: touchTarget,
+    maxWidth: '100%',
     paddingHorizontal: space.lg,
     paddingVertical: space.xs,
     borderRadius: radius.field,

@@ -38,8 +38,8 @@ export function Field({
   const t = useCommonStrings();
   return (
     <Column gap="sm">
-      <Row justify="space-between">
-        <Row isFlexible wraps style={styles.label}>
+      <Row justify="space-between" wraps>
+        <Row wraps style={styles.label}>
           <Text variant="label">{label}</Text>
           {isOptional && (
             <Text variant="detail" tone="muted">

@@ -59,7 +59,8 @@ const justifications = StyleSheet.create({
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row' },
-  wrapping: { flexWrap: 'wrap' },
+  // Without the maximum, a wrapping row inside another row would keep its single-line width.
+  wrapping: { flexWrap: 'wrap', maxWidth: '100%' },
   flexible: { flex: 1 },
   gutters: { paddingHorizontal: gutter },
 });

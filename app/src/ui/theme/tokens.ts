@@ -65,7 +65,7 @@ export const motionMs = 200;
 export const maxFontScales = {
   /** WCAG's 200%, which is also Android's maximum. iOS would scale text up to 3.6 times. */
   content: 2,
-  /** Controls that stay on screen while the content scrolls. */
+  /** Controls that stay on screen while the content scrolls, and captions in a grid of pictures. */
   pinned: 1.5,
   /** Headers, tabs, badges and text inside a picture of fixed size. */
   chrome: 1.3,
