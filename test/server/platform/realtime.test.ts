@@ -27,9 +27,10 @@ test('an event reaches its members and its topic on another server, and nobody e
 });
 
 test('messages larger than one NOTIFY arrive whole and in order', async () => {
-  const heard = [];
+  const received = [];
   const bus = await openBus(world.sql, {
-    onMessage: (message) => heard.push(message),
+    // The channel is shared, so a previous test's event, which has an audience, can still arrive.
+    onMessage: (message) => message.to.length === 0 && received.push(message),
     onGap: vi.fn(),
     onFault: vi.fn(),
   });
@@ -37,8 +38,8 @@ test('messages larger than one NOTIFY arrive whole and in order', async () => {
 
   sent.forEach(bus.publish);
 
-  await expect.poll(() => heard.length).toBe(sent.length);
-  expect(heard).toEqual(sent);
+  await expect.poll(() => received.length).toBe(sent.length);
+  expect(received).toEqual(sent);
   await bus.close();
 });
 
