@@ -1,6 +1,6 @@
 import { onlineManager } from '@tanstack/react-query';
 import { createStore } from 'jotai';
-import { beforeEach, expect, onTestFinished, test, vi } from 'vitest';
+import { beforeEach, describe, expect, onTestFinished, test, vi } from 'vitest';
 import { ApiError } from '../../app/src/data/api-error.ts';
 import { draftsAtom, sweepAttachments } from '../../app/src/data/outbox/draft-store.ts';
 import { createOutbox } from '../../app/src/data/outbox/outbox.ts';
@@ -152,4 +152,41 @@ test('a draft discarded during its upload is not sent', async () => {
   expect(await outbox.submit(note('post', { photos: [photo('a'), photo('b')] }))).toBe('discarded');
   expect(api.upload).toHaveBeenCalledOnce();
   expect(sent).toEqual([]);
+});
+
+describe('onRetrySettled', () => {
+  async function startWithListener() {
+    const started = await start(await createDevice());
+    const outcomes = [];
+    started.outbox.onRetrySettled(({ id }, outcome) => outcomes.push([id, outcome]));
+    return { ...started, outcomes };
+  }
+
+  async function submitOfflineAndReconnect(outbox, input) {
+    onlineManager.setOnline(false);
+    await outbox.submit(input);
+    onlineManager.setOnline(true);
+    outbox.sendWaiting();
+  }
+
+  test('reports a successful retry', async () => {
+    const { outbox, outcomes } = await startWithListener();
+    await submitOfflineAndReconnect(outbox, note('delayed'));
+    await expect.poll(() => outcomes).toEqual([['delayed', 'sent']]);
+  });
+
+  test('reports a refused retry', async () => {
+    const { outbox, send, outcomes } = await startWithListener();
+    send.mockRejectedValueOnce(new ApiError({ code: 'not_found' }));
+    await submitOfflineAndReconnect(outbox, note('delayed'));
+    await expect.poll(() => outcomes).toEqual([['delayed', 'refused']]);
+  });
+
+  test('does not report a first attempt', async () => {
+    const { outbox, send, outcomes } = await startWithListener();
+    send.mockRejectedValueOnce(new ApiError({ code: 'not_found' }));
+    expect(await outbox.submit(note('invalid'))).toBe('refused');
+    expect(await outbox.submit(note('valid'))).toBe('sent');
+    expect(outcomes).toEqual([]);
+  });
 });

@@ -11,7 +11,7 @@ export {
   type LocalMedia,
   uploadAll,
 } from './local-media';
-export type { Draft, DraftKind } from './outbox/draft';
+export { type Draft, type DraftKind, isRefused } from './outbox/draft';
 export { draftsAtom } from './outbox/draft-store';
 export { sendProgressAtom } from './outbox/outbox';
 export { preferenceAtom } from './preferences';

@@ -25,6 +25,8 @@ export interface Draft<Content = unknown> {
 export interface DraftKind<Content> {
   name: string;
   label: Bilingual;
+  /** Shown when a retry succeeds. A kind without it is sent silently. */
+  sentText?: Bilingual;
   /** A line that tells this draft from others. Empty when nothing has been written. */
   summarise(content: Content): string;
   attachments(content: Content): LocalMedia[];
@@ -35,3 +37,8 @@ export interface DraftKind<Content> {
 }
 
 export type AnyDraftKind = DraftKind<unknown>;
+
+/** Whether the server permanently refused `draft`, which made it editable again. */
+export function isRefused({ state, failure }: Draft): boolean {
+  return state === 'editing' && failure !== null;
+}

@@ -16,6 +16,7 @@ export const sendProgressAtom = atom<Partial<Record<string, number>>>({});
 
 type DraftInput = Pick<Draft, 'id' | 'kind' | 'slot' | 'content'>;
 type SubmitOutcome = 'sent' | 'waiting' | 'refused' | 'discarded';
+type RetryListener = (draft: Draft, outcome: 'sent' | 'refused') => void;
 
 /** Stores drafts and sends the submitted ones. Each slot has its own queue, so an upload delays no other slot. */
 export interface Outbox {
@@ -26,6 +27,8 @@ export interface Outbox {
   submit(input: DraftInput): Promise<SubmitOutcome>;
   discard(id: string): Promise<void>;
   sendWaiting(): void;
+  /** Reports the outcomes that come too late for `submit`. Returns a function that unsubscribes. */
+  onRetrySettled(listener: RetryListener): () => void;
   close(): void;
 }
 
@@ -54,6 +57,7 @@ export function createOutbox({ device, store, api, cache, kinds, accountId }: Ou
   const drafts = createDraftStore(device, store, accountId);
   const queues = new Map<string, SendQueue>();
   const discardedIds = new Set<string>();
+  const retryListeners = new Set<RetryListener>();
   let isClosed = false;
 
   const findDraft = (id: string): Draft | undefined => drafts.all().find((draft) => draft.id === id);
@@ -89,6 +93,10 @@ export function createOutbox({ device, store, api, cache, kinds, accountId }: Ou
     }
   }
 
+  function reportIfRetried(draft: Draft, outcome: 'sent' | 'refused'): void {
+    if (draft.failure) retryListeners.forEach((listener) => listener(draft, outcome));
+  }
+
   async function sendNextDraft(queueKey: string): Promise<SendResult> {
     const draft = findNextDraft(queueKey);
     if (!draft || isClosed) return 'empty';
@@ -102,12 +110,17 @@ export function createOutbox({ device, store, api, cache, kinds, accountId }: Ou
       if (!isCurrent(draft)) return 'processed';
       const failure = toFailure(error);
       await drafts.put({ ...draft, state: isPermanent(failure) ? 'editing' : 'waiting', failure });
-      return isPermanent(failure) ? 'processed' : 'retry';
+      if (!isPermanent(failure)) return 'retry';
+      reportIfRetried(draft, 'refused');
+      return 'processed';
     } finally {
       setProgress(draft.id, undefined);
     }
     cache.refresh(...kindOf(draft).refreshes);
-    if (isCurrent(draft)) await drafts.remove(draft.id);
+    if (isCurrent(draft)) {
+      await drafts.remove(draft.id);
+      reportIfRetried(draft, 'sent');
+    }
     return 'processed';
   }
 
@@ -147,6 +160,10 @@ export function createOutbox({ device, store, api, cache, kinds, accountId }: Ou
       return drafts.remove(id);
     },
     sendWaiting,
+    onRetrySettled(listener) {
+      retryListeners.add(listener);
+      return () => void retryListeners.delete(listener);
+    },
     close() {
       isClosed = true;
       for (const queue of queues.values()) queue.stop();

@@ -1,30 +1,32 @@
 import { useStore } from 'jotai';
 import { useEffect } from 'react';
-import { draftsAtom } from '../../data';
+import { draftsAtom, isRefused, useServices } from '../../data';
 import { useLocale } from '../../i18n';
 import { useNavigation } from '../../navigation';
 import { toast } from '../../ui';
-import { countRejectedRetries, subscribeToDeferredSends } from './deferred-sends';
 import { useStrings } from './strings';
 
-/** Shows the outcome of a draft that was sent or rejected after its composer closed. */
+/** Shows the outcome of a draft that was sent or refused after its composer closed. */
 export function DeferredSendListener(): null {
   const t = useStrings();
   const locale = useLocale();
   const navigation = useNavigation();
   const store = useStore();
+  const { outbox } = useServices();
 
-  useEffect(() => subscribeToDeferredSends((sentText) => toast.success(sentText[locale])), [locale]);
-
-  useEffect(() => {
-    let previousDrafts = store.get(draftsAtom);
-    return store.sub(draftsAtom, () => {
-      const drafts = store.get(draftsAtom);
-      const count = countRejectedRetries(previousDrafts, drafts);
-      previousDrafts = drafts;
-      if (count > 0) toast.error(t('refusedCount', { count }), () => navigation.navigate('Drafts'));
-    });
-  }, [store, t, navigation]);
+  useEffect(
+    () =>
+      outbox.onRetrySettled((draft, outcome) => {
+        const { sentText } = outbox.kindOf(draft);
+        if (outcome === 'refused') {
+          const count = store.get(draftsAtom).filter(isRefused).length;
+          toast.error(t('refusedCount', { count }), () => navigation.navigate('Drafts'));
+        } else if (sentText) {
+          toast.success(sentText[locale]);
+        }
+      }),
+    [outbox, store, t, locale, navigation],
+  );
 
   return null;
 }

@@ -1,7 +1,7 @@
 import { useAtomValue } from 'jotai';
 import Clock from 'lucide-react-native/icons/clock';
 import type { ReactNode } from 'react';
-import { draftsAtom } from '../../data';
+import { draftsAtom, isRefused } from '../../data';
 import { useNavigation } from '../../navigation';
 import { Notice } from '../../ui';
 import { useStrings } from './strings';
@@ -15,7 +15,7 @@ export function WaitingNotice({ kind, slot }: { kind: string | string[]; slot?: 
     (draft) => kindNames.includes(draft.kind) && (!slot || draft.slot === slot),
   );
   const waitingCount = drafts.filter(({ state }) => state === 'waiting').length;
-  const refusedCount = drafts.filter(({ state, failure }) => state === 'editing' && failure).length;
+  const refusedCount = drafts.filter(isRefused).length;
   const action = { label: t('view'), onPress: () => navigation.navigate('Drafts') };
 
   if (refusedCount > 0)

@@ -1,5 +1,4 @@
 export { ComposerStatus } from './ComposerStatus';
-export { announceDeferredSends } from './deferred-sends';
 export { draftsFeature } from './feature';
 export { useComposer } from './use-composer';
 export { WaitingNotice } from './WaitingNotice';

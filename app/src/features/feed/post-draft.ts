@@ -5,8 +5,7 @@ import { members } from '@expat/contract/members';
 import { points } from '@expat/contract/points';
 import type { VenueSummary } from '@expat/contract/venues';
 import { z } from 'zod';
-import { formPhoto, formVideo, isLocal } from '../../data';
-import { announceDeferredSends } from '../drafts';
+import { type DraftKind, formPhoto, formVideo, isLocal } from '../../data';
 import { patchListedPost } from './post-cache';
 
 const postDraft = z.object({
@@ -43,11 +42,10 @@ export function createPostDraftSchema(messages: {
     .refine(({ city }) => city !== null, { path: ['city'], error: messages.cityRequired });
 }
 
-const sentText = { en: 'Your post was sent', zh: '动态已发布' };
-
-export const postDraftKind = announceDeferredSends<PostDraft>(sentText, {
+export const postDraftKind: DraftKind<PostDraft> = {
   name: 'post',
   label: { en: 'Post', zh: '动态' },
+  sentText: { en: 'Your post was sent', zh: '动态已发布' },
   summarise: ({ text }) => text.trim(),
   attachments: ({ photos, video }) => (video ? [video] : photos).filter(isLocal),
   async send(api, { id, content: { postId, text, photos, video, city, venue, event } }, cache) {
@@ -74,4 +72,4 @@ export const postDraftKind = announceDeferredSends<PostDraft>(sentText, {
   refreshes: [feed.getPost],
   openComposer: (navigation, { id, content }) =>
     navigation.navigate('PostComposer', { draftId: id, ...(content.postId && { postId: content.postId }) }),
-});
+};

@@ -4,16 +4,14 @@ import { points } from '@expat/contract/points';
 import { reviews } from '@expat/contract/reviews';
 import { search } from '@expat/contract/search';
 import { venues } from '@expat/contract/venues';
-import { isLocal } from '../../data';
-import { announceDeferredSends } from '../drafts';
+import { type DraftKind, isLocal } from '../../data';
 import { parseSpend, type ReviewForm } from './review-form';
 
-const sentText = { en: 'Your review was sent', zh: '点评已发布' };
-
 /** A review draft's slot is the venue id. */
-export const reviewDraftKind = announceDeferredSends<ReviewForm>(sentText, {
+export const reviewDraftKind: DraftKind<ReviewForm> = {
   name: 'review',
   label: { en: 'Review', zh: '点评' },
+  sentText: { en: 'Your review was sent', zh: '点评已发布' },
   summarise: ({ venueName, body }) => [venueName, body].filter(Boolean).join(' · '),
   attachments: ({ photos }) => photos.filter(isLocal),
   send: (api, { id, slot, content: { rating, body, lang, photos, tags, spend } }) =>
@@ -40,4 +38,4 @@ export const reviewDraftKind = announceDeferredSends<ReviewForm>(sentText, {
   ],
   openComposer: (navigation, { id, slot }) =>
     navigation.navigate('ReviewEditor', { venueId: slot, draftId: id }),
-});
+};

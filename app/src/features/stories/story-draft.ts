@@ -6,8 +6,7 @@ import { getBlockText } from '@expat/contract/story-body/blocks';
 import { sanitiseBody } from '@expat/contract/story-body/sanitise';
 import { serialiseBody } from '@expat/contract/story-body/serialise';
 import type { VenueSummary } from '@expat/contract/venues';
-import { type FormPhoto, type FormVideo, isLocal } from '../../data';
-import { announceDeferredSends } from '../drafts';
+import { type DraftKind, type FormPhoto, type FormVideo, isLocal } from '../../data';
 
 export interface StoryDraft {
   /** Null until the story has been saved to the server. */
@@ -59,11 +58,10 @@ export const storyQueries = [
   points.getLeaderboard,
 ];
 
-const sentText = { en: 'Your story was sent', zh: '故事已提交' };
-
-export const storyDraftKind = announceDeferredSends<StoryDraft>(sentText, {
+export const storyDraftKind: DraftKind<StoryDraft> = {
   name: 'story',
   label: { en: 'Story', zh: '故事' },
+  sentText: { en: 'Your story was sent', zh: '故事已提交' },
   summarise: ({ title, bodyHtml }) =>
     title.trim() || (sanitiseBody(bodyHtml).blocks.map(getBlockText).find(Boolean) ?? ''),
   attachments({ cover, photos, videos, bodyHtml }) {
@@ -88,4 +86,4 @@ export const storyDraftKind = announceDeferredSends<StoryDraft>(sentText, {
       'StoryEditor',
       content.storyId ? { storyId: content.storyId, draftId: id } : { draftId: id },
     ),
-});
+};
