@@ -1,15 +1,12 @@
 import { earthRadiusMetres, type Position } from '@expat/contract/geo';
 import type { Fragment, Sql } from '../../platform/db/connection.ts';
-import { literal } from '../../platform/db/paging.ts';
 
 export const metresPerDegree = (earthRadiusMetres * Math.PI) / 180;
 
-/** `measureDistance` in SQL: whole metres from `origin` to the columns `lat` and `lng` of `alias`. */
+/** Whole metres from `origin` to the columns `lat` and `lng` of `alias`. */
 export function buildDistanceSql(sql: Sql, alias: string, origin: Position): Fragment {
   const [lat, lng] = [sql(`${alias}.lat`), sql(`${alias}.lng`)];
-  return sql`(${literal(sql, 2 * earthRadiusMetres)} * asin(least(1, sqrt(
-    sind((${lat} - ${origin.lat}::float8) / 2) ^ 2
-    + cosd(${lat}) * cosd(${origin.lat}::float8) * sind((${lng} - ${origin.lng}::float8) / 2) ^ 2))))::integer`;
+  return sql`measure_distance(${lat}, ${lng}, ${origin.lat}::float8, ${origin.lng}::float8)`;
 }
 
 /** Rounds to 7 decimal places (1 cm). A subnormal number would make PostgreSQL report an underflow. */
