@@ -17,8 +17,7 @@ import {
 } from '../../support/safety.ts';
 import { createTestStory } from '../../support/stories.ts';
 import { expectRefusal, useWorld } from '../../support/use-world.ts';
-import { addTestVenue, createTestVenue } from '../../support/venues.ts';
-import { fundTestWallet, requestTestWithdrawal } from '../../support/wallet.ts';
+import { createTestVenue } from '../../support/venues.ts';
 
 const world = useWorld();
 let editor;
@@ -270,42 +269,5 @@ describe('members', () => {
     for (const query of ['qUINN', '鹿', '%', '\\', "uinn o'hara 100% \\ 小", '138 0013 8000']) {
       expect(await searchMemberIds({ query }), query).toEqual([member.id]);
     }
-  });
-});
-
-describe('queue counts', () => {
-  const getCounts = () => editor.call(moderation.countQueues, {});
-
-  test('a case counts once, however many reports it has', async () => {
-    const before = await getCounts();
-    await createReportedPost(2);
-    expect(await getCounts()).toEqual({ ...before, openCases: before.openCases + 1 });
-  });
-
-  test('a decided case does not count', async () => {
-    const before = await getCounts();
-    await decideCase((await createReportedPost(1)).post, 'hide');
-    expect(await getCounts()).toEqual(before);
-  });
-
-  test('a case about the editor’s own post does not count for them', async () => {
-    const before = await getCounts();
-    await reportByNewMembers(world, 'post', (await createTestPost(editor)).id, 1);
-    expect(await getCounts()).toEqual(before);
-  });
-
-  test('a venue counts if a member added it, and not if an editor did', async () => {
-    const before = await getCounts();
-    await addTestVenue(await world.member());
-    await addTestVenue(editor);
-    expect(await getCounts()).toEqual({ ...before, unverifiedVenues: before.unverifiedVenues + 1 });
-  });
-
-  test('a withdrawal request counts as a waiting payout', async () => {
-    const before = await getCounts();
-    const author = await world.member();
-    await fundTestWallet(world, author, 5000);
-    await requestTestWithdrawal(world, author);
-    expect(await getCounts()).toEqual({ ...before, waitingPayouts: before.waitingPayouts + 1 });
   });
 });

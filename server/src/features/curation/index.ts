@@ -1,2 +1,3 @@
 export { updateCityReferences } from './city-references.ts';
+export { isAwaitingVerification } from './queries.ts';
 export { curationFeature } from './routes.ts';

@@ -1,11 +1,16 @@
 import type { ParsedInputOf } from '@expat/contract/core/endpoint';
 import type { curation } from '@expat/contract/curation';
 import type { Context } from '../../platform/context.ts';
-import type { Fragment } from '../../platform/db/connection.ts';
+import type { Fragment, Sql } from '../../platform/db/connection.ts';
 import { byTime, pageJson } from '../../platform/db/paging.ts';
 import type { Viewer } from '../../platform/http/route.ts';
 import { memberSummaryJson } from '../profiles/index.ts';
 import { buildPartnerLinksJson, buildVenueWithCityJson, selectCurrentVenueId } from '../venues/index.ts';
+
+/** A condition on `venues v`. */
+export function isAwaitingVerification(sql: Sql): Fragment {
+  return sql`v.source = 'member' and v.verified_at is null and v.status = 'visible'`;
+}
 
 export function selectQueuePage(
   { sql }: Context,
@@ -21,7 +26,7 @@ export function selectQueuePage(
         'venue', ${buildVenueWithCityJson(sql, 'v.id', editor.id)}, 'address', coalesce(v.address_local, v.address_en),
         'addedBy', ${memberSummaryJson(sql, 'v.added_by')}, 'createdAt', v.created_at) as item
       from venues v
-      where v.source = 'member' and v.verified_at is null and v.status = 'visible' and ${keyset.isPastCursor}
+      where ${isAwaitingVerification(sql)} and ${keyset.isPastCursor}
       order by ${keyset.order}`,
   );
 }

@@ -1,7 +1,7 @@
 import type { ParsedInputOf } from '@expat/contract/core/endpoint';
 import type { payments } from '@expat/contract/payments';
 import type { Context } from '../../platform/context.ts';
-import type { Fragment } from '../../platform/db/connection.ts';
+import type { Fragment, Sql } from '../../platform/db/connection.ts';
 import { byTime, pageJson } from '../../platform/db/paging.ts';
 import type { Viewer } from '../../platform/http/route.ts';
 import { Refusal } from '../../platform/refusal.ts';
@@ -10,6 +10,11 @@ import { logEditorAction } from '../audit/index.ts';
 import type { PaymentHandlers } from './handlers.ts';
 import { enqueueBatch, submitRefundsJobName } from './requests.ts';
 import { completeRefund, lockPayer } from './settlement.ts';
+
+/** A condition on `refunds r`. */
+export function isRefundFailed(sql: Sql): Fragment {
+  return sql`r.state = 'failed'`;
+}
 
 export function selectOwedRefunds(
   { sql }: Context,
@@ -25,7 +30,7 @@ export function selectOwedRefunds(
         'transactionId', p.transaction_id, 'state', r.state, 'errorCode', r.error_code, 'createdAt', r.created_at,
         'payer', (select json_build_object('id', id, 'displayName', display_name) from users where id = p.payer_id)) as item
       from refunds r join payments p on p.id = r.payment_id
-      where r.state <> 'succeeded' and (r.state = 'failed') = ${view === 'failed'} and ${keyset.isPastCursor}
+      where r.state <> 'succeeded' and (${isRefundFailed(sql)}) = ${view === 'failed'} and ${keyset.isPastCursor}
       order by ${keyset.order}`,
   );
 }

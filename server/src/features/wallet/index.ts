@@ -1,5 +1,5 @@
 export { findBookViolations } from './books.ts';
-export { selectAvailableFen } from './queries.ts';
+export { isAwaitingPayout, selectAvailableFen } from './queries.ts';
 export { walletFeature } from './routes.ts';
 export { tipPaymentHandler } from './tips.ts';
 export { closeMemberWallet, withdrawBalance } from './withdrawals.ts';

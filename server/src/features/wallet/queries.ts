@@ -65,13 +65,18 @@ export function selectWallet(
     from page left join wallets on wallets.member_id = ${viewer.id}`;
 }
 
+/** A condition on `withdrawals w`. */
+export function isAwaitingPayout(sql: Sql): Fragment {
+  return sql`w.decided_at is null`;
+}
+
 export function selectPayouts(
   { sql }: Context,
   { view, cursor, limit }: ParsedInputOf<typeof wallet.listPayouts>,
 ): Fragment {
   const [keyset, isInView] =
     view === 'waiting'
-      ? [byTime(sql, ['w.created_at', 'w.id'], cursor, 'oldestFirst'), sql`w.decided_at is null`]
+      ? [byTime(sql, ['w.created_at', 'w.id'], cursor, 'oldestFirst'), isAwaitingPayout(sql)]
       : [byTime(sql, ['w.decided_at', 'w.id'], cursor), sql`w.decided_at is not null`];
   return pageJson(
     sql,
