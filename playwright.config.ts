@@ -7,7 +7,7 @@ if (existsSync('.env')) process.loadEnvFile();
 
 export default defineConfig({
   testDir: 'test/e2e',
-  globalSetup: ['./test/support/template-database.ts', './test/support/build-preview.ts'],
+  globalSetup: ['./test/support/database-pool.ts', './test/support/build-preview.ts'],
   fullyParallel: true,
   // Each worker holds up to 14 of PostgreSQL's default 100 connections.
   workers: Math.min(availableParallelism(), 4),
@@ -16,7 +16,9 @@ export default defineConfig({
   reporter: 'list',
   use: {
     // A page lives for seconds, so V8's optimising compilers cost more CPU time than they save.
-    launchOptions: chromiumOptions(['--js-flags=--liftoff-only --no-maglev --no-turbofan']),
+    launchOptions: chromiumOptions([
+      '--js-flags=--liftoff-only --no-maglev --no-turbofan --no-flush-bytecode',
+    ]),
     actionTimeout: 30_000,
     screenshot: 'only-on-failure',
   },

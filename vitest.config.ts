@@ -13,7 +13,7 @@ export default defineConfig({
         test: {
           name: 'server',
           include: ['test/{server,contract}/**/*.test.ts'],
-          globalSetup: 'test/support/template-database.ts',
+          globalSetup: 'test/support/database-pool.ts',
           // Each file has its own database and server, so files can share loaded modules.
           isolate: false,
           // Import CommonJS packages exactly as Node does in production.

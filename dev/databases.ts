@@ -14,6 +14,7 @@ import { prepareDatabase } from '../server/src/prepare-database.ts';
 
 export interface ThrowAwayDatabase {
   url: string;
+  /** Also drops the remaining copies of this database. */
   drop(): Promise<void>;
 }
 
@@ -21,15 +22,21 @@ async function administer(work: (sql: Database) => Promise<unknown>): Promise<vo
   await withDatabase(siblingUrl(configuredDatabaseUrl(), 'postgres'), work).catch(explainUnreachable);
 }
 
-/** A prepared database for one test file, benchmark or tour: new, or a copy of `templateUrl`. */
+async function dropWithCopies(sql: Database, name: string): Promise<void> {
+  const databases = await sql<{ datname: string }[]>`
+    select datname from pg_database where starts_with(datname, ${name})`;
+  for (const { datname } of databases) await sql`drop database ${sql(datname)}`;
+}
+
+/** A prepared database for tests, a benchmark or a tour: new, or a copy of `templateUrl`. */
 export async function createThrowAwayDatabase(templateUrl?: string): Promise<ThrowAwayDatabase> {
-  const name = `expat_social_tmp_${randomBytes(6).toString('hex')}`;
   const template = templateUrl ? databaseName(templateUrl) : 'template0';
+  const name = `${templateUrl ? template : 'expat_social_tmp'}_${randomBytes(6).toString('hex')}`;
   await administer((sql) => sql`create database ${sql(name)} encoding 'UTF8' template ${sql(template)}`);
 
   const url = siblingUrl(configuredDatabaseUrl(), name);
   if (!templateUrl) await prepareDatabase(url);
-  return { url, drop: () => administer((sql) => sql`drop database ${sql(name)}`) };
+  return { url, drop: () => administer((sql) => dropWithCopies(sql, name)) };
 }
 
 /** Readies a database for development, unless it holds anything that development did not put there. */

@@ -58,3 +58,16 @@ export function disableCompression(): Plugin {
     },
   };
 }
+
+/** Built assets have their hash in their name. Chromium reuses the compiled code only of a cached script. */
+export function cacheAssets(): Plugin {
+  return {
+    name: 'cache-assets',
+    configurePreviewServer({ middlewares }) {
+      middlewares.use('/assets', (_request, response, next) => {
+        response.setHeader('cache-control', 'max-age=86400, immutable');
+        next();
+      });
+    },
+  };
+}

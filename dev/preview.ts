@@ -6,13 +6,18 @@ import {
   type InlineConfig,
   preview,
   type PreviewServer,
+  type ProxyOptions,
   type ViteDevServer,
 } from 'vite';
-import { disableCompression, offlineSwitch, secondOrigin } from './preview-plugins.ts';
+import { cacheAssets, disableCompression, offlineSwitch, secondOrigin } from './preview-plugins.ts';
 
 export interface Preview {
   url: string;
   close(): Promise<void>;
+}
+
+export interface BuiltPreview extends Preview {
+  setServerUrl(serverUrl: string): void;
 }
 
 // Libraries ship their own browser builds under these endings. The project's code has none.
@@ -44,8 +49,8 @@ function viteConfig(isDevelopment: boolean): InlineConfig {
 }
 
 /** The app reaches the server under `/api`, so the server needs no CORS for the preview's sake. */
-function hostOptions(serverUrl: string, port: number): InlineConfig['preview'] {
-  const api = { target: serverUrl, ws: true, rewrite: (path: string) => path.slice('/api'.length) };
+function hostOptions(proxyOptions: ProxyOptions, port: number): InlineConfig['preview'] {
+  const api = { ...proxyOptions, ws: true, rewrite: (path: string) => path.slice('/api'.length) };
   return { host: '127.0.0.1', port, strictPort: true, proxy: { '/api/': api } };
 }
 
@@ -58,7 +63,7 @@ export async function startPreview(serverUrl: string, port: number): Promise<Pre
   const host = await createServer({
     ...viteConfig(true),
     plugins: [react(), offlineSwitch(), secondOrigin()],
-    server: hostOptions(serverUrl, port),
+    server: hostOptions({ target: serverUrl }, port),
   });
   // Outside its root Vite watches single files, and loses one that git replaces.
   host.watcher.add(
@@ -72,13 +77,15 @@ export async function buildPreview(): Promise<void> {
 }
 
 /** Serves what `buildPreview` made, on a free port. */
-export async function serveBuiltPreview(serverUrl: string): Promise<Preview> {
-  return toPreview(
-    await preview({
-      ...viteConfig(false),
-      logLevel: 'silent',
-      plugins: [offlineSwitch(), disableCompression()],
-      preview: hostOptions(serverUrl, 0),
-    }),
-  );
+export async function serveBuiltPreview(serverUrl: string): Promise<BuiltPreview> {
+  // Vite copies its configuration. `configure` receives the copy, which the proxy reads for each request.
+  let activeProxyOptions: ProxyOptions;
+  const configure: ProxyOptions['configure'] = (_proxy, options) => void (activeProxyOptions = options);
+  const host = await preview({
+    ...viteConfig(false),
+    logLevel: 'silent',
+    plugins: [offlineSwitch(), cacheAssets(), disableCompression()],
+    preview: hostOptions({ target: serverUrl, configure }, 0),
+  });
+  return { ...toPreview(host), setServerUrl: (url) => void (activeProxyOptions.target = url) };
 }

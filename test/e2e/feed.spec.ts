@@ -141,6 +141,7 @@ test('a fling on a slow phone renders every post that passes the viewport', asyn
     }
     return renderedPosts.size;
   });
+  await devTools.send('Emulation.setCPUThrottlingRate', { rate: 1 });
 
   expect(renderedPostCount).toBe(20);
 });

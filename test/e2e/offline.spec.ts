@@ -145,10 +145,9 @@ test('after a cold start with no network, Discover, the feed, saved places and a
 });
 
 test('Try again recovers from a stored response that crashes its screen', async ({ world, openPhone }) => {
-  const phone = await openPhone({ member: await world.member() });
   // The preview reports a crash through console.error, which would fail the test.
-  await phone.addInitScript('console.error = () => {}');
-  await phone.restartApp('/feed');
+  const initScript = 'console.error = () => {}';
+  const phone = await openPhone({ member: await world.member(), path: '/feed', initScript });
   await phone.route(
     '**/api/leaderboard',
     async (route) => route.fulfill({ response: await route.fetch(), json: {} }),

@@ -26,7 +26,7 @@ function observeToasts() {
 export async function addPhoneControls(page, previewUrl) {
   const openedLinks = [];
   const toastTexts = [];
-  const firstSocketFrame = Promise.withResolvers();
+  let firstSocketFrame = Promise.withResolvers();
 
   page.on('websocket', (socket) => socket.once('framereceived', firstSocketFrame.resolve));
   // Links to other sites are recorded, never followed.
@@ -38,6 +38,12 @@ export async function addPhoneControls(page, previewUrl) {
   return Object.assign(page, {
     openedLinks,
     toastTexts,
+
+    clearRecordings() {
+      openedLinks.length = 0;
+      toastTexts.length = 0;
+      firstSocketFrame = Promise.withResolvers();
+    },
 
     /** The server sends its first frame once the socket is authenticated. */
     waitForSocket: () => firstSocketFrame.promise,

@@ -3,18 +3,18 @@ import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { createClient } from '../../dev/client.ts';
-import { createThrowAwayDatabase } from '../../dev/databases.ts';
 import { startEnvironment } from '../../dev/environment.ts';
 import { demoCities } from '../../dev/seed/cast.ts';
 import { startSession } from '../../server/src/features/accounts/index.ts';
 import { createServer } from '../../server/src/server.ts';
+import { acquireDatabase } from './database-pool.ts';
 import { openSocket } from './socket.ts';
 
 export const cities = { ...demoCities, london: 2643743 };
 
 /** The real server with its stand-ins, on a database and a media folder of its own. */
 export async function startWorld({ settings = {}, ports = {} } = {}) {
-  const database = await createThrowAwayDatabase(process.env.TEMPLATE_DATABASE_URL);
+  const database = await acquireDatabase();
   const mediaDir = await mkdtemp(join(tmpdir(), 'expat-social-media-'));
   const environment = await startEnvironment({
     settings: { DATABASE_URL: database.url, MEDIA_DIR: mediaDir, PORT: '0', LOG_LEVEL: 'error', ...settings },
@@ -74,7 +74,7 @@ export async function startWorld({ settings = {}, ports = {} } = {}) {
     async close() {
       await Promise.all(otherServers.map((server) => server.close()));
       await environment.close();
-      await Promise.all([database.drop(), rm(mediaDir, { recursive: true })]);
+      await Promise.all([database.release(), rm(mediaDir, { recursive: true })]);
     },
   };
 }

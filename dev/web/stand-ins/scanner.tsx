@@ -1,4 +1,3 @@
-import jsQR from 'jsqr';
 import { type ReactNode, useEffect, useEffectEvent, useState } from 'react';
 import type { Scanner, ScannerViewProps } from '../../../app/src/ports/scanner';
 import { space, usePalette } from '../../../app/src/ui';
@@ -6,6 +5,7 @@ import { space, usePalette } from '../../../app/src/ui';
 const instructions = 'Camera stand-in: choose, drop or paste a screenshot of a ticket';
 
 async function decodeQrCode(image: Blob): Promise<string | undefined> {
+  const { default: jsQR } = await import('jsqr');
   const bitmap = await createImageBitmap(image);
   const { width, height } = bitmap;
   const context = new OffscreenCanvas(width, height).getContext('2d') as OffscreenCanvasRenderingContext2D;

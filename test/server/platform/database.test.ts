@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { paging } from '@expat/contract/core/paging';
-import { expect, test } from 'vitest';
+import { expect, onTestFinished, test } from 'vitest';
 import { claimDevelopmentDatabase } from '../../../dev/databases.ts';
 import { canReach } from '../../../server/src/features/visibility/index.ts';
 import { addRoleToUrl, siblingUrl } from '../../../server/src/platform/db/address.ts';
@@ -17,9 +17,10 @@ test.each(['newestFirst', 'oldestFirst'])(
   async (direction) => {
     const { sql } = world;
     await sql`
-    create table if not exists paged as
+    create table paged as
     select gen_random_uuid() as id, ('2027-01-01'::timestamptz + n / 4 * interval '10 ms')::timestamptz(3) as at
     from generate_series(1, 49) n`;
+    onTestFinished(() => sql`drop table paged`);
 
     const seen = [];
     let cursor;
