@@ -2,11 +2,11 @@ import { onlineManager } from '@tanstack/react-query';
 import { createRoot } from 'react-dom/client';
 import { mediaPicker } from './stand-ins/media-picker';
 import { createNetwork } from '../../app/adapters/network';
-import { openSqlite } from '../../app/adapters/sqlite';
 import { videoPlayback } from '../../app/adapters/video-playback';
 import { version } from '../../app/package.json';
 import { App } from '../../app/src/App';
 import type { Device } from '../../app/src/ports/device';
+import { openBrowserSqlite } from './browser-sqlite';
 import { obeyPanel } from './panel/messages';
 import { calendar } from './stand-ins/calendar';
 import { DateTimeInput } from './stand-ins/DateTimeInput';
@@ -21,20 +21,18 @@ import { push } from './stand-ins/push';
 import { richText } from './stand-ins/rich-text';
 import { scanner } from './stand-ins/scanner';
 import { secureStorage } from './stand-ins/secure-storage';
-import { waitForStorageUnlock } from './storage-locks';
 
 /** Runs the app on the phone's own adapters where their libraries work in a browser, and on stand-ins elsewhere. */
 export async function mount(root: HTMLElement): Promise<void> {
-  // A font that arrived after the first render would move the layout.
-  const fontLoads = [400, 500, 600, 700].map((weight) => document.fonts.load(`${weight} 1em Roboto`));
-  await Promise.all([waitForStorageUnlock(), ...fontLoads]);
+  // A font that arrived after the first render would move the layout. The text selects the Latin subset.
+  await Promise.all([400, 500, 600, 700].map((weight) => document.fonts.load(`${weight} 1em Roboto`, 'e')));
   const serverUrl = `${window.location.origin}/api`;
   const device: Device = {
     serverUrl,
     appVersion: version,
     platform: 'android',
     systemLocale: navigator.language.startsWith('zh') ? 'zh' : 'en',
-    storage: openSqlite(),
+    storage: await openBrowserSqlite(),
     secureStorage,
     files: await openFiles(),
     network: createNetwork(serverUrl),

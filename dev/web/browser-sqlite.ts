@@ -1,3 +1,6 @@
+import { openSqlite } from '../../app/adapters/sqlite';
+import type { Storage } from '../../app/src/ports/storage';
+
 const pollIntervalMs = 50;
 const timeoutMs = 10_000;
 
@@ -15,10 +18,20 @@ async function isLocked(handle: FileSystemDirectoryHandle | FileSystemFileHandle
 }
 
 /** After a reload, the previous page's SQLite worker can still hold its files, and op-sqlite does not retry. */
-export async function waitForStorageUnlock(): Promise<void> {
+async function waitForStorageUnlock(): Promise<void> {
   const rootDirectory = await navigator.storage.getDirectory();
   const deadline = performance.now() + timeoutMs;
   while ((await isLocked(rootDirectory)) && performance.now() < deadline) {
     await new Promise((resolve) => setTimeout(resolve, pollIntervalMs));
   }
+}
+
+/** The phone's own adapter, on op-sqlite's browser build. */
+export async function openBrowserSqlite(): Promise<Storage> {
+  await waitForStorageUnlock();
+  const storage = openSqlite();
+  // In a private window each file operation is a message between processes, and a write-ahead log needs fewer.
+  await storage.execute('pragma locking_mode = exclusive');
+  await storage.execute('pragma journal_mode = wal');
+  return storage;
 }
