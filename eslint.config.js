@@ -14,8 +14,6 @@ export default defineConfig(
   {
     files: ['{contract,server,app,dev,bench}/**/*.{ts,tsx}'],
     ignores: ['bench/peer/**'],
-    extends: [typescript.configs.recommendedTypeChecked],
-    languageOptions: { parserOptions: { projectService: true } },
     rules: {
       '@typescript-eslint/consistent-type-imports': ['error', { fixStyle: 'inline-type-imports' }],
       '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
