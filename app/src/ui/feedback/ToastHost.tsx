@@ -4,6 +4,7 @@ import Info from 'lucide-react-native/icons/info';
 import { type ReactNode, useEffect } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
+import { useIsOnline } from '../../data/live';
 import { Icon } from '../content/Icon';
 import { Text } from '../content/Text';
 import { Touchable } from '../controls/Touchable';
@@ -12,8 +13,9 @@ import { gutter, radius, space } from '../theme/tokens';
 import { showLatestToast, type ToastKind } from './toast';
 
 const icons = { success: CircleCheck, error: CircleAlert, info: Info };
-// Below the header, whose buttons must stay within reach.
-const topOffset = 56;
+// A toast appears below these two, which must stay visible.
+const headerHeight = 56;
+const offlineBannerHeight = 36;
 
 type ToastParams = ToastConfigParams<{ onPress?: () => void } | undefined>;
 
@@ -44,7 +46,8 @@ export function ToastHost(): ReactNode {
   useEffect(() => {
     return () => showLatestToast();
   }, []);
-  return <Toast config={config} topOffset={useSafeAreaInsets().top + topOffset} />;
+  const topOffset = useSafeAreaInsets().top + headerHeight + (useIsOnline() ? 0 : offlineBannerHeight);
+  return <Toast config={config} topOffset={topOffset} />;
 }
 
 const useStyles = themedStyles((palette) => ({
