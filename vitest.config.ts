@@ -14,7 +14,7 @@ export default defineConfig({
           name: 'server',
           include: ['test/{server,contract}/**/*.test.ts'],
           globalSetup: 'test/support/database-pool.ts',
-          // Each file has its own database and server, so files can share loaded modules.
+          // Each file has an empty database and its own server, so files can share loaded modules.
           isolate: false,
           // Import CommonJS packages exactly as Node does in production.
           deps: { interopDefault: false },

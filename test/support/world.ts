@@ -12,7 +12,7 @@ import { openSocket } from './socket.ts';
 
 export const cities = { ...demoCities, london: 2643743 };
 
-/** The real server with its stand-ins, on a database and a media folder of its own. */
+/** The real server with its stand-ins, on an empty database and its own media directory. */
 export async function startWorld({ settings = {}, ports = {} } = {}) {
   const database = await acquireDatabase();
   const mediaDir = await mkdtemp(join(tmpdir(), 'expat-social-media-'));
