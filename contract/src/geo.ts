@@ -3,7 +3,7 @@ import { endpoint, type FeatureContract, noInput } from './core/endpoint.ts';
 import { queryNumber } from './core/fields.ts';
 import { line } from './core/text.ts';
 
-/** A GeoNames id. */
+/** An ID from the bundled city list, in most cases that of GeoNames. */
 export const cityId = queryNumber
   .int()
   .min(1)

@@ -56,6 +56,7 @@ test.each([
   ['SAO PAULO', 'São Paulo'],
   ['Brooklyn', 'New York'],
   ['澳门', 'Macau'],
+  ['宿迁', 'Suqian'],
 ])('the city query %s lists %s first', async (query, nameEn) => {
   const member = await world.member();
   expect((await member.call(geo.searchCities, { query }))[0].nameEn).toBe(nameEn);
@@ -73,6 +74,7 @@ test.each([
   ['Sheung Shui, beside the border', 22.501, 114.128, 'Hong Kong'],
   ['Luohu, across that border', 22.545, 114.118, 'Shenzhen'],
   ['central Foshan', 23.03, 113.115, 'Foshan'],
+  ['Baota Hill', 36.594, 109.494, 'Yan’an'],
   ['Makati', 14.554, 121.024, 'Manila'],
 ])('%s belongs to its city', async (_description, lat, lng, nameEn) => {
   const member = await world.member();
