@@ -41,6 +41,8 @@ const signatures = {
 
 // No image is read twice, so the operation cache would only retain memory.
 sharp.cache(false);
+// libheif prints its decoding errors, which would put plain lines into the JSON log. This affects only this thread.
+console.log = () => undefined;
 
 function resizeToFit(image: Sharp, { width, height }: Dimensions, limits: EdgeLimits): Sharp {
   const scale = Math.min(
