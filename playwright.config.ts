@@ -16,6 +16,7 @@ export default defineConfig({
   reporter: 'list',
   use: {
     // A page lives for seconds, so V8's optimising compilers cost more CPU time than they save.
+    // The bytecode is kept for the next page load.
     launchOptions: chromiumOptions([
       '--js-flags=--liftoff-only --no-maglev --no-turbofan --no-flush-bytecode',
     ]),

@@ -26,12 +26,17 @@ async function waitForStorageUnlock(): Promise<void> {
   }
 }
 
-/** The phone's own adapter, on op-sqlite's browser build. */
+/** In a private window each file operation is a message between processes, and a write-ahead log needs fewer. */
+async function enableWriteAheadLog(storage: Storage): Promise<void> {
+  await storage.execute('pragma locking_mode = exclusive');
+  await storage.execute('pragma journal_mode = wal');
+}
+
+/** The phone's own adapter on op-sqlite's browser build. */
 export async function openBrowserSqlite(): Promise<Storage> {
   await waitForStorageUnlock();
   const storage = openSqlite();
-  // In a private window each file operation is a message between processes, and a write-ahead log needs fewer.
-  await storage.execute('pragma locking_mode = exclusive');
-  await storage.execute('pragma journal_mode = wal');
+  // If the database cannot open, the app's own statements fail too, and it shows its crash screen.
+  await enableWriteAheadLog(storage).catch(console.error);
   return storage;
 }

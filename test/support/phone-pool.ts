@@ -24,7 +24,7 @@ async function resetPhone(phone) {
 
 /**
  * Reuses pages between tests. Every test still loads the app anew on empty storage, but a used page keeps
- * Chromium's renderer process and compiled scripts, which halves the CPU time of that load.
+ * Chromium's renderer process and compiled scripts, which saves a third of the CPU time of that load.
  */
 export function createPhonePool(browser) {
   const entries = [];

@@ -27,7 +27,7 @@ export interface Outbox {
   submit(input: DraftInput): Promise<SubmitOutcome>;
   discard(id: string): Promise<void>;
   sendWaiting(): void;
-  /** Reports the outcomes that come too late for `submit`. Returns a function that unsubscribes. */
+  /** Reports the outcome of each draft whose first attempt failed. Returns a function that unsubscribes. */
   onRetrySettled(listener: RetryListener): () => void;
   close(): void;
 }
