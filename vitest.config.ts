@@ -27,6 +27,7 @@ export default defineConfig({
         test: {
           name: 'phone',
           include: ['test/phone/*.test.ts'],
+          globalSetup: 'test/support/database-pool.ts',
           testTimeout: 300_000,
           hookTimeout: 300_000,
           expect: { poll: { timeout: 60_000 } },
