@@ -182,6 +182,23 @@ describe('onRetrySettled', () => {
     await expect.poll(() => outcomes).toEqual([['delayed', 'refused']]);
   });
 
+  test('does not report a retry that fails temporarily', async () => {
+    const { outbox, send, drafts, outcomes } = await startWithListener();
+    send.mockRejectedValue(new ApiError({ code: 'unavailable' }));
+    await submitOfflineAndReconnect(outbox, note('delayed'));
+    await expect.poll(drafts).toMatchObject([{ state: 'waiting', failure: { code: 'unavailable' } }]);
+    expect(outcomes).toEqual([]);
+  });
+
+  test('does not report a discarded draft', async () => {
+    const { outbox, outcomes } = await startWithListener();
+    onlineManager.setOnline(false);
+    await outbox.submit(note('discarded'));
+    await outbox.discard('discarded');
+    await submitOfflineAndReconnect(outbox, note('delayed'));
+    await expect.poll(() => outcomes).toEqual([['delayed', 'sent']]);
+  });
+
   test('does not report a first attempt', async () => {
     const { outbox, send, outcomes } = await startWithListener();
     send.mockRejectedValueOnce(new ApiError({ code: 'not_found' }));
